@@ -1,0 +1,10 @@
+const babelOptions = {
+  configFile: false,
+  presets: [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'],
+};
+
+/** Jest settings for tests that run in plain Node, without React Native. */
+exports.nodeSettings = {
+  testEnvironment: 'node',
+  transform: { '\\.[jt]s$': ['babel-jest', babelOptions] },
+};
