@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { EXPORT_KINDS, type AuditEvent } from '../model/audit';
+import { idSchema, localTimestampSchema } from '../validation/values';
+
+/** The body of `POST /audit`, which records only exports. A repeated `id` is recorded once. */
+export const recordExportSchema = z.object({
+  id: idSchema.optional(),
+  action: z.literal('export'),
+  kind: z.enum(EXPORT_KINDS).default('backup'),
+  caseId: idSchema.nullable().default(null),
+  caseCount: z.int32().min(0).optional(),
+  version: z.int32().min(1).optional(),
+  occurredAt: localTimestampSchema.optional(),
+});
+
+export type RecordExportRequest = z.input<typeof recordExportSchema>;
+
+/** The response of `GET /audit`. */
+export interface AuditPage {
+  auditEvents: AuditEvent[];
+  cursor: string;
+  hasMore: boolean;
+}

@@ -1,0 +1,66 @@
+export const PARTY_ROLES = ['addressee', 'debtor', 'occupant', 'witness', 'other'] as const;
+export type PartyRole = (typeof PARTY_ROLES)[number];
+
+export const SERVICE_OUTCOMES = [
+  'served_in_person',
+  'left_with_person',
+  'notice_left',
+  'no_answer',
+  'refused',
+  'not_at_address',
+] as const;
+export type ServiceOutcome = (typeof SERVICE_OUTCOMES)[number];
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+  accuracyM: number;
+}
+
+export interface CaseParty {
+  id: string;
+  caseId: string;
+  name: string;
+  role: PartyRole;
+  address: string;
+  phone: string;
+  authorId: string;
+  createdAt: string;
+  deletedAt: string | null;
+}
+
+export interface Visit {
+  id: string;
+  caseId: string;
+  arrivedAt: string;
+  arrivalCoordinates: Coordinates | null;
+  /** `null` while the officer is on site. */
+  leftAt: string | null;
+  departureCoordinates: Coordinates | null;
+  presentPartyIds: string[];
+  /** Whether the times were typed later instead of recorded on site. */
+  enteredAfterwards: boolean;
+  /** Set when the visit is a service attempt. */
+  outcome: ServiceOutcome | null;
+  recipientPartyId: string | null;
+  /** The recipient's relation to the addressee, such as "Spouse". */
+  recipientCapacity: string;
+  authorId: string;
+  createdAt: string;
+  /** Set when the visit is marked "Entered in error". */
+  retractedAt: string | null;
+}
+
+export interface InventoryItem {
+  id: string;
+  caseId: string;
+  description: string;
+  quantity: number;
+  serialNumber: string;
+  /** The estimated value of one unit, in hundredths of the firm's currency. */
+  unitValueCents: number | null;
+  photoId: string | null;
+  authorId: string;
+  createdAt: string;
+  deletedAt: string | null;
+}

@@ -1,0 +1,28 @@
+import { findById } from '../model/rowSet';
+import type { MutationContext } from './handlerContext';
+import type { Mutation } from './schemas';
+
+/** Whether `mutation` adds a row, and so needs an id that no other row has. */
+export function isCreateMutation(mutation: Mutation): boolean {
+  return mutation.type.endsWith('.create');
+}
+
+/** Whether `mutation` adds evidence or completes the actor's own, which `evidence_only` allows. */
+export function isEvidenceMutation({ rows, actor }: MutationContext, mutation: Mutation): boolean {
+  switch (mutation.type) {
+    case 'report.save':
+    case 'report.finalise':
+      return true;
+    case 'photo.update':
+      return findById(rows.photos, mutation.payload.id)?.authorId === actor.id;
+    case 'party.update':
+      return findById(rows.caseParties, mutation.payload.id)?.authorId === actor.id;
+    case 'visit.update':
+    case 'visit.end':
+      return findById(rows.visits, mutation.payload.id)?.authorId === actor.id;
+    case 'inventoryItem.update':
+      return findById(rows.inventoryItems, mutation.payload.id)?.authorId === actor.id;
+    default:
+      return isCreateMutation(mutation);
+  }
+}

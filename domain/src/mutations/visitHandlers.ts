@@ -1,0 +1,115 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { canRetractRecord } from '../cases/permissions';
+import type { AuditEntry } from '../model/audit';
+import type { Case } from '../model/case';
+import type { Visit } from '../model/fieldRecords';
+import { findById } from '../model/rowSet';
+import type { HandlerContext } from './handlerContext';
+import { acceptMutation, NO_CHANGE, rejectMutation, type HandlerResult } from './handlerResult';
+import type { Payload } from './schemas';
+import { updateFields } from './updateFields';
+
+/** An arrival up to this long before the planned time counts as the planned visit. */
+const EARLY_ARRIVAL_TOLERANCE_MS = 3 * millisecondsInHour;
+
+function isPlannedVisit({ plannedVisitAt }: Case, arrivedAt: string): boolean {
+  return (
+    plannedVisitAt !== null &&
+    Date.parse(plannedVisitAt) - Date.parse(arrivedAt) <= EARLY_ARRIVAL_TOLERANCE_MS
+  );
+}
+
+export function createVisit(
+  { caseRow, actor, effectiveAt, hasAccessEnded }: HandlerContext,
+  payload: Payload<'visit.create'>,
+): HandlerResult {
+  const visit: Visit = {
+    ...payload,
+    departureCoordinates: null,
+    authorId: actor.id,
+    createdAt: effectiveAt,
+    retractedAt: null,
+  };
+  const { id: visitId, arrivedAt, enteredAfterwards, outcome } = visit;
+  const auditEntries: AuditEntry[] = [
+    { action: 'visit.created', visitId, arrivedAt, enteredAfterwards, outcome },
+  ];
+  const { updatedRow, changes } = updateFields(caseRow, {
+    status: caseRow.status === 'assigned' ? 'on_site' : caseRow.status,
+    plannedVisitAt: isPlannedVisit(caseRow, arrivedAt) ? null : caseRow.plannedVisitAt,
+  });
+  if (hasAccessEnded || changes.length === 0) {
+    return acceptMutation({ visits: [visit] }, ...auditEntries);
+  }
+  if (caseRow.status === 'assigned') {
+    auditEntries.push({
+      action: 'case.status_changed',
+      fromStatus: 'assigned',
+      toStatus: 'on_site',
+    });
+  }
+  return acceptMutation({ visits: [visit], cases: [updatedRow] }, ...auditEntries);
+}
+
+export function updateVisit(
+  { rows }: HandlerContext,
+  payload: Payload<'visit.update'>,
+): HandlerResult {
+  const visit = findById(rows.visits, payload.id);
+  if (!visit) {
+    return rejectMutation('item_not_found');
+  }
+  const { updatedRow, changes } = updateFields(visit, payload);
+  if (changes.length === 0) {
+    return NO_CHANGE;
+  }
+  if (visit.outcome !== null && updatedRow.outcome !== visit.outcome) {
+    return rejectMutation('visit_outcome_recorded');
+  }
+  return acceptMutation(
+    { visits: [updatedRow] },
+    { action: 'visit.updated', visitId: visit.id, changes },
+  );
+}
+
+export function endVisit({ rows }: HandlerContext, payload: Payload<'visit.end'>): HandlerResult {
+  const visit = findById(rows.visits, payload.id);
+  if (!visit) {
+    return rejectMutation('item_not_found');
+  }
+  if (visit.leftAt !== null) {
+    return NO_CHANGE;
+  }
+  // A clock correction during the visit must not give it a negative duration.
+  const leftAt = payload.leftAt < visit.arrivedAt ? visit.arrivedAt : payload.leftAt;
+  const endedVisit: Visit = {
+    ...visit,
+    leftAt,
+    departureCoordinates: payload.departureCoordinates,
+    enteredAfterwards: visit.enteredAfterwards || payload.enteredAfterwards,
+  };
+  return acceptMutation(
+    { visits: [endedVisit] },
+    { action: 'visit.ended', visitId: visit.id, leftAt },
+  );
+}
+
+export function retractVisit(
+  { rows, actor, effectiveAt }: HandlerContext,
+  payload: Payload<'visit.retract'>,
+): HandlerResult {
+  const visit = findById(rows.visits, payload.id);
+  if (!visit) {
+    return rejectMutation('item_not_found');
+  }
+  if (!canRetractRecord(actor, visit)) {
+    return rejectMutation('role_forbidden');
+  }
+  if (visit.retractedAt !== null) {
+    return NO_CHANGE;
+  }
+  return acceptMutation(
+    { visits: [{ ...visit, retractedAt: effectiveAt }] },
+    { action: 'visit.retracted', visitId: visit.id },
+  );
+}

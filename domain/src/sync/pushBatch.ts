@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import type { MutationResult } from '../api/sync';
+import { getErrorDetail } from '../errors';
+import { getMutationCaseId, mutationSchema, type Mutation } from '../mutations/schemas';
+import { describeValidationError } from '../validation/messages';
+
+export type BatchItem = { mutation: Mutation } | { invalidResult: MutationResult };
+
+/** The validated mutations of one push, and the ids whose state the server must read for them. */
+export interface PushBatch {
+  items: BatchItem[];
+  mutationIds: string[];
+  caseIds: string[];
+  /** Every id that a new row could take. A conflict draft takes its mutation's id. */
+  rowIds: string[];
+}
+
+const senderIdSchema = z.object({ id: z.string() }).catch({ id: '' });
+
+function parseBatchItem(input: unknown): BatchItem {
+  const parsed = mutationSchema.safeParse(input);
+  if (parsed.success) {
+    return { mutation: parsed.data };
+  }
+  const error = {
+    ...getErrorDetail('invalid_request'),
+    message: describeValidationError(parsed.error),
+  };
+  return { invalidResult: { id: senderIdSchema.parse(input).id, outcome: 'rejected', error } };
+}
+
+function listPossibleRowIds({ id, type, payload }: Mutation): string[] {
+  return type.startsWith('report.') ? [payload.id, id] : [payload.id];
+}
+
+export function parsePushBatch(inputs: unknown[]): PushBatch {
+  const items = inputs.map(parseBatchItem);
+  const mutations = items.flatMap(item => ('mutation' in item ? item.mutation : []));
+  return {
+    items,
+    mutationIds: mutations.map(mutation => mutation.id),
+    caseIds: [...new Set(mutations.map(getMutationCaseId))],
+    rowIds: [...new Set(mutations.flatMap(listPossibleRowIds))],
+  };
+}
