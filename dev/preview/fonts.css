@@ -1,0 +1,35 @@
+/* Each family is named after its file, as on the phone. */
+@font-face {
+  font-family: 'Inter-Bold';
+  src: url('../../assets/fonts/Inter-Bold.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-Medium';
+  src: url('../../assets/fonts/Inter-Medium.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-Regular';
+  src: url('../../assets/fonts/Inter-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-SemiBold';
+  src: url('../../assets/fonts/Inter-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: 'SourceSerif4-Regular';
+  src: url('../../assets/fonts/SourceSerif4-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'SourceSerif4-SemiBold';
+  src: url('../../assets/fonts/SourceSerif4-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: 'MaterialDesignIcons';
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
