@@ -1,0 +1,15 @@
+export const formats = {
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
+  relativeDayAtTime: '{{day}} at {{time}}',
+  dateAtTime: '{{day}}, {{time}}',
+  dueToday: 'Due today',
+  dueTomorrow: 'Due tomorrow',
+  dueOn: 'Due {{date}}',
+  overdue_one: '{{count, number}} day overdue',
+  overdue_other: '{{count, number}} days overdue',
+  kilobytes: '{{size}}\u00A0KB',
+  megabytes: '{{size}}\u00A0MB',
+  gigabytes: '{{size}}\u00A0GB',
+} as const;

@@ -1,0 +1,4 @@
+export { common } from './common';
+export { errors } from './errors';
+export { formats } from './formats';
+export { validation } from './validation';

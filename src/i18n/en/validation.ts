@@ -1,0 +1,1 @@
+export { VALIDATION_MESSAGES as validation } from '@jurat/domain/validation/messages';
