@@ -31,7 +31,7 @@ const SECTIONS = {
     { id: 'judgment', en: 'Judgment or warrant', fr: 'Titre exécutoire' },
     { id: 'sumOwed', en: 'Sum owed', fr: 'Sommes dues' },
     {
-      id: 'attendance',
+      id: 'entry',
       en: 'Entry and people present',
       fr: 'Accès aux lieux et personnes présentes',
     },
