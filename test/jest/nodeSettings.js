@@ -6,5 +6,6 @@ const babelOptions = {
 /** Jest settings for tests that run in plain Node, without React Native. */
 exports.nodeSettings = {
   testEnvironment: 'node',
+  setupFilesAfterEnv: ['<rootDir>/test/jest/storageCleanup.js'],
   transform: { '\\.[jt]s$': ['babel-jest', babelOptions] },
 };

@@ -13,6 +13,7 @@ exports.createPhoneProject = platformName => ({
   haste: { defaultPlatform: platformName, platforms: ['android', 'ios', 'native'] },
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/jest/storageCleanup.js'],
   testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/platform/native/**/*.test.ts'],
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
 });

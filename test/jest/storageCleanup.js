@@ -1,0 +1,4 @@
+/* global afterAll */
+const { deleteTestStorage } = require('../platform/testStorage');
+
+afterAll(deleteTestStorage);
