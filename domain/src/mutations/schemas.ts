@@ -160,9 +160,9 @@ const finaliseReportSchema = z.object({
   inventoryItems: z.array(approvedInventoryItemSchema).max(MAX_LIST_LENGTH).default([]),
 });
 
-function defineMutation<Type extends string, Payload extends z.ZodType>(
+function defineMutation<Type extends string, Schema extends z.ZodType>(
   type: Type,
-  payload: Payload,
+  payload: Schema,
 ) {
   return z.object({
     id: idSchema,
