@@ -1,0 +1,12 @@
+import type { PullResponse, PushResponse } from '@jurat/domain/api/sync';
+import type { Mutation } from '@jurat/domain/mutations/schemas';
+import type { ApiClient } from './apiClient';
+
+export function pushMutations(api: ApiClient, mutations: Mutation[]): Promise<PushResponse> {
+  return api.sendRequest({ method: 'POST', url: '/sync/push', data: { mutations } });
+}
+
+/** A `null` cursor requests the first page of everything. */
+export function fetchPullPage(api: ApiClient, cursor: string | null): Promise<PullResponse> {
+  return api.sendRequest({ method: 'GET', url: '/sync/pull', params: { since: cursor } });
+}

@@ -1,0 +1,50 @@
+import type { Case } from '@jurat/domain/model/case';
+import type { SqlExecutor } from '../platform/sqlite';
+import type { StoredRow } from './rowFormat';
+import { normaliseSearchText } from './searchText';
+
+type StoredCase = StoredRow<Case, 'hasConflict'>;
+
+export async function listCases(database: SqlExecutor, caseIds: string[]): Promise<Case[]> {
+  const rows = await database.execute<StoredCase>(
+    `SELECT id, firm_id AS firmId, reference, title, client_name AS clientName, address, type,
+            description, due_date AS dueDate, planned_visit_at AS plannedVisitAt,
+            assignee_id AS assigneeId, assigned_at AS assignedAt, assigned_by AS assignedBy,
+            status, review_comment AS reviewComment, review_comment_by AS reviewCommentBy,
+            photo_count AS photoCount, doc_count AS docCount, has_conflict AS hasConflict,
+            created_by AS createdBy, creation_date AS creationDate, created_at AS createdAt,
+            updated_at AS updatedAt, closed_at AS closedAt, archived_at AS archivedAt,
+            withdrawn_at AS withdrawnAt, withdrawal_reason AS withdrawalReason
+     FROM cases
+     WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(caseIds)],
+  );
+  return rows.map(row => ({ ...row, hasConflict: row.hasConflict === 1 }));
+}
+
+export async function upsertCases(database: SqlExecutor, cases: Case[]): Promise<void> {
+  const rows = cases.map(row => ({
+    ...row,
+    searchText: normaliseSearchText(row.reference, row.title, row.clientName, row.address),
+  }));
+  await database.execute(
+    `INSERT OR REPLACE INTO cases (
+       id, firm_id, reference, title, client_name, address, type, description, due_date,
+       planned_visit_at, assignee_id, assigned_at, assigned_by, status, review_comment,
+       review_comment_by, photo_count, doc_count, has_conflict, created_by, creation_date,
+       created_at, updated_at, closed_at, archived_at, withdrawn_at, withdrawal_reason,
+       search_text
+     )
+     SELECT value ->> 'id', value ->> 'firmId', value ->> 'reference', value ->> 'title',
+            value ->> 'clientName', value ->> 'address', value ->> 'type',
+            value ->> 'description', value ->> 'dueDate', value ->> 'plannedVisitAt',
+            value ->> 'assigneeId', value ->> 'assignedAt', value ->> 'assignedBy',
+            value ->> 'status', value ->> 'reviewComment', value ->> 'reviewCommentBy',
+            value ->> 'photoCount', value ->> 'docCount', value ->> 'hasConflict',
+            value ->> 'createdBy', value ->> 'creationDate', value ->> 'createdAt',
+            value ->> 'updatedAt', value ->> 'closedAt', value ->> 'archivedAt',
+            value ->> 'withdrawnAt', value ->> 'withdrawalReason', value ->> 'searchText'
+     FROM json_each(?)`,
+    [JSON.stringify(rows)],
+  );
+}

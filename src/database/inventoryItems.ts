@@ -1,0 +1,34 @@
+import type { InventoryItem } from '@jurat/domain/model/fieldRecords';
+import type { SqlExecutor } from '../platform/sqlite';
+
+export async function listInventoryItems(
+  database: SqlExecutor,
+  caseIds: string[],
+): Promise<InventoryItem[]> {
+  return database.execute<InventoryItem>(
+    `SELECT id, case_id AS caseId, description, quantity, serial_number AS serialNumber,
+            unit_value_cents AS unitValueCents, photo_id AS photoId, author_id AS authorId,
+            created_at AS createdAt, deleted_at AS deletedAt
+     FROM inventory_items
+     WHERE case_id IN (SELECT value FROM json_each(?))
+     ORDER BY created_at, id`,
+    [JSON.stringify(caseIds)],
+  );
+}
+
+export async function upsertInventoryItems(
+  database: SqlExecutor,
+  items: InventoryItem[],
+): Promise<void> {
+  await database.execute(
+    `INSERT OR REPLACE INTO inventory_items (
+       id, case_id, description, quantity, serial_number, unit_value_cents, photo_id, author_id,
+       created_at, deleted_at
+     )
+     SELECT value ->> 'id', value ->> 'caseId', value ->> 'description', value ->> 'quantity',
+            value ->> 'serialNumber', value ->> 'unitValueCents', value ->> 'photoId',
+            value ->> 'authorId', value ->> 'createdAt', value ->> 'deletedAt'
+     FROM json_each(?)`,
+    [JSON.stringify(items)],
+  );
+}

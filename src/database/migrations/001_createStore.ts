@@ -1,0 +1,221 @@
+// A child row can arrive before its case, so no table has a foreign key.
+const SYNCED_TABLES = [
+  `CREATE TABLE firms (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    address TEXT NOT NULL,
+    phone TEXT NOT NULL,
+    email TEXT NOT NULL,
+    language TEXT NOT NULL,
+    time_zone TEXT NOT NULL,
+    currency TEXT NOT NULL,
+    invite_code TEXT,
+    created_at TEXT NOT NULL
+  )`,
+  `CREATE TABLE members (
+    id TEXT PRIMARY KEY,
+    firm_id TEXT NOT NULL,
+    user_id TEXT,
+    display_name TEXT NOT NULL,
+    role TEXT NOT NULL,
+    active INTEGER NOT NULL,
+    deleted_at TEXT
+  )`,
+  `CREATE TABLE cases (
+    id TEXT PRIMARY KEY,
+    firm_id TEXT NOT NULL,
+    reference TEXT,
+    type TEXT NOT NULL,
+    status TEXT NOT NULL,
+    due_date TEXT NOT NULL,
+    planned_visit_at TEXT,
+    assignee_id TEXT,
+    assigned_at TEXT,
+    assigned_by TEXT,
+    photo_count INTEGER NOT NULL,
+    doc_count INTEGER NOT NULL,
+    has_conflict INTEGER NOT NULL,
+    created_by TEXT NOT NULL,
+    creation_date TEXT NOT NULL,
+    created_at TEXT NOT NULL,
+    updated_at TEXT NOT NULL,
+    closed_at TEXT,
+    archived_at TEXT,
+    withdrawn_at TEXT,
+    withdrawal_reason TEXT,
+    review_comment TEXT,
+    review_comment_by TEXT,
+    search_text TEXT NOT NULL,
+    title TEXT NOT NULL,
+    client_name TEXT NOT NULL,
+    address TEXT NOT NULL,
+    description TEXT NOT NULL
+  )`,
+  `CREATE TABLE photos (
+    case_id TEXT NOT NULL,
+    id TEXT NOT NULL,
+    photo_number INTEGER NOT NULL,
+    search_text TEXT NOT NULL,
+    caption TEXT NOT NULL,
+    area_label TEXT NOT NULL,
+    capture_source TEXT NOT NULL,
+    taken_at TEXT,
+    lat REAL,
+    lng REAL,
+    accuracy_m REAL,
+    size_bytes INTEGER NOT NULL,
+    sha256 TEXT NOT NULL,
+    media_url TEXT,
+    author_id TEXT NOT NULL,
+    created_at TEXT NOT NULL,
+    deleted_at TEXT,
+    PRIMARY KEY (case_id, id)
+  )`,
+  `CREATE TABLE documents (
+    case_id TEXT NOT NULL,
+    id TEXT NOT NULL,
+    label TEXT NOT NULL,
+    mime_type TEXT NOT NULL,
+    size_bytes INTEGER NOT NULL,
+    sha256 TEXT NOT NULL,
+    media_url TEXT,
+    author_id TEXT NOT NULL,
+    created_at TEXT NOT NULL,
+    deleted_at TEXT,
+    PRIMARY KEY (case_id, id)
+  )`,
+  `CREATE TABLE notes (
+    case_id TEXT NOT NULL,
+    id TEXT NOT NULL,
+    search_text TEXT NOT NULL,
+    text TEXT NOT NULL,
+    site_observation INTEGER NOT NULL,
+    author_id TEXT NOT NULL,
+    created_at TEXT NOT NULL,
+    retracted_at TEXT,
+    PRIMARY KEY (case_id, id)
+  )`,
+  `CREATE TABLE reports (
+    case_id TEXT NOT NULL,
+    id TEXT NOT NULL,
+    version INTEGER NOT NULL,
+    status TEXT NOT NULL,
+    draft_state TEXT,
+    ai_assisted INTEGER NOT NULL,
+    revision TEXT NOT NULL,
+    updated_by TEXT NOT NULL,
+    updated_at TEXT NOT NULL,
+    finalise_failure TEXT,
+    finalised_by TEXT,
+    finalised_at TEXT,
+    snapshot_sha256 TEXT,
+    photo_ids_by_number TEXT NOT NULL,
+    included_media_ids TEXT NOT NULL,
+    body TEXT NOT NULL,
+    PRIMARY KEY (case_id, id)
+  )`,
+  `CREATE TABLE case_parties (
+    case_id TEXT NOT NULL,
+    id TEXT NOT NULL,
+    search_text TEXT NOT NULL,
+    name TEXT NOT NULL,
+    role TEXT NOT NULL,
+    address TEXT NOT NULL,
+    phone TEXT NOT NULL,
+    author_id TEXT NOT NULL,
+    created_at TEXT NOT NULL,
+    deleted_at TEXT,
+    PRIMARY KEY (case_id, id)
+  )`,
+  `CREATE TABLE visits (
+    case_id TEXT NOT NULL,
+    id TEXT NOT NULL,
+    arrived_at TEXT NOT NULL,
+    arrival_coordinates TEXT NOT NULL,
+    left_at TEXT,
+    departure_coordinates TEXT NOT NULL,
+    present_party_ids TEXT NOT NULL,
+    entered_afterwards INTEGER NOT NULL,
+    outcome TEXT,
+    recipient_party_id TEXT,
+    recipient_capacity TEXT NOT NULL,
+    author_id TEXT NOT NULL,
+    created_at TEXT NOT NULL,
+    retracted_at TEXT,
+    PRIMARY KEY (case_id, id)
+  )`,
+  `CREATE TABLE inventory_items (
+    case_id TEXT NOT NULL,
+    id TEXT NOT NULL,
+    description TEXT NOT NULL,
+    quantity INTEGER NOT NULL,
+    serial_number TEXT NOT NULL,
+    unit_value_cents INTEGER,
+    photo_id TEXT,
+    author_id TEXT NOT NULL,
+    created_at TEXT NOT NULL,
+    deleted_at TEXT,
+    PRIMARY KEY (case_id, id)
+  )`,
+];
+
+const SYNC_BOOKKEEPING = [
+  `CREATE TABLE sync_state (
+    cursor TEXT,
+    is_pull_complete INTEGER NOT NULL,
+    last_synced_at TEXT
+  )`,
+  'INSERT INTO sync_state (is_pull_complete) VALUES (0)',
+  `CREATE TABLE outbox (
+    sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+    case_id TEXT NOT NULL,
+    target_id TEXT NOT NULL,
+    type TEXT NOT NULL,
+    state TEXT NOT NULL,
+    error_code TEXT,
+    error_message TEXT,
+    confirmed_at TEXT,
+    mutation_json TEXT NOT NULL
+  )`,
+  'CREATE INDEX outbox_by_state ON outbox (state, case_id)',
+  'CREATE TABLE server_copies (case_id TEXT PRIMARY KEY, rows_json TEXT NOT NULL)',
+  'CREATE TABLE stale_rows (id TEXT PRIMARY KEY) WITHOUT ROWID',
+];
+
+const LOCAL_TABLES = [
+  `CREATE TABLE uploads (
+    id TEXT PRIMARY KEY,
+    case_id TEXT NOT NULL,
+    kind TEXT NOT NULL,
+    mime_type TEXT NOT NULL,
+    size_bytes INTEGER NOT NULL,
+    sha256 TEXT NOT NULL,
+    relative_path TEXT NOT NULL,
+    state TEXT NOT NULL,
+    attempt_count INTEGER NOT NULL,
+    error_code TEXT,
+    created_at TEXT NOT NULL
+  )`,
+  'CREATE INDEX uploads_by_case ON uploads (case_id)',
+  // A photo or document counts once: as its mutation until that is accepted, then as its upload.
+  `CREATE VIEW queued_items AS
+    SELECT case_id, target_id, state = 'rejected' AS has_failed
+    FROM outbox
+    WHERE state IN ('pending', 'sent', 'rejected')
+    UNION ALL
+    SELECT case_id, id, state = 'failed'
+    FROM uploads
+    WHERE id NOT IN (
+      SELECT target_id FROM outbox
+      WHERE state IN ('pending', 'sent', 'rejected')
+        AND type IN ('photo.create', 'document.create')
+    )`,
+  `CREATE TABLE text_drafts (
+    case_id TEXT NOT NULL,
+    kind TEXT NOT NULL,
+    content_json TEXT NOT NULL,
+    PRIMARY KEY (case_id, kind)
+  )`,
+];
+
+export const CREATE_STORE = [...SYNCED_TABLES, ...SYNC_BOOKKEEPING, ...LOCAL_TABLES];

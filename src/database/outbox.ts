@@ -1,0 +1,151 @@
+import type { ErrorCode } from '@jurat/domain/errors';
+import { getMutationCaseId, type Mutation } from '@jurat/domain/mutations/schemas';
+import type { SqlExecutor, SqlValue } from '../platform/sqlite';
+
+/**
+ * - `pending`: never sent, so it can still be edited.
+ * - `sent`: may have reached the server, and is sent again until a result arrives.
+ * - `rejected`: waits for the user to retry or discard it.
+ * - `acknowledged`: applied by the server; no completed pull holds its effects yet.
+ * - `confirmed`: pulled. It is kept in case the server is restored from a backup.
+ */
+export type OutboxState = 'pending' | 'sent' | 'rejected' | 'acknowledged' | 'confirmed';
+
+export interface OutboxStateChange {
+  sequence: number;
+  state: OutboxState;
+  errorCode?: ErrorCode;
+  errorMessage?: string;
+}
+
+export interface OutboxEntry {
+  /** Orders the entries as the user made them. */
+  sequence: number;
+  caseId: string;
+  state: OutboxState;
+  errorCode: ErrorCode | null;
+  errorMessage: string | null;
+  sizeBytes: number;
+  mutation: Mutation;
+}
+
+async function selectEntries(
+  database: SqlExecutor,
+  clauses: string,
+  parameters: SqlValue[] = [],
+): Promise<OutboxEntry[]> {
+  const rows = await database.execute<Omit<OutboxEntry, 'mutation'> & { mutation: string }>(
+    `SELECT sequence, case_id AS caseId, state, error_code AS errorCode,
+            error_message AS errorMessage, octet_length(mutation_json) AS sizeBytes,
+            mutation_json AS mutation
+     FROM outbox ${clauses}`,
+    parameters,
+  );
+  return rows.map(row => ({ ...row, mutation: JSON.parse(row.mutation) }));
+}
+
+export function listSendableEntries(
+  database: SqlExecutor,
+  afterSequence: number,
+  limit: number,
+): Promise<OutboxEntry[]> {
+  return selectEntries(
+    database,
+    "WHERE state IN ('pending', 'sent') AND sequence > ? ORDER BY sequence LIMIT ?",
+    [afterSequence, limit],
+  );
+}
+
+export function listRejectedEntries(database: SqlExecutor): Promise<OutboxEntry[]> {
+  return selectEntries(database, "WHERE state = 'rejected' ORDER BY sequence");
+}
+
+/** Returns the entries that the server has not accepted. */
+export function listQueuedEntries(database: SqlExecutor): Promise<OutboxEntry[]> {
+  return selectEntries(
+    database,
+    "WHERE state IN ('pending', 'sent', 'rejected') ORDER BY sequence",
+  );
+}
+
+export function listUnconfirmedEntries(
+  database: SqlExecutor,
+  caseIds: string[],
+): Promise<OutboxEntry[]> {
+  return selectEntries(
+    database,
+    `WHERE state IN ('pending', 'sent', 'rejected', 'acknowledged')
+       AND case_id IN (SELECT value FROM json_each(?))
+     ORDER BY sequence`,
+    [JSON.stringify(caseIds)],
+  );
+}
+
+export async function hasAcknowledgedEntries(database: SqlExecutor): Promise<boolean> {
+  const rows = await database.execute("SELECT 1 FROM outbox WHERE state = 'acknowledged' LIMIT 1");
+  return rows.length > 0;
+}
+
+export async function insertOutboxEntry(database: SqlExecutor, mutation: Mutation): Promise<void> {
+  await database.execute(
+    `INSERT INTO outbox (case_id, target_id, type, state, mutation_json)
+     VALUES (?, ?, ?, 'pending', ?)`,
+    [getMutationCaseId(mutation), mutation.payload.id, mutation.type, JSON.stringify(mutation)],
+  );
+}
+
+/** Puts `mutation` at the entry's position in the queue, as never sent. */
+export async function replaceOutboxEntry(
+  database: SqlExecutor,
+  sequence: number,
+  mutation: Mutation,
+): Promise<void> {
+  await database.execute(
+    `UPDATE outbox
+     SET mutation_json = ?, state = 'pending', error_code = NULL, error_message = NULL
+     WHERE sequence = ?`,
+    [JSON.stringify(mutation), sequence],
+  );
+}
+
+export async function updateOutboxStates(
+  database: SqlExecutor,
+  changes: OutboxStateChange[],
+): Promise<void> {
+  await database.execute(
+    `UPDATE outbox
+     SET state = value ->> 'state', error_code = value ->> 'errorCode',
+         error_message = value ->> 'errorMessage'
+     FROM json_each(?)
+     WHERE sequence = value ->> 'sequence'`,
+    [JSON.stringify(changes)],
+  );
+}
+
+export async function confirmAcknowledgedEntries(
+  database: SqlExecutor,
+  confirmedAt: string,
+): Promise<void> {
+  await database.execute(
+    "UPDATE outbox SET state = 'confirmed', confirmed_at = ? WHERE state = 'acknowledged'",
+    [confirmedAt],
+  );
+}
+
+export async function deleteEntriesConfirmedBefore(
+  database: SqlExecutor,
+  timestamp: string,
+): Promise<void> {
+  await database.execute("DELETE FROM outbox WHERE state = 'confirmed' AND confirmed_at < ?", [
+    timestamp,
+  ]);
+}
+
+export async function deleteOutboxEntries(
+  database: SqlExecutor,
+  sequences: number[],
+): Promise<void> {
+  await database.execute('DELETE FROM outbox WHERE sequence IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(sequences),
+  ]);
+}

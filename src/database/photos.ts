@@ -1,0 +1,36 @@
+import type { Photo } from '@jurat/domain/model/media';
+import type { SqlExecutor } from '../platform/sqlite';
+import { normaliseSearchText } from './searchText';
+
+export async function listPhotos(database: SqlExecutor, caseIds: string[]): Promise<Photo[]> {
+  return database.execute<Photo>(
+    `SELECT id, case_id AS caseId, photo_number AS photoNumber, caption, area_label AS areaLabel,
+            capture_source AS captureSource, taken_at AS takenAt, lat, lng,
+            accuracy_m AS accuracyM, size_bytes AS sizeBytes, sha256, media_url AS mediaUrl,
+            author_id AS authorId, created_at AS createdAt, deleted_at AS deletedAt
+     FROM photos
+     WHERE case_id IN (SELECT value FROM json_each(?))
+     ORDER BY photo_number`,
+    [JSON.stringify(caseIds)],
+  );
+}
+
+export async function upsertPhotos(database: SqlExecutor, photos: Photo[]): Promise<void> {
+  const rows = photos.map(row => ({
+    ...row,
+    searchText: normaliseSearchText(row.caption, row.areaLabel),
+  }));
+  await database.execute(
+    `INSERT OR REPLACE INTO photos (
+       id, case_id, photo_number, caption, area_label, capture_source, taken_at, lat, lng,
+       accuracy_m, size_bytes, sha256, media_url, author_id, created_at, deleted_at, search_text
+     )
+     SELECT value ->> 'id', value ->> 'caseId', value ->> 'photoNumber', value ->> 'caption',
+            value ->> 'areaLabel', value ->> 'captureSource', value ->> 'takenAt',
+            value ->> 'lat', value ->> 'lng', value ->> 'accuracyM', value ->> 'sizeBytes',
+            value ->> 'sha256', value ->> 'mediaUrl', value ->> 'authorId',
+            value ->> 'createdAt', value ->> 'deletedAt', value ->> 'searchText'
+     FROM json_each(?)`,
+    [JSON.stringify(rows)],
+  );
+}

@@ -1,0 +1,27 @@
+import type { SqlExecutor } from '../platform/sqlite';
+import { CHILD_TABLES } from './rowSets';
+import { clearServerCopies, deleteUnusedServerCopies, listServerCopyCaseIds } from './serverCopies';
+
+/** The tables whose rows all come from the server. */
+const DOWNLOADED_TABLES = ['firms', 'members', 'cases', ...CHILD_TABLES, 'stale_rows'];
+
+/** Whether the store holds anything that exists nowhere else. */
+export async function hasUnsyncedWork(database: SqlExecutor): Promise<boolean> {
+  const rows = await database.execute(
+    'SELECT 1 FROM queued_items UNION ALL SELECT 1 FROM text_drafts LIMIT 1',
+  );
+  return rows.length > 0;
+}
+
+/** Deletes everything that the server also has, and nothing else. */
+export async function deleteSyncedRows(database: SqlExecutor): Promise<void> {
+  for (const table of DOWNLOADED_TABLES) {
+    await database.execute(`DELETE FROM ${table}`);
+  }
+  await database.execute("DELETE FROM outbox WHERE state IN ('acknowledged', 'confirmed')");
+  await deleteUnusedServerCopies(database);
+  await clearServerCopies(database, await listServerCopyCaseIds(database));
+  await database.execute(
+    'UPDATE sync_state SET cursor = NULL, is_pull_complete = 0, last_synced_at = NULL',
+  );
+}

@@ -1,0 +1,28 @@
+import type { Platform } from '../platform';
+import { createPreferences, type Preferences } from './preferences';
+import { createSessionManager, type SessionManager } from './session/sessionManager';
+
+/** The app without its screens. The UI and the OS's background task share one instance. */
+export interface Runtime {
+  platform: Platform;
+  preferences: Preferences;
+  sessionManager: SessionManager;
+  runBackgroundTask(): Promise<void>;
+}
+
+export function createRuntime(platform: Platform): Runtime {
+  const preferences = createPreferences(platform);
+  const sessionManager = createSessionManager(platform, preferences);
+  return {
+    platform,
+    preferences,
+    sessionManager,
+    async runBackgroundTask() {
+      await sessionManager.start();
+      const sessionState = sessionManager.state.getState();
+      if (sessionState.status === 'ready') {
+        await sessionState.session.runBackgroundTasks();
+      }
+    },
+  };
+}

@@ -1,0 +1,115 @@
+import type { Membership } from '@jurat/domain/api/account';
+import type { Firm, Member } from '@jurat/domain/model/firm';
+import type { ApiClient } from '../../api/apiClient';
+import { listFirms, upsertFirms } from '../../database/firms';
+import { upsertMembers } from '../../database/members';
+import type { Platform } from '../../platform';
+import type { SqlExecutor } from '../../platform/sqlite';
+import type { Unsubscribe } from '../../platform/subscription';
+import { loadTeam, openLocalStore, type LocalStore, type StoreOwner } from '../localStore';
+import { createMutationWriter, type MutationWriter } from '../sync/mutationWriter';
+import { createSyncEngine, type SyncEngine } from '../sync/syncEngine';
+import { createSyncScheduler, type SyncScheduler } from '../sync/syncScheduler';
+
+export interface Account extends StoreOwner {
+  email: string;
+}
+
+export interface FirmContext {
+  firm: Firm;
+  /** The signed-in member. */
+  actor: Member;
+  /** Deactivated and deleted members too. */
+  members: Member[];
+}
+
+/** The store and services of one signed-in member. */
+export interface Session {
+  account: Account;
+  /** As it was when the session opened; screens follow later changes through `useFirmContext`. */
+  initialFirmContext: FirmContext;
+  platform: Platform;
+  api: ApiClient;
+  store: LocalStore;
+  writer: MutationWriter;
+  syncEngine: SyncEngine;
+  syncScheduler: SyncScheduler;
+  /** Starts the work that runs unprompted while the app is open. */
+  startAutomaticTasks(): Unsubscribe;
+  /** Sends what is queued, once; for the OS's background task. */
+  runBackgroundTasks(): Promise<void>;
+  close(): Promise<void>;
+}
+
+export async function loadFirmContext(
+  database: SqlExecutor,
+  memberId: string,
+): Promise<FirmContext> {
+  const [firm] = await listFirms(database);
+  if (!firm) {
+    throw new Error('Table firms has no row');
+  }
+  return { firm, ...(await loadTeam(database, memberId)) };
+}
+
+async function createSession(
+  platform: Platform,
+  api: ApiClient,
+  account: Account,
+  store: LocalStore,
+): Promise<Session> {
+  const initialFirmContext = await loadFirmContext(store.database, account.memberId);
+  const syncEngine = await createSyncEngine(platform, store, api);
+  const syncScheduler = createSyncScheduler(platform, syncEngine);
+  const writer = createMutationWriter({
+    store,
+    createUuid: platform.createUuid,
+    requestSync: syncScheduler.requestSync,
+  });
+
+  return {
+    account,
+    initialFirmContext,
+    platform,
+    api,
+    store,
+    writer,
+    syncEngine,
+    syncScheduler,
+    startAutomaticTasks() {
+      const stopFunctions = [syncScheduler.start()];
+      return () => stopFunctions.forEach(stopTask => stopTask());
+    },
+    async runBackgroundTasks() {
+      await syncEngine.runSync();
+    },
+    async close() {
+      const stopped = Promise.all([syncEngine.stop()]);
+      api.abortRequests();
+      await stopped;
+      await store.database.close();
+    },
+  };
+}
+
+/** `membership` seeds the store after a sign-in, so that the app works before the first pull. */
+export async function openSession(
+  platform: Platform,
+  api: ApiClient,
+  account: Account,
+  membership?: Membership,
+): Promise<Session> {
+  const store = await openLocalStore(platform, account);
+  try {
+    if (membership) {
+      await store.runWrite(async transaction => {
+        await upsertFirms(transaction, [membership.firm]);
+        await upsertMembers(transaction, [membership.member]);
+      });
+    }
+    return await createSession(platform, api, account, store);
+  } catch (error) {
+    await store.database.close();
+    throw error;
+  }
+}

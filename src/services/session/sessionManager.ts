@@ -1,0 +1,229 @@
+import type {
+  AccountResponse,
+  CreateFirmRequest,
+  JoinFirmRequest,
+  LoginRequest,
+  Membership,
+  SignUpRequest,
+  Tokens,
+} from '@jurat/domain/api/account';
+import { hasErrorCode } from '@jurat/domain/errors';
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { fetchAccount } from '../../api/accountApi';
+import type { ApiClient, SessionEndCode } from '../../api/apiClient';
+import { logIn, logOut, signUp } from '../../api/authApi';
+import { createFirm, joinFirm } from '../../api/firmsApi';
+import { createHttpClient, type HttpClient } from '../../api/httpClient';
+import type { Platform } from '../../platform';
+import { quarantineLocalStore, releaseLocalStore } from '../localStore';
+import type { Preferences } from '../preferences';
+import { deleteCredentials, loadCredentials, type Credentials } from './credentials';
+import { createServerConnection, type ServerConnection } from './serverConnection';
+import { openSession } from './session';
+import type { SessionState } from './sessionState';
+
+/** Moves the app between the states of `SessionState`, one transition at a time. */
+export interface SessionManager {
+  state: StoreApi<SessionState>;
+  /** Restores the stored session without the network. Does nothing once it has succeeded. */
+  start(): Promise<void>;
+  signIn(request: LoginRequest): Promise<void>;
+  signUp(request: SignUpRequest): Promise<void>;
+  createFirm(request: CreateFirmRequest): Promise<void>;
+  joinFirm(request: JoinFirmRequest): Promise<void>;
+  /** Keeps a store that cannot be opened under another name, and starts an empty one. */
+  replaceDamagedStore(): Promise<void>;
+  /** Deletes the store only if it holds no unsynced work. */
+  signOut(): Promise<void>;
+}
+
+export function createSessionManager(platform: Platform, preferences: Preferences): SessionManager {
+  const { crashReporter, deviceInfo, network, secureStorage } = platform;
+  const state = createStore<SessionState>(() => ({ status: 'starting' }));
+  const transitionLock = new Mutex();
+  let connection: ServerConnection | null = null;
+
+  function setState(nextState: SessionState): void {
+    state.setState(nextState, true);
+  }
+
+  function getConnection(): ServerConnection {
+    if (!connection) {
+      throw new Error(`No server connection in session status ${state.getState().status}`);
+    }
+    return connection;
+  }
+
+  function openConnection(credentials: Credentials & { tokens: Tokens }): ServerConnection {
+    return createServerConnection(platform, credentials, (endedConnection, code) => {
+      transitionLock
+        .runExclusive(() => forceSignOut(endedConnection, code))
+        .catch(crashReporter.recordError);
+    });
+  }
+
+  async function enterSession(membership?: Membership): Promise<void> {
+    const { api, getCredentials } = getConnection();
+    const { serverUrl, email, memberId } = getCredentials();
+    if (memberId === null) {
+      setState({ status: 'firm_required', email });
+      return;
+    }
+    try {
+      const session = await openSession(platform, api, { serverUrl, email, memberId }, membership);
+      setState({ status: 'ready', session });
+    } catch (error) {
+      crashReporter.recordError(error);
+      setState({ status: 'store_damaged' });
+    }
+  }
+
+  async function enterAccount(account: AccountResponse): Promise<void> {
+    await getConnection().updateCredentials({ memberId: account.member?.id ?? null });
+    await enterSession(account.member ? account : undefined);
+  }
+
+  async function leaveSession(nextState: SessionState): Promise<void> {
+    const previousState = state.getState();
+    connection = null;
+    setState(nextState);
+    if (previousState.status === 'ready') {
+      await previousState.session.close();
+    }
+    await platform.notifications.cancelAllNotifications().catch(crashReporter.recordError);
+  }
+
+  async function releaseStore(
+    { serverUrl, memberId }: Credentials,
+    options: { deletesSyncedData: boolean },
+  ) {
+    if (memberId !== null) {
+      await releaseLocalStore(platform, { serverUrl, memberId }, options).catch(
+        crashReporter.recordError,
+      );
+    }
+  }
+
+  async function forceSignOut(
+    endedConnection: ServerConnection,
+    code: SessionEndCode,
+  ): Promise<void> {
+    if (endedConnection !== connection) {
+      return;
+    }
+    const credentials = endedConnection.getCredentials();
+    await leaveSession({ status: 'signed_out', forcedSignOut: { code, email: credentials.email } });
+    // The tokens go last: if the app is killed before that, the next contact repeats the deletion.
+    if (code !== 'unauthenticated') {
+      await releaseStore(credentials, { deletesSyncedData: true });
+    }
+    await endedConnection.updateCredentials({ tokens: null });
+    endedConnection.close();
+  }
+
+  async function restoreSession(): Promise<void> {
+    await preferences.loadValues();
+    if (!preferences.values.getState().isInstalled) {
+      await deleteCredentials(secureStorage);
+      await preferences.updateValues({ isInstalled: true });
+    }
+    const credentials = await loadCredentials(secureStorage);
+    if (!credentials) {
+      setState({ status: 'signed_out', forcedSignOut: null });
+    } else if (!credentials.tokens) {
+      setState({
+        status: 'signed_out',
+        forcedSignOut: { code: 'unauthenticated', email: credentials.email },
+      });
+    } else {
+      connection = openConnection({ ...credentials, tokens: credentials.tokens });
+      await enterSession();
+    }
+  }
+
+  async function start(): Promise<void> {
+    const { status } = state.getState();
+    if (status === 'starting' || status === 'start_failed') {
+      await restoreSession().catch(error => {
+        crashReporter.recordError(error);
+        setState({ status: 'start_failed' });
+      });
+    }
+  }
+
+  async function authenticateUser<Request extends LoginRequest>(
+    requestTokens: (client: HttpClient, request: Request) => Promise<Tokens>,
+    request: Request,
+  ): Promise<void> {
+    const { serverUrl } = preferences.values.getState();
+    if (serverUrl === null) {
+      throw new Error('Preference serverUrl is not set');
+    }
+    const { email } = request;
+    try {
+      const client = createHttpClient(network, serverUrl);
+      const tokens = await requestTokens(client, { ...request, deviceName: deviceInfo.deviceName });
+      const newConnection = openConnection({ serverUrl, email, memberId: null, tokens });
+      const account = await fetchAccount(newConnection.api);
+      connection = newConnection;
+      await enterAccount(account);
+    } catch (error) {
+      // A member deactivated after a forced sign-out still has a closed store on this phone.
+      const previous =
+        hasErrorCode(error, 'member_deactivated') && (await loadCredentials(secureStorage));
+      if (previous && previous.serverUrl === serverUrl && previous.email === email) {
+        await releaseStore(previous, { deletesSyncedData: true });
+      }
+      throw error;
+    }
+  }
+
+  async function enterFirm(
+    requestMembership: (api: ApiClient) => Promise<Membership>,
+  ): Promise<void> {
+    const { api } = getConnection();
+    const account = await requestMembership(api).catch(error => {
+      // An earlier attempt succeeded, but its response was lost.
+      if (hasErrorCode(error, 'already_member')) {
+        return fetchAccount(api);
+      }
+      throw error;
+    });
+    await enterAccount(account);
+  }
+
+  async function replaceDamagedStore(): Promise<void> {
+    const { api, getCredentials } = getConnection();
+    const account = await fetchAccount(api);
+    // The failure may have been temporary, such as a full disk.
+    await enterAccount(account);
+    if (account.member && state.getState().status === 'store_damaged') {
+      await quarantineLocalStore(platform, { ...getCredentials(), memberId: account.member.id });
+      await enterAccount(account);
+    }
+  }
+
+  async function signOut(): Promise<void> {
+    const endedConnection = getConnection();
+    endedConnection.close();
+    await deleteCredentials(secureStorage);
+    await leaveSession({ status: 'signed_out', forcedSignOut: null });
+    await releaseStore(endedConnection.getCredentials(), { deletesSyncedData: false });
+    // Offline, the server's session is left to expire; this phone no longer has its tokens.
+    await logOut(endedConnection.api).catch(() => undefined);
+  }
+
+  return {
+    state,
+    start: () => transitionLock.runExclusive(start),
+    signIn: request => transitionLock.runExclusive(() => authenticateUser(logIn, request)),
+    signUp: request => transitionLock.runExclusive(() => authenticateUser(signUp, request)),
+    createFirm: request =>
+      transitionLock.runExclusive(() => enterFirm(api => createFirm(api, request))),
+    joinFirm: request =>
+      transitionLock.runExclusive(() => enterFirm(api => joinFirm(api, request))),
+    replaceDamagedStore: () => transitionLock.runExclusive(replaceDamagedStore),
+    signOut: () => transitionLock.runExclusive(signOut),
+  };
+}

@@ -1,0 +1,156 @@
+import { CatalogueError } from '@jurat/domain/errors';
+import { createEmptyRowSet, mergeRowSets, type RowSet } from '@jurat/domain/model/rowSet';
+import { applyMutation } from '@jurat/domain/mutations/applyMutation';
+import {
+  getMutationCaseId,
+  mutationSchema,
+  type Mutation,
+  type MutationType,
+  type PayloadInput,
+} from '@jurat/domain/mutations/schemas';
+import { describeValidationError } from '@jurat/domain/validation/messages';
+import { formatRFC3339 } from 'date-fns/formatRFC3339';
+import {
+  insertOutboxEntry,
+  listUnconfirmedEntries,
+  replaceOutboxEntry,
+} from '../../database/outbox';
+import { loadRowSet, upsertRowSet } from '../../database/rowSets';
+import { insertServerCopyIfMissing } from '../../database/serverCopies';
+import type { SqlExecutor } from '../../platform/sqlite';
+import { loadTeam, type LocalStore } from '../localStore';
+
+export interface QueuedMutation {
+  /** For a report mutation, this is the report's new revision. */
+  mutationId: string;
+  /** The rows written to the store; none if the member has just lost the case. */
+  changes: RowSet;
+}
+
+/** Rejects with a `CatalogueError` if the payload is invalid or the domain's rules refuse it. */
+export type QueueMutation = <Type extends MutationType>(
+  type: Type,
+  payload: PayloadInput<Type>,
+) => Promise<QueuedMutation>;
+
+export interface MutationWriter {
+  /** Writes the mutation's rows and its outbox entry in one transaction. */
+  commitMutation: QueueMutation;
+  /** Commits several mutations, and any related SQL, in one transaction. */
+  commitMutations<Result>(
+    callback: (queueMutation: QueueMutation, transaction: SqlExecutor) => Promise<Result>,
+  ): Promise<Result>;
+}
+
+interface MutationWriterOptions {
+  store: LocalStore;
+  createUuid(): string;
+  requestSync(): void;
+}
+
+/** Returns the current time in ISO 8601, with the phone's UTC offset. */
+export function getLocalTimestamp(): string {
+  return formatRFC3339(new Date(), { fractionDigits: 3 });
+}
+
+async function applyLocally(
+  transaction: SqlExecutor,
+  memberId: string,
+  mutation: Mutation,
+): Promise<RowSet> {
+  const caseId = getMutationCaseId(mutation);
+  const team = await loadTeam(transaction, memberId);
+  const rows = await loadRowSet(transaction, [caseId]);
+  await insertServerCopyIfMissing(transaction, { caseId, rows });
+
+  const receivedAt = new Date(mutation.occurredAt).toISOString();
+  const result = applyMutation({ ...team, rows, removedAt: null, receivedAt }, mutation);
+  if (result.outcome !== 'rejected') {
+    const changes = mergeRowSets([result.changes]);
+    await upsertRowSet(transaction, changes);
+    return changes;
+  }
+  if (result.code !== 'case_not_found') {
+    throw new CatalogueError(result.code);
+  }
+  if (mutation.type.startsWith('case.')) {
+    throw new CatalogueError('case_forbidden');
+  }
+  // A sync removed the case while the camera or an editor was open. The server still accepts this.
+  return createEmptyRowSet();
+}
+
+/** Returns the outbox entry, with its new content, if `mutation` extends a save never sent. */
+async function coalesceSave(transaction: SqlExecutor, mutation: Mutation) {
+  if (mutation.type !== 'report.save') {
+    return null;
+  }
+  const entries = await listUnconfirmedEntries(transaction, [mutation.payload.caseId]);
+  const lastEntry = entries.filter(entry => entry.mutation.type.startsWith('report.')).at(-1);
+  if (lastEntry?.state !== 'pending') {
+    return null;
+  }
+  const lastSave = lastEntry.mutation;
+  if (lastSave.type !== 'report.save' || lastSave.id !== mutation.payload.baseRevision) {
+    return null;
+  }
+  const payload = {
+    ...mutation.payload,
+    id: lastSave.payload.id,
+    baseRevision: lastSave.payload.baseRevision,
+    aiAssisted: lastSave.payload.aiAssisted || mutation.payload.aiAssisted,
+  };
+  return { sequence: lastEntry.sequence, mutation: { ...mutation, id: lastSave.id, payload } };
+}
+
+export function createMutationWriter({
+  store,
+  createUuid,
+  requestSync,
+}: MutationWriterOptions): MutationWriter {
+  async function queueMutation(
+    transaction: SqlExecutor,
+    type: MutationType,
+    payload: unknown,
+  ): Promise<QueuedMutation> {
+    const parsed = mutationSchema.safeParse({
+      id: createUuid(),
+      type,
+      occurredAt: getLocalTimestamp(),
+      payload,
+    });
+    if (!parsed.success) {
+      throw new CatalogueError('invalid_request', describeValidationError(parsed.error));
+    }
+    const coalesced = await coalesceSave(transaction, parsed.data);
+    const mutationId = coalesced?.mutation.id ?? parsed.data.id;
+    const changes = await applyLocally(transaction, store.memberId, {
+      ...parsed.data,
+      id: mutationId,
+    });
+    if (coalesced) {
+      await replaceOutboxEntry(transaction, coalesced.sequence, coalesced.mutation);
+    } else {
+      await insertOutboxEntry(transaction, parsed.data);
+    }
+    return { mutationId, changes };
+  }
+
+  return {
+    async commitMutation(type, payload) {
+      const queued = await store.runWrite(transaction => queueMutation(transaction, type, payload));
+      // Autosaves wait for the periodic sync, so that they coalesce.
+      if (type !== 'report.save') {
+        requestSync();
+      }
+      return queued;
+    },
+    async commitMutations(callback) {
+      const result = await store.runWrite(transaction =>
+        callback((type, payload) => queueMutation(transaction, type, payload), transaction),
+      );
+      requestSync();
+      return result;
+    },
+  };
+}

@@ -1,0 +1,103 @@
+import {
+  isMissingDependency,
+  MAX_PUSH_MUTATION_COUNT,
+  type MutationResult,
+} from '@jurat/domain/api/sync';
+import type { ApiClient } from '../../api/apiClient';
+import { pushMutations } from '../../api/syncApi';
+import {
+  listRejectedEntries,
+  listSendableEntries,
+  updateOutboxStates,
+  type OutboxEntry,
+  type OutboxStateChange,
+} from '../../database/outbox';
+import type { SqlExecutor } from '../../platform/sqlite';
+import type { LocalStore } from '../localStore';
+import { dependsOnMutation } from './mutationDependencies';
+import { rebuildCases } from './rebuildCases';
+
+/** Small enough to be sent within the request timeout on a weak connection. */
+const TARGET_BATCH_BYTES = 256 * 1024;
+
+interface Batch {
+  entries: OutboxEntry[];
+  /** The last entry considered, whether it was included or held back. */
+  lastSequence: number;
+}
+
+/** Selects the next entries and marks them as sent. Returns `null` when none is left. */
+async function takeBatch(transaction: SqlExecutor, afterSequence: number): Promise<Batch | null> {
+  const candidates = await listSendableEntries(transaction, afterSequence, MAX_PUSH_MUTATION_COUNT);
+  if (candidates.length === 0) {
+    return null;
+  }
+  const rejectedEntries = await listRejectedEntries(transaction);
+  const batch: Batch = { entries: [], lastSequence: afterSequence };
+  let batchBytes = 0;
+  for (const entry of candidates) {
+    if (batchBytes > 0 && batchBytes + entry.sizeBytes > TARGET_BATCH_BYTES) {
+      break;
+    }
+    batch.lastSequence = entry.sequence;
+    const isBlocked = rejectedEntries.some(
+      rejected =>
+        rejected.sequence < entry.sequence && dependsOnMutation(entry.mutation, rejected.mutation),
+    );
+    if (!isBlocked) {
+      batch.entries.push(entry);
+      batchBytes += entry.sizeBytes;
+    }
+  }
+  await updateOutboxStates(
+    transaction,
+    batch.entries.map(({ sequence }) => ({ sequence, state: 'sent' })),
+  );
+  return batch;
+}
+
+function getStateChange({ sequence }: OutboxEntry, result?: MutationResult): OutboxStateChange {
+  if (!result) {
+    return { sequence, state: 'sent' };
+  }
+  if (result.outcome !== 'rejected') {
+    return { sequence, state: 'acknowledged' };
+  }
+  return {
+    sequence,
+    state: isMissingDependency(result.error?.code) ? 'sent' : 'rejected',
+    errorCode: result.error?.code,
+    errorMessage: result.error?.message,
+  };
+}
+
+async function sendBatch(store: LocalStore, api: ApiClient, entries: OutboxEntry[]): Promise<void> {
+  const mutations = entries.map(entry => entry.mutation);
+  const { results } = await pushMutations(api, mutations);
+  const resultsById = new Map(results.map(result => [result.id, result]));
+  const stateChanges = entries.map(entry =>
+    getStateChange(entry, resultsById.get(entry.mutation.id)),
+  );
+  const rejectedCaseIds = entries
+    .filter(entry => resultsById.get(entry.mutation.id)?.outcome === 'rejected')
+    .map(entry => entry.caseId);
+
+  await store.runWrite(async transaction => {
+    await updateOutboxStates(transaction, stateChanges);
+    await rebuildCases(transaction, store.memberId, rejectedCaseIds);
+  });
+}
+
+/** Sends each queued mutation once, in order. If a request fails, its mutations stay queued. */
+export async function pushOutbox(store: LocalStore, api: ApiClient): Promise<void> {
+  const takeBatchAfter = (sequence: number) =>
+    store.database.runTransaction(transaction => takeBatch(transaction, sequence));
+
+  let batch = await takeBatchAfter(0);
+  while (batch) {
+    if (batch.entries.length > 0) {
+      await sendBatch(store, api, batch.entries);
+    }
+    batch = await takeBatchAfter(batch.lastSequence);
+  }
+}
