@@ -1,0 +1,99 @@
+import { MAX_PULL_ROW_COUNT } from '@jurat/domain/api/sync';
+import { CatalogueError } from '@jurat/domain/errors';
+import type { Member } from '@jurat/domain/model/firm';
+import { describeValidationError } from '@jurat/domain/validation/messages';
+import type { Request } from 'express';
+import type { z } from 'zod';
+import { listVisibleCaseIds, type FakeFirm } from './fakeFirm';
+
+export interface FakeUser {
+  id: string;
+  email: string;
+  password: string;
+  displayName: string;
+}
+
+export interface FakeSession {
+  user: FakeUser;
+  accessTokens: string[];
+  /** The last token used, which stays valid until its successor is used, and that successor. */
+  refreshTokens: string[];
+  isRevoked: boolean;
+}
+
+export interface FakeState {
+  users: FakeUser[];
+  sessions: FakeSession[];
+  firms: FakeFirm[];
+  pullPageSize: number;
+  /** `null` while the clock follows the system's. */
+  fixedTime: Date | null;
+}
+
+export function createFakeState(): FakeState {
+  return { users: [], sessions: [], firms: [], pullPageSize: MAX_PULL_ROW_COUNT, fixedTime: null };
+}
+
+export function getTimestamp(state: FakeState): string {
+  return (state.fixedTime ?? new Date()).toISOString();
+}
+
+export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown) {
+  const parsed = schema.safeParse(input);
+  if (!parsed.success) {
+    throw new CatalogueError('invalid_request', describeValidationError(parsed.error));
+  }
+  return parsed.data;
+}
+
+export function requireLiveSession(session: FakeSession | undefined): FakeSession {
+  if (!session) {
+    throw new CatalogueError('unauthenticated');
+  }
+  if (session.isRevoked) {
+    throw new CatalogueError('device_revoked');
+  }
+  return session;
+}
+
+export function requireSession(state: FakeState, request: Request): FakeSession {
+  const token = request.get('Authorization')?.replace('Bearer ', '') ?? '';
+  return requireLiveSession(state.sessions.find(session => session.accessTokens.includes(token)));
+}
+
+export interface FakeMembership {
+  fakeFirm: FakeFirm;
+  actor: Member;
+}
+
+/** Returns `undefined` before the user has joined a firm. Throws for a deactivated member. */
+export function findMembership(state: FakeState, request: Request): FakeMembership | undefined {
+  const { user } = requireSession(state, request);
+  const membership = state.firms
+    .flatMap(fakeFirm => fakeFirm.members.map(actor => ({ fakeFirm, actor })))
+    .find(({ actor }) => actor.userId === user.id);
+  if (membership && !membership.actor.active) {
+    throw new CatalogueError('member_deactivated');
+  }
+  return membership;
+}
+
+export function requireMembership(state: FakeState, request: Request): FakeMembership {
+  const membership = findMembership(state, request);
+  if (!membership) {
+    throw new CatalogueError('firm_required');
+  }
+  return membership;
+}
+
+export function assertAdmin(actor: Member): void {
+  if (actor.role !== 'admin') {
+    throw new CatalogueError('role_forbidden');
+  }
+}
+
+export function assertCaseVisible({ fakeFirm, actor }: FakeMembership, caseId: string): void {
+  if (!listVisibleCaseIds(fakeFirm, actor).includes(caseId)) {
+    throw new CatalogueError('not_found');
+  }
+}
