@@ -1,8 +1,19 @@
 const { nodeSettings } = require('./nodeSettings');
 
+/** Jest loads CommonJS, so Babel converts the packages that are published only as ES modules. */
+const ESM_PACKAGES = [
+  'file-type',
+  'strtok3',
+  'token-types',
+  'uint8array-extras',
+  '@tokenizer',
+  '@borewit',
+];
+
 /** Tests that need the real server and PostgreSQL. */
 exports.serverProject = {
   ...nodeSettings,
   displayName: 'server',
+  transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
   testMatch: ['<rootDir>/{server,test,dev}/**/*.test.ts'],
 };
