@@ -1,0 +1,86 @@
+import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import { tmpdir } from 'node:os';
+import { text } from 'node:stream/consumers';
+import { createS3Storage } from './s3Storage';
+import { withTemporaryFile } from './temporaryFiles';
+
+const handleRequest = jest.fn();
+const stubServer = createServer(async (request, response) => {
+  const { method, url, headers } = request;
+  const { status, body } = handleRequest({ method, url, headers, body: await text(request) });
+  response.writeHead(status, { 'Content-Length': body.length, Connection: 'close' }).end(body);
+});
+let storage;
+
+beforeAll(async () => {
+  // The SDK warns about each failed streaming request.
+  jest.spyOn(console, 'warn').mockImplementation();
+  await once(stubServer.listen(0, '127.0.0.1'), 'listening');
+  const settings = {
+    endpoint: `http://127.0.0.1:${stubServer.address().port}`,
+    region: 'us-east-1',
+    bucket: 'evidence',
+    accessKeyId: 'test-key',
+    secretAccessKey: 'test-secret',
+  };
+  storage = createS3Storage(settings, tmpdir());
+});
+
+afterAll(() => once(stubServer.close(), 'close'));
+
+function storeText(key, content) {
+  return withTemporaryFile(storage, async temporaryPath => {
+    await writeFile(temporaryPath, content);
+    await storage.storeFile(key, temporaryPath);
+  });
+}
+
+function respondWithError(status, code) {
+  handleRequest.mockReturnValue({ status, body: `<Error><Code>${code}</Code></Error>` });
+}
+
+it('puts a file in the configured bucket with the configured credentials', async () => {
+  handleRequest.mockReturnValue({ status: 200, body: '' });
+
+  await storeText('firm/file', 'content');
+
+  expect(handleRequest).toHaveBeenLastCalledWith({
+    method: 'PUT',
+    url: expect.stringMatching('^/evidence/firm/file'),
+    headers: expect.objectContaining({
+      authorization: expect.stringContaining('Credential=test-key/'),
+    }),
+    body: 'content',
+  });
+});
+
+it('returns an object with its size', async () => {
+  handleRequest.mockReturnValue({ status: 200, body: 'content' });
+
+  const file = await storage.openFile('firm/file');
+
+  expect(file.sizeBytes).toBe(7);
+  expect(await text(file.stream)).toBe('content');
+});
+
+it('returns null for an unknown key', async () => {
+  respondWithError(404, 'NoSuchKey');
+
+  expect(await storage.openFile('firm/unknown')).toBeNull();
+});
+
+it('does not report a missing bucket as a missing file', async () => {
+  respondWithError(404, 'NoSuchBucket');
+
+  await expect(storage.openFile('firm/file')).rejects.toMatchObject({ name: 'NoSuchBucket' });
+});
+
+it('reports a full store', async () => {
+  respondWithError(507, 'InsufficientStorage');
+
+  await expect(storeText('firm/file', 'content')).rejects.toMatchObject({
+    code: 'server_storage_full',
+  });
+});
