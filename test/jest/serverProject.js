@@ -16,4 +16,6 @@ exports.serverProject = {
   displayName: 'server',
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
   testMatch: ['<rootDir>/{server,test,dev}/**/*.test.ts'],
+  globalSetup: '<rootDir>/test/helpers/databaseGlobalSetup.ts',
+  globalTeardown: '<rootDir>/test/helpers/databaseGlobalTeardown.ts',
 };

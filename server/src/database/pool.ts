@@ -1,0 +1,47 @@
+import { Pool, TypeOverrides, types, type QueryResult, type QueryResultRow } from 'pg';
+import type { Logger } from 'pino';
+
+/** The pool, or the client of a transaction. */
+export type Queryable = Pick<Pool, 'query'>;
+
+const CONNECTION_TIMEOUT_MS = 15_000;
+/** Releases a firm's lock when the instance that holds it has become unreachable. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+
+/** Reads columns as the domain's row types hold them: dates as strings and `bigint` as a number. */
+function createTypeParsers(): TypeOverrides {
+  const { DATE, INT8, TIMESTAMPTZ } = types.builtins;
+  const parseTimestamp = types.getTypeParser(TIMESTAMPTZ);
+  const parsers = new TypeOverrides();
+  parsers.setTypeParser(TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
+  parsers.setTypeParser(DATE, text => text);
+  parsers.setTypeParser(INT8, Number);
+  return parsers;
+}
+
+export function createPool(databaseUrl: string, logger: Logger): Pool {
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+    types: createTypeParsers(),
+  });
+  // A lost connection emits 'error' on the pool while idle, and on the client while checked out.
+  // Without a listener either would end the process. The pool replaces the connection itself.
+  const logConnectionError = (error: Error) =>
+    logger.warn({ err: error }, 'Database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('acquire', client => client.on('error', logConnectionError));
+  pool.on('release', (_error, client) => client.off('error', logConnectionError));
+  return pool;
+}
+
+/** Returns the row of a query that always has one. */
+export function getOnlyRow<Row extends QueryResultRow>({ rows, command }: QueryResult<Row>): Row {
+  const [row] = rows;
+  if (!row) {
+    throw new Error(`${command} returned no row; expected exactly one`);
+  }
+  return row;
+}

@@ -1,0 +1,17 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { RateLimits } from './services/rateLimiter';
+
+/** What every service needs. */
+export interface ServiceDependencies {
+  pool: Pool;
+  /** The only source of business time: no query uses the database's clock. */
+  getCurrentTime(): Date;
+}
+
+export interface AppDependencies extends ServiceDependencies {
+  logger: Logger;
+  /** `Infinity` for no limit. */
+  maxFirmCount: number;
+  rateLimits: RateLimits;
+}

@@ -1,0 +1,28 @@
+import type { Queryable } from '../database/pool';
+
+/** Returns 0 if the firm has issued no reference in `year`. */
+export async function getLastReferenceNumber(
+  database: Queryable,
+  firmId: string,
+  year: number,
+): Promise<number> {
+  const { rows } = await database.query<{ lastNumber: number }>(
+    'SELECT last_number AS "lastNumber" FROM reference_counters WHERE firm_id = $1 AND year = $2',
+    [firmId, year],
+  );
+  return rows[0]?.lastNumber ?? 0;
+}
+
+export async function setLastReferenceNumber(
+  database: Queryable,
+  firmId: string,
+  year: number,
+  lastNumber: number,
+): Promise<void> {
+  await database.query(
+    `INSERT INTO reference_counters (firm_id, year, last_number)
+     VALUES ($1, $2, $3)
+     ON CONFLICT (firm_id, year) DO UPDATE SET last_number = excluded.last_number`,
+    [firmId, year, lastNumber],
+  );
+}

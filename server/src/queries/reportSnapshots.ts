@@ -1,0 +1,16 @@
+import type { StoredSnapshot } from '@jurat/domain/sync/pushState';
+import type { Queryable } from '../database/pool';
+
+export async function insertReportSnapshots(
+  database: Queryable,
+  firmId: string,
+  snapshots: StoredSnapshot[],
+): Promise<void> {
+  await database.query(
+    `INSERT INTO report_snapshots (firm_id, report_id, snapshot_json, snapshot_sha256)
+     SELECT $1, * FROM json_to_recordset($2) AS input (
+       "reportId" uuid, "snapshotJson" text, "snapshotSha256" text
+     )`,
+    [firmId, JSON.stringify(snapshots)],
+  );
+}

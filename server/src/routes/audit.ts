@@ -1,0 +1,31 @@
+import { recordExportSchema } from '@jurat/domain/api/audit';
+import { idSchema } from '@jurat/domain/validation/values';
+import { Router } from 'express';
+import { z } from 'zod';
+import type { AppDependencies } from '../dependencies';
+import { getMember } from '../middleware/authentication';
+import { readAuditPage, recordExport } from '../services/audit';
+import { parseInput } from './parseInput';
+
+const auditQuerySchema = z.object({
+  caseId: idSchema.optional(),
+  cursor: z.coerce.number().pipe(z.int32().min(1)).optional(),
+});
+
+export function createAuditRouter(dependencies: AppDependencies): Router {
+  const router = Router();
+
+  router.get('/audit', async (request, response) => {
+    const member = getMember(request);
+    const { caseId, cursor } = parseInput(auditQuerySchema, request.query);
+    response.json(await readAuditPage(dependencies, member, { caseId, beforeIndex: cursor }));
+  });
+
+  router.post('/audit', async (request, response) => {
+    const member = getMember(request);
+    await recordExport(dependencies, member, parseInput(recordExportSchema, request.body));
+    response.json({});
+  });
+
+  return router;
+}

@@ -1,0 +1,45 @@
+import { loginSchema, refreshSchema, signUpSchema } from '@jurat/domain/api/account';
+import { json, Router } from 'express';
+import type { AppDependencies } from '../dependencies';
+import { getBearerToken } from '../middleware/authentication';
+import { logIn, signUp } from '../services/accounts';
+import { createRateLimiter } from '../services/rateLimiter';
+import { endSession, refreshSession } from '../services/sessions';
+import { parseInput } from './parseInput';
+
+const MAX_BODY_BYTES = 16 * 1024;
+
+export function createAuthRouter(dependencies: AppDependencies): Router {
+  const signUpLimiter = createRateLimiter(dependencies, 'signUpsPerIp');
+  const accountLimiter = createRateLimiter(dependencies, 'failedLoginsPerAccountAndIp');
+  const ipLimiter = createRateLimiter(dependencies, 'failedLoginsPerIp');
+  const router = Router();
+  router.use('/auth', json({ limit: MAX_BODY_BYTES }));
+
+  router.post('/auth/signup', async (request, response) => {
+    const input = parseInput(signUpSchema, request.body);
+    await signUpLimiter.countAttempt([request.ip]);
+    response.json(await signUp(dependencies, input));
+  });
+
+  router.post('/auth/login', async (request, response) => {
+    const input = parseInput(loginSchema, request.body);
+    // The account's limit comes first, so that one person cannot use up their office's attempts.
+    const tokens = await accountLimiter.limitFailures([input.email, request.ip], () =>
+      ipLimiter.limitFailures([request.ip], () => logIn(dependencies, input)),
+    );
+    response.json(tokens);
+  });
+
+  router.post('/auth/refresh', async (request, response) => {
+    const { refreshToken } = parseInput(refreshSchema, request.body);
+    response.json(await refreshSession(dependencies, refreshToken));
+  });
+
+  router.post('/auth/logout', async (request, response) => {
+    await endSession(dependencies, getBearerToken(request));
+    response.json({});
+  });
+
+  return router;
+}

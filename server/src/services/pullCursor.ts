@@ -1,0 +1,34 @@
+import { idSchema } from '@jurat/domain/validation/values';
+import { z } from 'zod';
+import type { MemberSyncState } from '../queries/members';
+
+const counterSchema = z.coerce.number<string>().int().min(0);
+
+/** Decodes what `encodePullCursor` returns. */
+export const pullCursorSchema = z
+  .string()
+  .transform(text => Buffer.from(text, 'base64url').toString().split(':'))
+  .pipe(z.tuple([idSchema, idSchema, counterSchema, counterSchema], 'Expected a pull cursor'))
+  .transform(([memberId, restoreEpoch, scopeEpoch, changeSeq]) => ({
+    memberId,
+    restoreEpoch,
+    scopeEpoch,
+    changeSeq,
+  }));
+
+export type PullCursor = z.output<typeof pullCursorSchema>;
+
+export function encodePullCursor(syncState: MemberSyncState, changeSeq: number): string {
+  const fields = [syncState.member.id, syncState.restoreEpoch, syncState.scopeEpoch, changeSeq];
+  return Buffer.from(fields.join(':')).toString('base64url');
+}
+
+/** Whether the changes after `cursor` are all that its holder lacks. */
+export function canResumeFromCursor(cursor: PullCursor, syncState: MemberSyncState): boolean {
+  return (
+    cursor.memberId === syncState.member.id &&
+    cursor.restoreEpoch === syncState.restoreEpoch &&
+    cursor.scopeEpoch === syncState.scopeEpoch &&
+    cursor.changeSeq <= syncState.lastChangeSeq
+  );
+}

@@ -1,0 +1,73 @@
+import { CatalogueError } from '@jurat/domain/errors';
+import type { Pool } from 'pg';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { computeSha256 } from '../sha256';
+
+/** The limits per IP address allow for a whole office behind one. */
+export const DEFAULT_RATE_LIMITS = {
+  signUpsPerIp: { maxAttemptCount: 200, windowSeconds: 60 * 60 },
+  failedLoginsPerAccountAndIp: { maxAttemptCount: 10, windowSeconds: 15 * 60 },
+  failedLoginsPerIp: { maxAttemptCount: 200, windowSeconds: 15 * 60 },
+  failedJoinsPerAccount: { maxAttemptCount: 10, windowSeconds: 15 * 60 },
+  failedJoinsPerIp: { maxAttemptCount: 200, windowSeconds: 15 * 60 },
+};
+
+export type RateLimits = typeof DEFAULT_RATE_LIMITS;
+
+/** The values that together identify who is limited, such as an e-mail and an IP address. */
+type KeyParts = (string | undefined)[];
+
+export class RateLimitError extends CatalogueError {
+  readonly retryAfterSeconds: number;
+
+  constructor(retryAfterSeconds: number) {
+    super('rate_limited');
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}
+
+/** Keeps e-mail and IP addresses out of the table. */
+function hashKey(keyParts: KeyParts): string {
+  return computeSha256(JSON.stringify(keyParts));
+}
+
+/** Counts attempts in PostgreSQL, so that every instance of the server shares the limit. */
+export function createRateLimiter(
+  { pool, rateLimits }: { pool: Pool; rateLimits: RateLimits },
+  limitName: keyof RateLimits,
+) {
+  const store = new RateLimiterPostgres({
+    storeClient: pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    keyPrefix: limitName,
+    points: rateLimits[limitName].maxAttemptCount,
+    duration: rateLimits[limitName].windowSeconds,
+  });
+
+  /** Throws `rate_limited` if this attempt exceeds the limit. */
+  async function countAttempt(keyParts: KeyParts): Promise<void> {
+    try {
+      await store.consume(hashKey(keyParts));
+    } catch (error) {
+      if (error instanceof RateLimiterRes) {
+        throw new RateLimitError(Math.ceil(error.msBeforeNext / 1000));
+      }
+      throw error;
+    }
+  }
+
+  /** Counts `attempt` first and refunds it on success, so that concurrent guesses all count. */
+  async function limitFailures<Result>(
+    keyParts: KeyParts,
+    attempt: () => Promise<Result>,
+  ): Promise<Result> {
+    await countAttempt(keyParts);
+    const result = await attempt();
+    await store.reward(hashKey(keyParts));
+    return result;
+  }
+
+  return { countAttempt, limitFailures };
+}

@@ -1,0 +1,62 @@
+import { randomBytes } from 'node:crypto';
+import { userInfo } from 'node:os';
+import { Client, escapeIdentifier } from 'pg';
+
+export interface TestDatabase {
+  url: string;
+  drop(): Promise<void>;
+}
+
+/** Returns the URL of `databaseName` on the PostgreSQL server that DATABASE_URL names. */
+export function getDatabaseUrl(databaseName: string): string {
+  const url = new URL(process.env.DATABASE_URL || 'postgres://localhost:5432');
+  // pg's own default is $USER, which can be unset.
+  url.username ||= process.env.PGUSER ?? userInfo().username;
+  url.pathname = databaseName;
+  return url.href;
+}
+
+async function runMaintenanceQuery(text: string, values: unknown[] = []) {
+  const client = new Client(getDatabaseUrl('postgres'));
+  await client.connect();
+  try {
+    return await client.query(text, values);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Creates a database whose name is `namePrefix` and a random suffix, and returns that name. */
+export async function createDatabase(namePrefix: string, templateName: string): Promise<string> {
+  const databaseName = `${namePrefix}_${randomBytes(6).toString('hex')}`;
+  await runMaintenanceQuery(
+    `CREATE DATABASE ${escapeIdentifier(databaseName)}
+     TEMPLATE ${escapeIdentifier(templateName)} ENCODING 'UTF8'`,
+  );
+  return databaseName;
+}
+
+export async function dropDatabases(namePrefix: string): Promise<void> {
+  const { rows } = await runMaintenanceQuery(
+    'SELECT datname FROM pg_database WHERE starts_with(datname, $1)',
+    [namePrefix],
+  );
+  for (const { datname } of rows) {
+    await runMaintenanceQuery(`DROP DATABASE ${escapeIdentifier(datname)} WITH (FORCE)`);
+  }
+}
+
+/** The name of this run's migrated template, which also prefixes the names of its other databases. */
+export function getTemplateName(): string {
+  const templateName = process.env.TEST_TEMPLATE_DATABASE;
+  if (!templateName) {
+    throw new Error('TEST_TEMPLATE_DATABASE is unset: run this test in the Jest project "server"');
+  }
+  return templateName;
+}
+
+/** Creates a migrated database, or an empty one from the template "template0". */
+export async function createTestDatabase(templateName = getTemplateName()): Promise<TestDatabase> {
+  const databaseName = await createDatabase(getTemplateName(), templateName);
+  return { url: getDatabaseUrl(databaseName), drop: () => dropDatabases(databaseName) };
+}

@@ -1,0 +1,68 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import type { Pool } from 'pg';
+import { createApp } from '../../server/src/app';
+import { createPool } from '../../server/src/database/pool';
+import type { AppDependencies } from '../../server/src/dependencies';
+import { createLogger } from '../../server/src/logger';
+import { DEFAULT_RATE_LIMITS, type RateLimits } from '../../server/src/services/rateLimiter';
+import { createTestDatabase } from './databaseServer';
+
+/** Pass another test server's `pool` to start a second instance on its database. */
+interface DependencyOverrides extends Partial<Omit<AppDependencies, 'rateLimits'>> {
+  rateLimits?: Partial<RateLimits>;
+}
+
+export interface TestServer {
+  url: string;
+  databaseUrl: string;
+  pool: Pool;
+  logLines: string[];
+  getCurrentTime(): Date;
+  /** Stops the server's clock at `time`; `null` returns it to the system's. */
+  setCurrentTime(time: Date | string | null): void;
+  close(): Promise<void>;
+}
+
+/** A test file signs up more users than an office does. */
+const TEST_RATE_LIMITS = {
+  ...DEFAULT_RATE_LIMITS,
+  signUpsPerIp: { maxAttemptCount: 100_000, windowSeconds: 60 },
+};
+
+/** Starts the real server on an ephemeral port, with a database of its own. */
+export async function startTestServer(overrides: DependencyOverrides = {}): Promise<TestServer> {
+  const database = await createTestDatabase();
+  const logLines: string[] = [];
+  const logger = createLogger('info', { write: line => logLines.push(line) });
+  const pool = createPool(database.url, logger);
+  let fixedTime: Date | string | null = null;
+
+  const dependencies: AppDependencies = {
+    pool,
+    logger,
+    getCurrentTime: () => new Date(fixedTime ?? Date.now()),
+    maxFirmCount: Infinity,
+    ...overrides,
+    rateLimits: { ...TEST_RATE_LIMITS, ...overrides.rateLimits },
+  };
+  const server = createApp(dependencies).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    databaseUrl: database.url,
+    pool: dependencies.pool,
+    logLines,
+    getCurrentTime: dependencies.getCurrentTime,
+    setCurrentTime(time) {
+      fixedTime = time;
+    },
+    async close() {
+      server.close();
+      server.closeAllConnections();
+      await pool.end();
+      await database.drop();
+    },
+  };
+}
