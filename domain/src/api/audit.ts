@@ -15,7 +15,13 @@ export const recordExportSchema = z.object({
 
 export type RecordExportRequest = z.input<typeof recordExportSchema>;
 
-/** The response of `GET /audit`. */
+/** The query of `GET /audit`. `cursor` is that of the previous page, and asks for older events. */
+export const auditQuerySchema = z.object({
+  caseId: idSchema.optional(),
+  cursor: z.coerce.number().pipe(z.int32().min(1)).optional(),
+});
+
+/** The response of `GET /audit`, newest event first. */
 export interface AuditPage {
   auditEvents: AuditEvent[];
   cursor: string;

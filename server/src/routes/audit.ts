@@ -1,16 +1,9 @@
-import { recordExportSchema } from '@jurat/domain/api/audit';
-import { idSchema } from '@jurat/domain/validation/values';
+import { auditQuerySchema, recordExportSchema } from '@jurat/domain/api/audit';
 import { Router } from 'express';
-import { z } from 'zod';
 import type { AppDependencies } from '../dependencies';
 import { getMember } from '../middleware/authentication';
 import { readAuditPage, recordExport } from '../services/audit';
 import { parseInput } from './parseInput';
-
-const auditQuerySchema = z.object({
-  caseId: idSchema.optional(),
-  cursor: z.coerce.number().pipe(z.int32().min(1)).optional(),
-});
 
 export function createAuditRouter(dependencies: AppDependencies): Router {
   const router = Router();
