@@ -12,6 +12,7 @@ import { createAuditRouter } from './routes/audit';
 import { createAuthRouter } from './routes/auth';
 import { createFirmsRouter } from './routes/firms';
 import { createHealthRouter } from './routes/health';
+import { createMediaRouter } from './routes/media';
 import { createMembersRouter } from './routes/members';
 import { createSyncRouter } from './routes/sync';
 
@@ -46,6 +47,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(createFirmsRouter(dependencies));
   app.use(createMembersRouter(dependencies));
   app.use(createAuditRouter(dependencies));
+  app.use(createMediaRouter(dependencies));
 
   app.use(rejectUnknownRoute);
   app.use(handleError);

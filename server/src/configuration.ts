@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { storageSettingsSchema } from './storage/storageSettings';
 
 const configurationSchema = z.object({
   DATABASE_URL: z
@@ -7,6 +8,7 @@ const configurationSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   MAX_FIRM_COUNT: z.coerce.number().int().min(1).default(1),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  ...storageSettingsSchema.shape,
 });
 
 export type Configuration = z.output<typeof configurationSchema>;

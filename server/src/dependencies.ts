@@ -1,6 +1,7 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { RateLimits } from './services/rateLimiter';
+import type { MediaStorage } from './storage/mediaStorage';
 
 /** What every service needs. */
 export interface ServiceDependencies {
@@ -14,4 +15,5 @@ export interface AppDependencies extends ServiceDependencies {
   /** `Infinity` for no limit. */
   maxFirmCount: number;
   rateLimits: RateLimits;
+  mediaStorage: MediaStorage;
 }

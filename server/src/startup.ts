@@ -7,6 +7,7 @@ import { createPool } from './database/pool';
 import type { AppDependencies } from './dependencies';
 import { createLogger } from './logger';
 import { DEFAULT_RATE_LIMITS } from './services/rateLimiter';
+import { initializeMediaStorage } from './storage/storageSettings';
 
 /** Migrates the database and builds the dependencies that `configuration` describes. */
 export async function createDependencies(configuration: Configuration): Promise<AppDependencies> {
@@ -18,6 +19,7 @@ export async function createDependencies(configuration: Configuration): Promise<
     getCurrentTime: () => new Date(),
     maxFirmCount: configuration.MAX_FIRM_COUNT,
     rateLimits: DEFAULT_RATE_LIMITS,
+    mediaStorage: await initializeMediaStorage(configuration),
   };
 }
 

@@ -1,11 +1,15 @@
 import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import type { Pool } from 'pg';
 import { createApp } from '../../server/src/app';
 import { createPool } from '../../server/src/database/pool';
 import type { AppDependencies } from '../../server/src/dependencies';
 import { createLogger } from '../../server/src/logger';
 import { DEFAULT_RATE_LIMITS, type RateLimits } from '../../server/src/services/rateLimiter';
+import { createDirectoryStorage } from '../../server/src/storage/directoryStorage';
 import { createTestDatabase } from './databaseServer';
 
 /** Pass another test server's `pool` to start a second instance on its database. */
@@ -17,6 +21,7 @@ export interface TestServer {
   url: string;
   databaseUrl: string;
   pool: Pool;
+  dependencies: AppDependencies;
   logLines: string[];
   getCurrentTime(): Date;
   /** Stops the server's clock at `time`; `null` returns it to the system's. */
@@ -36,6 +41,7 @@ export async function startTestServer(overrides: DependencyOverrides = {}): Prom
   const logLines: string[] = [];
   const logger = createLogger('info', { write: line => logLines.push(line) });
   const pool = createPool(database.url, logger);
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'jurat-media-'));
   let fixedTime: Date | string | null = null;
 
   const dependencies: AppDependencies = {
@@ -43,6 +49,7 @@ export async function startTestServer(overrides: DependencyOverrides = {}): Prom
     logger,
     getCurrentTime: () => new Date(fixedTime ?? Date.now()),
     maxFirmCount: Infinity,
+    mediaStorage: createDirectoryStorage(mediaDirectory),
     ...overrides,
     rateLimits: { ...TEST_RATE_LIMITS, ...overrides.rateLimits },
   };
@@ -53,6 +60,7 @@ export async function startTestServer(overrides: DependencyOverrides = {}): Prom
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     databaseUrl: database.url,
     pool: dependencies.pool,
+    dependencies,
     logLines,
     getCurrentTime: dependencies.getCurrentTime,
     setCurrentTime(time) {
@@ -63,6 +71,7 @@ export async function startTestServer(overrides: DependencyOverrides = {}): Prom
       server.closeAllConnections();
       await pool.end();
       await database.drop();
+      await rm(mediaDirectory, { recursive: true });
     },
   };
 }

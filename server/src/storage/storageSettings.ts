@@ -1,0 +1,59 @@
+import { access, constants } from 'node:fs/promises';
+import { z } from 'zod';
+import { createDirectoryStorage } from './directoryStorage';
+import type { MediaStorage } from './mediaStorage';
+import { createS3Storage, type S3Settings } from './s3Storage';
+import { removeAbandonedFiles } from './temporaryFiles';
+
+export const storageSettingsSchema = z.object({
+  /** Holds the media files; with an S3 store, only the uploads in progress. */
+  MEDIA_DIRECTORY: z.string().optional(),
+  S3_ENDPOINT: z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }).optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  S3_REGION: z.string().optional(),
+});
+
+type StorageSettings = z.output<typeof storageSettingsSchema>;
+
+/** Throws for partial settings, which would otherwise put files where no backup expects them. */
+function readS3Settings(settings: StorageSettings): S3Settings | null {
+  const {
+    S3_ENDPOINT: endpoint,
+    S3_BUCKET: bucket,
+    S3_ACCESS_KEY_ID: accessKeyId,
+    S3_SECRET_ACCESS_KEY: secretAccessKey,
+    // Only part of the request signature. Most self-hosted stores expect this default.
+    S3_REGION: region = 'us-east-1',
+  } = settings;
+  if (endpoint && bucket && accessKeyId && secretAccessKey) {
+    return { endpoint, region, bucket, accessKeyId, secretAccessKey };
+  }
+  if (endpoint || bucket || accessKeyId || secretAccessKey) {
+    throw new Error(
+      'S3_ENDPOINT, S3_BUCKET, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY must be set together',
+    );
+  }
+  return null;
+}
+
+/** Builds the storage that `settings` describe, and prepares its temporary directory. */
+export async function initializeMediaStorage(settings: StorageSettings): Promise<MediaStorage> {
+  const mediaDirectory = settings.MEDIA_DIRECTORY;
+  if (!mediaDirectory) {
+    throw new Error('MEDIA_DIRECTORY is required');
+  }
+  const s3Settings = readS3Settings(settings);
+  const storage = s3Settings
+    ? createS3Storage(s3Settings, mediaDirectory)
+    : createDirectoryStorage(mediaDirectory);
+  try {
+    await removeAbandonedFiles(storage);
+    await access(mediaDirectory, constants.W_OK);
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    throw new Error(`MEDIA_DIRECTORY is not writable: ${mediaDirectory} (${code})`);
+  }
+  return storage;
+}
