@@ -1,7 +1,5 @@
 // What the preview and the development API agree on.
 
-export const DEFAULT_API_PORT = 3000;
-
 /** Vite forwards this path to the API, so that the server needs no CORS headers. */
 export const API_PROXY_PATH = '/api';
 

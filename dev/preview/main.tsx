@@ -1,7 +1,8 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { createRuntime } from '../../src/services/runtime';
-import { DEVICE_READY_MESSAGE } from './device/deviceControls';
+import type { SessionManager } from '../../src/services/session/sessionManager';
+import { DEVICE_READY_MESSAGE, type Credentials } from './device/deviceControls';
 import { getDeviceState, subscribeToDeviceState, updateDeviceState } from './device/deviceState';
 import { SystemOverlay } from './device/SystemOverlay';
 import { runBackgroundTask } from './platform/backgroundTasks';
@@ -9,9 +10,23 @@ import { createBrowserPlatform } from './platform/createBrowserPlatform';
 import { pressNotification } from './platform/notifications';
 import { setPermission } from './platform/permissions';
 
+async function switchAccount(sessionManager: SessionManager, credentials: Credentials) {
+  await sessionManager.start();
+  if (sessionManager.state.getState().status !== 'signed_out') {
+    await sessionManager.signOut();
+  }
+  await sessionManager.signIn(credentials);
+  const sessionState = sessionManager.state.getState();
+  if (sessionState.status === 'ready') {
+    await sessionState.session.syncEngine.runSync();
+  }
+}
+
 /** The browser's counterpart of index.js. */
 export async function startApp(container: HTMLElement): Promise<void> {
-  const runtime = createRuntime(await createBrowserPlatform());
+  const platform = await createBrowserPlatform();
+  const runtime = createRuntime(platform);
+  platform.backgroundTasks.registerTask(runtime.runBackgroundTask);
 
   createRoot(container).render(
     <>
@@ -27,7 +42,7 @@ export async function startApp(container: HTMLElement): Promise<void> {
     setPermission,
     pressNotification,
     runBackgroundTask,
-    signIn: credentials => runtime.sessionManager.signIn(credentials),
+    signIn: credentials => switchAccount(runtime.sessionManager, credentials),
   };
   window.parent.postMessage(DEVICE_READY_MESSAGE);
 }

@@ -27,6 +27,11 @@ export interface DeviceState {
   systemRequests: SystemRequest[];
 }
 
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
 /** How the panel and the end-to-end tests operate the simulated phone. */
 export interface DeviceControls {
   getState(): DeviceState;
@@ -35,7 +40,8 @@ export interface DeviceControls {
   setPermission(name: PermissionName, status: PermissionStatus): void;
   pressNotification(notificationId: string): void;
   runBackgroundTask(): Promise<void>;
-  signIn(credentials: { email: string; password: string }): Promise<void>;
+  /** Signs out any current user first, and resolves after the first sync. */
+  signIn(credentials: Credentials): Promise<void>;
 }
 
 declare global {

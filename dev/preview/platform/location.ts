@@ -1,7 +1,7 @@
 import type { LocationFix, LocationProvider } from '../../../src/platform/capture';
 import { getDeviceState } from '../device/deviceState';
 
-const COORDINATES = { lat: 45.76404, lng: 4.83566, accuracyM: 6 };
+const COORDINATES = { lat: 51.45064, lng: -2.59471, accuracyM: 6 };
 const WATCH_INTERVAL_MS = 1000;
 
 function measureLocation(): LocationFix | null {
