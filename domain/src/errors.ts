@@ -52,6 +52,19 @@ export const ERROR_CATALOGUE = {
   file_type_unsupported: { status: 422, message: 'This file is not a PDF or an image.' },
   file_hash_mismatch: { status: 422, message: 'The file changed on its way to the server.' },
   server_storage_full: { status: 507, message: 'The server has run out of storage space.' },
+
+  // Assistant
+  assistant_unavailable: { status: 502, message: 'Assistant unavailable, try again' },
+  assistant_not_configured: {
+    status: 503,
+    message: 'The assistant is not set up on this server. Ask your admin.',
+  },
+  assistant_text_required: { status: 422, message: 'Write or select some text first.' },
+  assistant_request_too_large: {
+    status: 413,
+    message:
+      'This case has more text than the assistant can read (120,000 characters). Start from the report template instead.',
+  },
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_CATALOGUE;

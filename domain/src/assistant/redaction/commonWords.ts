@@ -1,0 +1,47 @@
+import { createWordSet } from './vocabulary';
+
+/**
+ * The vocabulary of describing premises and goods. Many of these words are also names, and the
+ * context decides which is meant. A name that is in neither list here is always redacted, so an
+ * omission hides a word from the model, which is restored afterwards, and leaks nothing.
+ */
+export const DESCRIPTIVE_WORDS = createWordSet(`
+  attic balcony banks barn basin bath bathroom beam bed bedroom bell board boiler bolt book box
+  branch brick bridge brook bush cable car carpet castle ceiling cellar chair chapel chimney church
+  clay corner cottage counter crack cupboard desk ditch door drain farm fence field fields flood
+  floor forest frame frost garage garden gas gate gates glass grass gutter hall hedge hill hole home
+  hood hook house key keys kitchen lake lamp land landing lane lawn lead leak light lock lounge mark
+  market marks meter mill mould oak office paint panel park path pipe plant plaster pond pool porch
+  post power rail rain river road rock roof room sand school shed shop sill sink slate snow sofa
+  spring stain stairs station steel step steps stone street table tap tile tiles tower tree van wall
+  walls water well wells window wood woods yard
+  black blue brown gold gray green grey orange red silver white yellow
+  north south east west upper lower left right front back rear side main middle
+  above behind below beside between near under
+  big high large little long low new old sharp short small
+  broken clean cold cracked damaged damp dark dirty dry loose stained wet
+
+  arbre baie balcon barriere bois boite bureau cave carreau carrelage chaise chambre champ champs
+  chateau chaudiere chemin cheminee chene cle cloison cloture compteur couloir cour cuisine eau ecole
+  eglise entree escalier evier facade fenetre ferme fissure fontaine foret fosse four fuite gare
+  grange grenier grille haie jardin lit mairie maison marche meuble moulin mur parc parquet peinture
+  pierre placard plafond pont port portail porte poteau poutre puits riviere roche salle salon
+  sejour serrure sol tache terrasse toit tour trou tuyau vitre volet
+  blanc blanche bleu brun brune gris grise jaune noir noire rose rouge roux vert verte
+  nord sud ouest bas basse haut haute droit droite gauche cote derriere devant
+  beau belle carre court fort grand grande gros grosse leger neuf petit petite rond vieux
+  abime casse fissuree humide sale sec
+`);
+
+/** Other everyday words that are also names. */
+const HOMONYMS = createWordSet(`
+  an are as be bill bird can case cash child cook cross day do early fine free good grant guest he
+  in is just law list march may more neighbour no page price read rent rich said see so still strong
+  to ward way will winter young
+  avril bon bonne car cher client cousin est jeune janvier juge juste ma mai mars non on par pas sa
+  son ton voisin
+`);
+
+export function isCommonWord(foldedWord: string): boolean {
+  return DESCRIPTIVE_WORDS.has(foldedWord) || HOMONYMS.has(foldedWord);
+}

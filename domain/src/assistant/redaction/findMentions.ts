@@ -1,0 +1,55 @@
+import type { TextRange } from '../../reports/textAlignment';
+import { findDateFacts } from '../facts/dateFacts';
+import { isMeasurement } from './contactPatterns';
+import { isUsedAsName } from './nameContext';
+import type { Term, TermIndex } from './termIndex';
+import { tokenizeText, type Token } from './tokens';
+import { PARTICLES } from './vocabulary';
+
+export type Mention = TextRange & Pick<Term, 'label'>;
+
+/** What may separate the tokens of one name or address. */
+const TERM_SEPARATOR = /^[\s,.'’‘ʼ`´&/()\u00ad\u200b\u2010-\u2015-]*$/;
+
+/** In "the door of Okafor" or "le mur de Gaulle", the particle belongs to the sentence. */
+function startsWithPreposition(tokens: Token[], startIndex: number): boolean {
+  return PARTICLES.has(tokens[startIndex]?.text ?? '') && tokens[startIndex + 1]?.separator === ' ';
+}
+
+function findLongestMention(tokens: Token[], startIndex: number, termIndex: TermIndex) {
+  const start = tokens[startIndex]?.start ?? 0;
+  let mention: Mention | undefined;
+  let key = '';
+  for (let index = startIndex; index < tokens.length; index++) {
+    const token = tokens[index];
+    if (!token || !termIndex.prefixKeys.has(key + token.key)) {
+      break;
+    }
+    if (index > startIndex && !TERM_SEPARATOR.test(token.separator)) {
+      break;
+    }
+    key += token.key;
+    const term = termIndex.termsByKey.get(key);
+    if (term && (!term.isAmbiguous || isUsedAsName(tokens, index))) {
+      mention = { start, end: token.end, label: term.label };
+    }
+  }
+  return mention;
+}
+
+/** Returns the ranges of `text` that mention an indexed name or address. They can overlap. */
+export function findMentions(text: string, termIndex: TermIndex): Mention[] {
+  const tokens = tokenizeText(text);
+  const mentions = tokens.flatMap((_, index) =>
+    startsWithPreposition(tokens, index)
+      ? []
+      : (findLongestMention(tokens, index, termIndex) ?? []),
+  );
+  // "8 May 2027" is a date even if the client is Mrs May or lives in rue du 8 Mai.
+  const dates = mentions.length > 0 ? findDateFacts(text) : [];
+  return mentions.filter(
+    mention =>
+      !isMeasurement(text, mention) &&
+      !dates.some(date => date.start <= mention.start && mention.end <= date.end),
+  );
+}

@@ -1,0 +1,52 @@
+import { DESCRIPTIVE_WORDS } from './commonWords';
+import type { Token } from './tokens';
+import { AUXILIARY_WORDS, TITLES, WORDS_AFTER_PERSON, WORDS_BEFORE_PERSON } from './vocabulary';
+
+const SENTENCE_END = /[.!?\n]/;
+const MAX_LOOKAHEAD_TOKENS = 3;
+
+function followsPersonMarker(tokens: Token[], index: number): boolean {
+  const previous = tokens[index - 1];
+  const separator = tokens[index]?.separator ?? '';
+  if (!previous) {
+    return false;
+  }
+  // In "a 3 m wall", "m" is a unit and not "Monsieur".
+  const isUnit = /^mm?$/.test(previous.text) && /\d/.test(tokens[index - 2]?.text ?? '');
+  const isTitle = TITLES.has(previous.folded) && !isUnit;
+  return isTitle || (WORDS_BEFORE_PERSON.has(previous.folded) && !SENTENCE_END.test(separator));
+}
+
+/** Returns the next word of the sentence that is not an auxiliary, or '' if there is none. */
+function getNextWord(tokens: Token[], index: number): string {
+  const next = tokens
+    .slice(index + 1, index + 1 + MAX_LOOKAHEAD_TOKENS)
+    .find(token => SENTENCE_END.test(token.separator) || !AUXILIARY_WORDS.has(token.folded));
+  return next && !SENTENCE_END.test(next.separator) ? next.folded : '';
+}
+
+/** Whether any word at `index` would have a capital: at a sentence's start or in upper-case text. */
+function isCapitalExpected(tokens: Token[], index: number): boolean {
+  const [previous, token] = [tokens[index - 1], tokens[index]];
+  if (!previous || !token || SENTENCE_END.test(token.separator)) {
+    return true;
+  }
+  const bothWords = previous.text + token.text;
+  return bothWords === bothWords.toUpperCase();
+}
+
+/**
+ * Decides whether the common word at `index` is used as a name: "Mr Wall" and "wall said" are,
+ * "the wall" and "Wall is damp" are not. A capitalised word with no other evidence is a name.
+ */
+export function isUsedAsName(tokens: Token[], index: number): boolean {
+  const word = tokens[index]?.text ?? '';
+  const nextWord = getNextWord(tokens, index);
+  if (followsPersonMarker(tokens, index) || WORDS_AFTER_PERSON.has(nextWord)) {
+    return true;
+  }
+  if (word === word.toLowerCase()) {
+    return false;
+  }
+  return !(isCapitalExpected(tokens, index) && DESCRIPTIVE_WORDS.has(nextWord));
+}

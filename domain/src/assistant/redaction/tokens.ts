@@ -1,0 +1,36 @@
+import type { TextRange } from '../../reports/textAlignment';
+import { foldText } from '../foldText';
+import { ABBREVIATIONS } from './vocabulary';
+
+export interface Token extends TextRange {
+  text: string;
+  folded: string;
+  /** `folded`, abbreviated where addresses abbreviate it. */
+  key: string;
+  /** The text between the previous token and this one. */
+  separator: string;
+}
+
+/** Letters and digits are separate tokens, so that "12bis" equals "12 bis". */
+const TOKEN = /(?:(?!ʼ)[\p{L}\p{M}])+|\d+/gu;
+
+export function tokenizeText(text: string): Token[] {
+  const tokens: Token[] = [];
+  for (const match of text.matchAll(TOKEN)) {
+    const folded = foldText(match[0]);
+    tokens.push({
+      start: match.index,
+      end: match.index + match[0].length,
+      text: match[0],
+      folded,
+      key: ABBREVIATIONS.get(folded) ?? folded,
+      separator: text.slice(tokens.at(-1)?.end ?? 0, match.index),
+    });
+  }
+  return tokens;
+}
+
+/** Keys are joined with no separator, so that "OBrien" equals "O'Brien". */
+export function joinKeys(tokens: Token[]): string {
+  return tokens.map(token => token.key).join('');
+}

@@ -1,0 +1,81 @@
+/** Builds a set from white-space-separated words, which are written as `foldText` returns them. */
+export function createWordSet(words: string): Set<string> {
+  return new Set(words.trim().split(/\s+/));
+}
+
+export const TITLES = createWordSet(`
+  mr mrs ms miss mx mister messrs dr doctor prof sir dame lady lord rev
+  m mm mme mmes mlle melle me monsieur madame mademoiselle messieurs maitre docteur
+  epoux epouse veuve consorts famille societe
+`);
+
+export const PARTICLES = createWordSet(`
+  the of and at on in upon for c o s a au aux d de des du en et l la le les sous sur
+  al ben bin da del der di el van von
+`);
+
+/** Words of a company's name that do not identify it on their own. */
+export const COMPANY_WORDS = createWordSet(`
+  ltd limited plc llp llc inc corp co company cie sa sarl sas sasu sci scp selarl snc eurl gmbh
+  association bank banque cabinet council estate estates ets family fils freres gestion group groupe
+  holding holdings homes housing immobilier immobiliere insurance assurances lettings management
+  partners properties property service services solicitors son sons syndic syndicat
+  copropriete coproprietaires trading trust
+`);
+
+/** Words of an address that do not identify it on their own. */
+export const ADDRESS_WORDS = createWordSet(`
+  street st road rd avenue ave av lane ln drive dr close court ct crescent gardens grove mews park
+  place pl row square sq terrace walk way yard estate industrial business
+  rue boulevard bd blvd allee chemin cours faubourg impasse passage quai route voie zone lieu dit
+  flat apartment apt unit suite room house building block floor ground first second third top
+  basement front rear left right door appartement appt batiment bat escalier etage porte residence
+  rez chaussee gauche droite eme bis ter cedex saint sainte
+`);
+
+/** Maps each word that addresses abbreviate, and its longer abbreviations, to the shortest one. */
+export const ABBREVIATIONS = new Map(
+  Object.entries({
+    all: 'allee',
+    apt: 'apartment appartement appt app',
+    av: 'avenue ave',
+    bat: 'batiment',
+    bd: 'boulevard blvd bld boul bvd',
+    ch: 'chemin chem',
+    cl: 'close',
+    cres: 'crescent',
+    ct: 'court',
+    dr: 'drive',
+    fg: 'faubourg fbg',
+    gdns: 'gardens',
+    imp: 'impasse',
+    ln: 'lane',
+    ltd: 'limited',
+    pl: 'place',
+    r: 'rue',
+    rd: 'road',
+    res: 'residence',
+    rte: 'route',
+    sq: 'square',
+    st: 'street saint str',
+    ste: 'sainte',
+    ter: 'terrace terr',
+  }).flatMap(([abbreviation, words]) =>
+    words.split(' ').map(word => [word, abbreviation] as const),
+  ),
+);
+
+/** Words that show the next word to be a person. */
+export const WORDS_BEFORE_PERSON = createWordSet(`
+  asked called met phoned rang told client debtor tenant chez cliente debiteur locataire
+`);
+
+/** Words that show the previous word to be a person. */
+export const WORDS_AFTER_PERSON = createWordSet(`
+  absent agreed answered arrived asked called came confirmed denied explained paid phoned present
+  refused refuses replied said says signed stated states told
+  absente affirme confirme declare demande dit explique indique paie precise refuse repond signe
+`);
+
+/** Words that are skipped to reach the word that describes a subject. */
+export const AUXILIARY_WORDS = createWordSet('is are was were has had not a est etait m me nous');
