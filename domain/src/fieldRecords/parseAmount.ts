@@ -17,7 +17,7 @@ export type ParsedAmount =
 /** What people type for a currency besides its ISO 4217 code, in lower case. */
 const CURRENCY_ALIASES: Record<string, string[]> = {
   EUR: ['€', 'euro', 'euros'],
-  GBP: ['£', 'pound', 'pounds', 'livre', 'livres'],
+  GBP: ['£', '£gb', 'pound', 'pounds', 'livre', 'livres'],
   CHF: ['fr', 'franc', 'francs'],
   USD: ['$', 'us$', '$us', 'dollar', 'dollars'],
   CAD: ['$', 'ca$', '$ca', 'dollar', 'dollars'],
