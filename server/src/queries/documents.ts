@@ -33,7 +33,8 @@ export async function upsertDocuments(
        "mediaUrl" text, "authorId" uuid, "createdAt" timestamptz, "deletedAt" timestamptz
      )
      ON CONFLICT (id, firm_id) DO UPDATE SET
-       media_url = excluded.media_url, deleted_at = excluded.deleted_at`,
+       mime_type = excluded.mime_type, media_url = excluded.media_url,
+       deleted_at = excluded.deleted_at`,
     [firmId, JSON.stringify(documents)],
   );
 }
