@@ -19,6 +19,8 @@ export interface Theme {
     textMuted: string;
     accent: string;
     onAccent: string;
+    switchTrack: string;
+    switchThumb: string;
     /** Dims the screen behind a sheet or a dialog. */
     scrim: string;
     /** Background of a label drawn over a photo. */
@@ -44,6 +46,8 @@ export const THEMES: Record<ColorScheme, Theme> = {
       textMuted: '#596079',
       accent: '#4338CA',
       onAccent: '#FFFFFF',
+      switchTrack: '#8C93AB',
+      switchThumb: '#F6F7FB',
       scrim: 'rgba(14, 17, 32, 0.45)',
       ...IMAGE_OVERLAY_COLORS,
     },
@@ -73,6 +77,8 @@ export const THEMES: Record<ColorScheme, Theme> = {
       textMuted: '#A3AAC2',
       accent: '#A9A5FF',
       onAccent: '#16133F',
+      switchTrack: '#666D8A',
+      switchThumb: '#FFFFFF',
       scrim: 'rgba(3, 4, 10, 0.66)',
       ...IMAGE_OVERLAY_COLORS,
     },
@@ -93,11 +99,29 @@ export const THEMES: Record<ColorScheme, Theme> = {
   },
 };
 
+/** The colour of a text or an icon. A `ColorVariant` selects that variant's foreground. */
+export type Tone = 'default' | 'muted' | 'accent' | 'onAccent' | 'onImageOverlay' | ColorVariant;
+
+export function getToneColor({ colors, variants }: Theme, tone: Tone): string {
+  switch (tone) {
+    case 'default':
+      return colors.text;
+    case 'muted':
+      return colors.textMuted;
+    case 'accent':
+    case 'onAccent':
+    case 'onImageOverlay':
+      return colors[tone];
+    default:
+      return variants[tone].foreground;
+  }
+}
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const RADIUS = { control: 12, card: 16, sheet: 24, pill: 999 } as const;
 
-export const SIZES = { touchTarget: 44, control: 48, maxContentWidth: 680 } as const;
+export const SIZES = { touchTarget: 44, control: 48, pill: 36, maxContentWidth: 680 } as const;
 
 export const OPACITY = { pressed: 0.65, disabled: 0.45 } as const;
 
@@ -121,6 +145,7 @@ export const TYPOGRAPHY = {
   input: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 21 },
   bodyStrong: { fontFamily: FONTS.semibold, fontSize: 15, lineHeight: 20 },
+  pill: { fontFamily: FONTS.medium, fontSize: 14, lineHeight: 18 },
   secondary: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 18 },
   chip: { fontFamily: FONTS.semibold, fontSize: 12, lineHeight: 16 },
@@ -129,3 +154,6 @@ export const TYPOGRAPHY = {
 } as const;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** Headers do not scroll, so their text grows less than the content's. */
+export const MAX_HEADER_FONT_SCALE = 1.4;

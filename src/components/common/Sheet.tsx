@@ -1,0 +1,127 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { IconName } from '../../constants/appearance';
+import { MAX_HEADER_FONT_SCALE, RADIUS, SPACING } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import { AppText } from './AppText';
+import { IconTile } from './IconTile';
+import { layoutStyles } from './layoutStyles';
+import { Overlay } from './overlay/Overlay';
+import { OverlayScrollView } from './overlay/OverlayScrollView';
+import { useSwipeToClose } from './overlay/useSwipeToClose';
+
+interface SheetHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** The 22 pt title of a sheet that is a task of its own, such as a form. */
+  largeTitle?: boolean;
+  icon?: IconName;
+  headerRight?: ReactNode;
+}
+
+interface SheetPanelProps extends SheetHeaderProps {
+  /** Called for a press on the scrim, a swipe down and Android's back button. */
+  onClose: () => void;
+  /** Stays visible under the scrolling `children`, and above the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export interface SheetProps extends SheetPanelProps {
+  visible: boolean;
+}
+
+/** A bottom sheet. Its `children` are mounted afresh each time it opens. */
+export function Sheet({ visible, ...panelProps }: SheetProps) {
+  if (!visible) {
+    return null;
+  }
+  return (
+    <Overlay label={panelProps.title} placement="bottom" onClose={panelProps.onClose}>
+      <SheetPanel {...panelProps} />
+    </Overlay>
+  );
+}
+
+function SheetPanel({ onClose, footer, children, ...headerProps }: SheetPanelProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { panGesture, dragStyle } = useSwipeToClose(onClose);
+
+  return (
+    <Animated.View
+      style={[
+        styles.panel,
+        { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+        dragStyle,
+      ]}
+    >
+      <GestureDetector gesture={panGesture}>
+        <View collapsable={false}>
+          <View style={[styles.handle, { backgroundColor: colors.border }]} />
+          <SheetHeader {...headerProps} />
+        </View>
+      </GestureDetector>
+      <OverlayScrollView contentStyle={styles.content}>{children}</OverlayScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </Animated.View>
+  );
+}
+
+function SheetHeader({ title, subtitle, largeTitle, icon, headerRight }: SheetHeaderProps) {
+  return (
+    <View style={styles.header}>
+      {icon && <IconTile icon={icon} />}
+      <View style={layoutStyles.fill}>
+        <AppText
+          role="heading"
+          variant={largeTitle ? 'title' : 'heading'}
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText
+            variant={largeTitle ? 'body' : 'secondary'}
+            tone="muted"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            style={styles.subtitle}
+          >
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {headerRight}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: SPACING.sm,
+    borderRadius: RADIUS.pill,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  subtitle: { marginTop: 2 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+});

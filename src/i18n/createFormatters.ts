@@ -1,0 +1,144 @@
+import type { Language } from '@jurat/domain/model/firm';
+import { differenceInCalendarDays, format, isThisYear, parseISO, type Locale } from 'date-fns';
+import { enGB } from 'date-fns/locale/en-GB';
+import { fr } from 'date-fns/locale/fr';
+import type { i18n } from 'i18next';
+import { selectLanguage } from './selectLanguage';
+
+const LOCALES: Record<Language, Locale> = { en: enGB, fr };
+// Shared, because constructing an Intl formatter is slow on Hermes and every list row needs one.
+const NUMBER_FORMATS: Record<Language, Intl.NumberFormat> = {
+  en: new Intl.NumberFormat(enGB.code, { maximumFractionDigits: 1 }),
+  fr: new Intl.NumberFormat(fr.code, { maximumFractionDigits: 1 }),
+};
+const RELATIVE_DAY_KEYS = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
+  [-1, 'yesterday'],
+  [0, 'today'],
+  [1, 'tomorrow'],
+]);
+const KILOBYTE = 1024;
+const MEGABYTE = 1024 * KILOBYTE;
+const GIGABYTE = 1024 * MEGABYTE;
+
+/** A `Date`, epoch milliseconds, an ISO timestamp, `YYYY-MM-DD` or `YYYY-MM`. */
+type DateInput = Date | number | string;
+
+/** `parseISO` reads a calendar date as local midnight, where `new Date` would read it as UTC. */
+function parseDate(input: DateInput): Date {
+  return typeof input === 'string' ? parseISO(input) : new Date(input);
+}
+
+function countDaysFromToday(input: DateInput): number {
+  return differenceInCalendarDays(parseDate(input), new Date());
+}
+
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Returns formatters for `languageTag`. Timestamps are displayed in the device's time zone. */
+export function createFormatters(instance: i18n, languageTag: string = instance.language) {
+  const language = selectLanguage([languageTag]);
+  const locale = LOCALES[language];
+  const t = instance.getFixedT(language, 'formats');
+  const numberFormat = NUMBER_FORMATS[language];
+
+  /** `pattern` uses the tokens of date-fns's `format`. */
+  function formatPattern(input: DateInput, pattern: string): string {
+    return format(parseDate(input), pattern, { locale });
+  }
+
+  function formatWithYearIfNeeded(input: DateInput, pattern: string): string {
+    return formatPattern(input, isThisYear(parseDate(input)) ? pattern : `${pattern} yyyy`);
+  }
+
+  /** "Fri 15 Jan", followed by the year when it is not the current one. */
+  function formatShortDate(input: DateInput): string {
+    return formatWithYearIfNeeded(input, 'EEE d MMM');
+  }
+
+  /** "Tuesday 12 January", followed by the year when it is not the current one. */
+  function formatLongDate(input: DateInput): string {
+    return formatWithYearIfNeeded(input, 'EEEE d MMMM');
+  }
+
+  /** "8 January 2027". */
+  function formatFullDate(input: DateInput): string {
+    return formatPattern(input, 'd MMMM yyyy');
+  }
+
+  /** "Yesterday", "Today", "Tomorrow" or "Tuesday 12 January". */
+  function formatDayHeading(input: DateInput): string {
+    const relativeDayKey = RELATIVE_DAY_KEYS.get(countDaysFromToday(input));
+    return relativeDayKey ? t(relativeDayKey) : capitalizeText(formatLongDate(input));
+  }
+
+  /** "Mon". */
+  function formatWeekday(input: DateInput): string {
+    return formatPattern(input, 'EEE');
+  }
+
+  /** "December 2026". */
+  function formatMonthYear(input: DateInput): string {
+    return capitalizeText(formatPattern(input, 'LLLL yyyy'));
+  }
+
+  /** "09:02". */
+  function formatTime(input: DateInput): string {
+    return formatPattern(input, 'HH:mm');
+  }
+
+  /** "Today at 09:12" or "Wed 6 Jan, 07:40". */
+  function formatDateTime(input: DateInput): string {
+    const relativeDayKey = RELATIVE_DAY_KEYS.get(countDaysFromToday(input));
+    const time = formatTime(input);
+    return relativeDayKey
+      ? t('relativeDayAtTime', { day: t(relativeDayKey), time })
+      : t('dateAtTime', { day: formatShortDate(input), time });
+  }
+
+  /** "2 days overdue", "Due today", "Due tomorrow" or "Due Tue 12 Jan". */
+  function formatDueDate(dueDate: string): string {
+    const dayCount = countDaysFromToday(dueDate);
+    if (dayCount < 0) {
+      return t('overdue', { count: -dayCount });
+    }
+    if (dayCount > 1) {
+      return t('dueOn', { date: formatShortDate(dueDate) });
+    }
+    return t(dayCount === 0 ? 'dueToday' : 'dueTomorrow');
+  }
+
+  /** "12,500". */
+  function formatCount(count: number): string {
+    return numberFormat.format(count);
+  }
+
+  /** "340 KB", "2.4 MB" or "1.2 GB". */
+  function formatFileSize(byteCount: number): string {
+    if (byteCount >= GIGABYTE) {
+      return t('gigabytes', { size: numberFormat.format(byteCount / GIGABYTE) });
+    }
+    if (byteCount >= MEGABYTE) {
+      return t('megabytes', { size: numberFormat.format(byteCount / MEGABYTE) });
+    }
+    return t('kilobytes', { size: numberFormat.format(Math.ceil(byteCount / KILOBYTE)) });
+  }
+
+  return {
+    formatCount,
+    formatDateTime,
+    formatDayHeading,
+    formatDueDate,
+    formatFileSize,
+    formatFullDate,
+    formatLongDate,
+    formatMonthYear,
+    formatPattern,
+    formatShortDate,
+    formatTime,
+    formatWeekday,
+  };
+}
+
+export type Formatters = ReturnType<typeof createFormatters>;
