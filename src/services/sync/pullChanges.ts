@@ -24,8 +24,12 @@ export async function pullChanges(
     return;
   }
   while (page.hasMore) {
-    // The next page downloads while this one is written.
-    [page] = await Promise.all([fetchPullPage(api, page.cursor), commitPage(page)]);
+    // The next page downloads while this one is written. Neither outlives the other's failure.
+    const download = fetchPullPage(api, page.cursor);
+    const commit = commitPage(page);
+    await Promise.allSettled([download, commit]);
+    await commit;
+    page = await download;
   }
   await commitPage(page);
 }

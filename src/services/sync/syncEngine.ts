@@ -1,11 +1,10 @@
-import { CatalogueError } from '@jurat/domain/errors';
 import { Mutex } from 'async-mutex';
 import { isSameMinute } from 'date-fns/isSameMinute';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../../api/apiClient';
-import { NetworkError } from '../../api/errors';
 import { getSyncState, updateCursor, updateLastSyncedAt } from '../../database/syncState';
 import type { Platform } from '../../platform';
+import { getFailureCode } from '../failureCode';
 import type { LocalStore } from '../localStore';
 import { pullChanges } from './pullChanges';
 import { pushOutbox } from './pushOutbox';
@@ -70,7 +69,7 @@ export async function createSyncEngine(
       );
       await recordSuccess();
     } catch (error) {
-      if (!(error instanceof NetworkError || error instanceof CatalogueError)) {
+      if (getFailureCode(error) === 'unexpected') {
         platform.crashReporter.recordError(error);
       }
       status.setState({ isSyncing: false, error });

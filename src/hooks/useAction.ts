@@ -1,0 +1,34 @@
+import { useMutation } from '@tanstack/react-query';
+import Toast from 'react-native-toast-message';
+import { usePlatform } from '../context/RuntimeContext';
+import { getFailureCode } from '../services/failureCode';
+import { useErrorMessage } from './useErrorMessage';
+
+interface ActionOptions<Input, Result> {
+  onSuccess?: (result: Result, input: Input) => void;
+  /** Replaces the error toast, for a form that shows `message` beside a field. */
+  onError?: (message: string, error: unknown) => void;
+}
+
+/** Wraps a write or a request that the user starts, so that its failure is always shown. */
+export function useAction<Input = void, Result = unknown>(
+  performAction: (input: Input) => Promise<Result>,
+  { onSuccess, onError }: ActionOptions<Input, Result> = {},
+) {
+  const { crashReporter } = usePlatform();
+  const getErrorMessage = useErrorMessage();
+  return useMutation({
+    mutationFn: (input: Input) => performAction(input),
+    onSuccess: (result, input) => onSuccess?.(result, input),
+    onError(error) {
+      if (getFailureCode(error) === 'unexpected') {
+        crashReporter.recordError(error);
+      }
+      if (onError) {
+        onError(getErrorMessage(error), error);
+      } else {
+        Toast.show({ type: 'error', text1: getErrorMessage(error) });
+      }
+    },
+  });
+}

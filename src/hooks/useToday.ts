@@ -1,0 +1,24 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { formatISO } from 'date-fns/formatISO';
+import { useEffect, useState } from 'react';
+import { usePlatform } from '../context/RuntimeContext';
+
+function getToday(): string {
+  return formatISO(new Date(), { representation: 'date' });
+}
+
+/** Returns the phone's calendar date, `YYYY-MM-DD`, and follows it past midnight. */
+export function useToday(): string {
+  const { lifecycle } = usePlatform();
+  const [today, setToday] = useState(getToday);
+  useEffect(() => {
+    const updateToday = () => setToday(getToday());
+    const timer = setInterval(updateToday, millisecondsInMinute);
+    const unsubscribe = lifecycle.subscribe(updateToday);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [lifecycle]);
+  return today;
+}

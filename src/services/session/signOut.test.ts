@@ -1,0 +1,122 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { joinAsMember, pullAll } from '../../../test/helpers/apiClient';
+import { setUpFakeServer } from '../../../test/helpers/setUpFakeServer';
+import {
+  addNote,
+  addSyncedCase,
+  createSignedInDevice,
+  readCaseRows,
+  readQueueCounts,
+  signInDevice,
+  syncDevice,
+  waitForSessionTransitions,
+} from '../../../test/helpers/testDevice';
+
+const firm = setUpFakeServer();
+const CLIENT_NAME = 'Northgate Supplies';
+const NOTE_TEXT = 'Shutter was down';
+
+async function createDeviceWithPendingNote(member = firm.admin) {
+  const device = await createSignedInDevice(member);
+  const caseId = await addSyncedCase(device, { clientName: CLIENT_NAME });
+  await addNote(device, caseId, NOTE_TEXT);
+  return { device, caseId };
+}
+
+async function contactServer(device) {
+  await device.session.syncEngine.runSync();
+  await waitForSessionTransitions(device);
+}
+
+function readDatabaseFiles({ platform }) {
+  const { databaseDirectory } = platform.sqlite;
+  return readdirSync(databaseDirectory)
+    .map(fileName => readFileSync(`${databaseDirectory}/${fileName}`, 'latin1'))
+    .join('');
+}
+
+it('deletes the store at sign-out when nothing is pending', async () => {
+  const { device } = await createDeviceWithPendingNote();
+  await syncDevice(device);
+
+  await device.runtime.sessionManager.signOut();
+
+  expect(readDatabaseFiles(device)).not.toContain(CLIENT_NAME);
+});
+
+it('deletes the tokens at sign-out', async () => {
+  const device = await firm.createAdminDevice();
+
+  await device.runtime.sessionManager.signOut();
+
+  expect(device.platform.storage.secrets.size).toBe(0);
+});
+
+it('sends work that was pending at sign-out after the next sign-in', async () => {
+  const { device } = await createDeviceWithPendingNote();
+  await device.runtime.sessionManager.signOut();
+
+  await signInDevice(device, firm.admin);
+  await syncDevice(device);
+
+  expect((await pullAll(firm.admin)).changes.notes).toMatchObject([{ text: NOTE_TEXT }]);
+});
+
+it('keeps the whole store through an expired session', async () => {
+  const { device, caseId } = await createDeviceWithPendingNote();
+  firm.server.expireSessions();
+  await contactServer(device);
+
+  await signInDevice(device, firm.admin);
+
+  expect(await readCaseRows(device, caseId)).toMatchObject({
+    cases: [{ clientName: CLIENT_NAME }],
+    notes: [{ text: NOTE_TEXT }],
+  });
+});
+
+it('shows the next account nothing of the previous one', async () => {
+  const { device, caseId } = await createDeviceWithPendingNote();
+  const colleague = await joinAsMember(firm.admin);
+  firm.server.expireSessions();
+  await contactServer(device);
+
+  await signInDevice(device, colleague);
+
+  expect(await readCaseRows(device, caseId)).toMatchObject({ cases: [], notes: [] });
+  expect(await readQueueCounts(device)).toMatchObject({ pendingCount: 0 });
+});
+
+it('leaves no synced data in the files of a revoked device', async () => {
+  const { device } = await createDeviceWithPendingNote();
+  firm.server.revokeDevices();
+
+  await contactServer(device);
+
+  expect(readDatabaseFiles(device)).not.toContain(CLIENT_NAME);
+});
+
+it('sends the pending work of a deactivated member after reactivation', async () => {
+  const officer = await joinAsMember(firm.admin);
+  const { device } = await createDeviceWithPendingNote(officer);
+  await firm.admin.patch(`/members/${officer.member.id}`, { active: false });
+  await contactServer(device);
+  await firm.admin.patch(`/members/${officer.member.id}`, { active: true });
+
+  await signInDevice(device, officer);
+  await syncDevice(device);
+
+  expect((await pullAll(firm.admin)).changes.notes).toMatchObject([{ text: NOTE_TEXT }]);
+});
+
+it('deletes synced data when a member deactivated while signed out tries to sign in', async () => {
+  const officer = await joinAsMember(firm.admin);
+  const { device } = await createDeviceWithPendingNote(officer);
+  await firm.admin.patch(`/members/${officer.member.id}`, { active: false });
+  firm.server.expireSessions();
+  await contactServer(device);
+
+  await expect(signInDevice(device, officer)).rejects.toMatchObject({ code: 'member_deactivated' });
+
+  expect(readDatabaseFiles(device)).not.toContain(CLIENT_NAME);
+});
