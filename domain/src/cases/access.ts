@@ -20,15 +20,20 @@ interface WriteAccessInput {
   receivedAt: string;
 }
 
+function isInGracePeriod(accessEndedAt: string, receivedAt: string): boolean {
+  return Date.parse(receivedAt) - Date.parse(accessEndedAt) <= GRACE_PERIOD_MS;
+}
+
 export function getWriteAccess(input: WriteAccessInput): WriteAccess {
   const { actor, caseRow, removedAt, receivedAt } = input;
   const isVisible = canViewCase(actor, caseRow);
   if (isVisible && caseRow.archivedAt === null) {
     return 'full';
   }
-  const accessEndedAt = isVisible ? caseRow.archivedAt : removedAt;
-  if (accessEndedAt && Date.parse(receivedAt) - Date.parse(accessEndedAt) <= GRACE_PERIOD_MS) {
-    return 'evidence_only';
+  // Losing sight of an archived case does not start a second grace period.
+  if (caseRow.archivedAt !== null && !isInGracePeriod(caseRow.archivedAt, receivedAt)) {
+    return 'none';
   }
-  return 'none';
+  const wasRecentlyRemoved = removedAt !== null && isInGracePeriod(removedAt, receivedAt);
+  return isVisible || wasRecentlyRemoved ? 'evidence_only' : 'none';
 }

@@ -26,7 +26,7 @@ export function canFinaliseReports(role: Role): boolean {
   return role === 'officer' || role === 'admin';
 }
 
-/** A note or a visit is its author's statement, so only they or an admin can retract it. */
+/** A note or a visit is its author's statement, so only they or an admin can change it. */
 export function canRetractRecord(actor: Actor, record: { authorId: string }): boolean {
   return actor.role === 'admin' || record.authorId === actor.id;
 }

@@ -1,6 +1,6 @@
 import { getWriteAccess } from '../cases/access';
 import { canViewCase } from '../cases/permissions';
-import { excludeDeleted, listRowIds, mergeRowSets, type RowSet } from '../model/rowSet';
+import { excludeDeleted, mergeRowSets, type RowSet } from '../model/rowSet';
 import { hasReportConflict } from '../reports/reportSelectors';
 import {
   createCase,
@@ -29,7 +29,7 @@ import {
   deletePhoto,
   updatePhoto,
 } from './mediaHandlers';
-import { isCreateMutation, isEvidenceMutation } from './mutationKinds';
+import { hasDuplicateId, isEvidenceMutation } from './mutationKinds';
 import { createNote, retractNote } from './noteHandlers';
 import { createParty, deleteParty, updateParty } from './partyHandlers';
 import { finaliseReport, resolveReportConflict, saveReport } from './reportHandlers';
@@ -132,9 +132,15 @@ export function applyMutation(
 
   const access = getWriteAccess({ ...context, caseRow });
   if (access === 'none' || (access === 'evidence_only' && !isEvidenceMutation(context, mutation))) {
-    return rejectMutation(canViewCase(context.actor, caseRow) ? 'case_archived' : 'case_forbidden');
+    if (!canViewCase(context.actor, caseRow)) {
+      return rejectMutation('case_forbidden');
+    }
+    // Archiving twice changes nothing, like any other repeated transition.
+    if (mutation.type !== 'case.transition' || mutation.payload.toStatus !== 'archived') {
+      return rejectMutation('case_archived');
+    }
   }
-  if (isCreateMutation(mutation) && listRowIds(context.rows).includes(mutation.payload.id)) {
+  if (hasDuplicateId(context.rows, mutation)) {
     return rejectMutation('duplicate_id');
   }
 

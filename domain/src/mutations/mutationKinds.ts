@@ -1,4 +1,4 @@
-import { findById } from '../model/rowSet';
+import { findById, listRowIds, type RowSet } from '../model/rowSet';
 import type { MutationContext } from './handlerContext';
 import type { Mutation } from './schemas';
 
@@ -7,10 +7,25 @@ export function isCreateMutation(mutation: Mutation): boolean {
   return mutation.type.endsWith('.create');
 }
 
+/** Whether `mutation` writes a report, whose revision or id can be the mutation's own id. */
+export function isReportMutation(mutation: Mutation): boolean {
+  return mutation.type.startsWith('report.');
+}
+
+/** Whether `mutation` would give a new row or revision an id that `rows` already holds. */
+export function hasDuplicateId(rows: RowSet, mutation: Mutation): boolean {
+  if (isReportMutation(mutation)) {
+    const revisions = rows.reports.map(report => report.revision);
+    return [...listRowIds(rows), ...revisions].includes(mutation.id);
+  }
+  return isCreateMutation(mutation) && listRowIds(rows).includes(mutation.payload.id);
+}
+
 /** Whether `mutation` adds evidence or completes the actor's own, which `evidence_only` allows. */
 export function isEvidenceMutation({ rows, actor }: MutationContext, mutation: Mutation): boolean {
   switch (mutation.type) {
     case 'report.save':
+    case 'report.resolve':
     case 'report.finalise':
       return true;
     case 'photo.update':

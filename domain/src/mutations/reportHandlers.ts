@@ -1,8 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { canFinaliseReports } from '../cases/permissions';
+import { canFinaliseReports, canViewCase } from '../cases/permissions';
 import type { AuditEntry } from '../model/audit';
 import type { FinaliseFailure, Report } from '../model/report';
-import { excludeDeleted, findById } from '../model/rowSet';
+import { excludeDeleted, findById, listRowIds } from '../model/rowSet';
 import { getCitedPhotoNumbers } from '../reports/photoCitations';
 import {
   findCurrentDraft,
@@ -61,7 +61,7 @@ function buildSavedDraft(context: HandlerContext, payload: Payload<'report.save'
   }
   return {
     ...content,
-    id: findById(rows.reports, payload.id) ? mutationId : payload.id,
+    id: listRowIds(rows).includes(payload.id) ? mutationId : payload.id,
     caseId: payload.caseId,
     version: getNextVersion(rows.reports),
     status: 'draft',
@@ -118,6 +118,10 @@ export function resolveReportConflict(
   const currentDraft = findCurrentDraft(reports);
   const isLatestTextChosen = payload.body === (findLatestReport(reports)?.body ?? '');
   const saveResult = isLatestTextChosen ? NO_CHANGE : saveReport(context, payload);
+  if (!canViewCase(context.actor, context.caseRow)) {
+    // A member who has lost the case can still deliver text, but settles nothing.
+    return saveResult;
+  }
   const changedReports = [...(saveResult.changes.reports ?? [])];
   const auditEntries = [...saveResult.auditEntries];
 
@@ -162,7 +166,7 @@ function keepAsDraft(
   const result = acceptDraft(context, { ...draft, finaliseFailure: cause });
   const { id: reportId, version } = draft;
   result.auditEntries.push({ action: 'report.finalise_failed', reportId, version, cause });
-  return result;
+  return { ...result, outcome: 'conflict' };
 }
 
 export function finaliseReport(
@@ -175,7 +179,8 @@ export function finaliseReport(
   const photoIdsByNumber = Object.fromEntries(
     listCitedPhotos(payload).map(photo => [photo.photoNumber, photo.id]),
   );
-  const draft = buildSavedDraft(context, { ...payload, photoIdsByNumber, aiAssisted: false });
+  const aiAssisted = findById(context.rows.reports, payload.id)?.aiAssisted ?? false;
+  const draft = buildSavedDraft(context, { ...payload, photoIdsByNumber, aiAssisted });
   if (draft.draftState === 'conflict') {
     return keepAsDraft(context, draft, 'stale_revision');
   }

@@ -52,12 +52,15 @@ export function createVisit(
 }
 
 export function updateVisit(
-  { rows }: HandlerContext,
+  { rows, actor }: HandlerContext,
   payload: Payload<'visit.update'>,
 ): HandlerResult {
   const visit = findById(rows.visits, payload.id);
   if (!visit) {
     return rejectMutation('item_not_found');
+  }
+  if (!canRetractRecord(actor, visit)) {
+    return rejectMutation('role_forbidden');
   }
   const { updatedRow, changes } = updateFields(visit, payload);
   if (changes.length === 0) {
@@ -72,10 +75,16 @@ export function updateVisit(
   );
 }
 
-export function endVisit({ rows }: HandlerContext, payload: Payload<'visit.end'>): HandlerResult {
+export function endVisit(
+  { rows, actor }: HandlerContext,
+  payload: Payload<'visit.end'>,
+): HandlerResult {
   const visit = findById(rows.visits, payload.id);
   if (!visit) {
     return rejectMutation('item_not_found');
+  }
+  if (!canRetractRecord(actor, visit)) {
+    return rejectMutation('role_forbidden');
   }
   if (visit.leftAt !== null) {
     return NO_CHANGE;

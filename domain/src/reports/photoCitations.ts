@@ -1,6 +1,9 @@
-/** "Photo 3", "photo n° 3", "Photos 3, 4 and 7", "photographies 3 à 5". */
-const KEYWORD = /\bphoto(?:graph(?:ie)?)?(s?)\s*(?:n[°ºo]s?\.?|#)?\s*(\d{1,7})\b/gi;
-const LIST_ITEM = /^\s*(?:(–|-|to|à)|,?\s*(?:and|et|&)|,)\s*(\d{1,7})\b/i;
+/**
+ * "Photo 3", "photo n° 3", "Photos 3, 4 and 7", "photographies 3 à 5". A citation stays on one
+ * line, so that a "Photos" heading does not cite the number that starts the next paragraph.
+ */
+const KEYWORD = /\bphoto(?:graph(?:ie)?)?(s?)[^\S\n]*(?:(?:n[°ºo]s?\.?|#)[^\S\n]*)?(\d{1,7})\b/gi;
+const LIST_ITEM = /^[^\S\n]*(?:(–|-|to|à)|(?:,[^\S\n]*)?(?:and|et|&)|,)[^\S\n]*(\d{1,7})\b/i;
 
 /** A longer range is more probably a year or a measurement than a citation. */
 const MAX_RANGE_LENGTH = 500;

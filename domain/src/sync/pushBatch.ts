@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { MutationResult } from '../api/sync';
 import { getErrorDetail } from '../errors';
+import { isReportMutation } from '../mutations/mutationKinds';
 import { getMutationCaseId, mutationSchema, type Mutation } from '../mutations/schemas';
 import { describeValidationError } from '../validation/messages';
 
@@ -29,8 +30,8 @@ function parseBatchItem(input: unknown): BatchItem {
   return { invalidResult: { id: senderIdSchema.parse(input).id, outcome: 'rejected', error } };
 }
 
-function listPossibleRowIds({ id, type, payload }: Mutation): string[] {
-  return type.startsWith('report.') ? [payload.id, id] : [payload.id];
+function listPossibleRowIds(mutation: Mutation): string[] {
+  return isReportMutation(mutation) ? [mutation.payload.id, mutation.id] : [mutation.payload.id];
 }
 
 export function parsePushBatch(inputs: unknown[]): PushBatch {
