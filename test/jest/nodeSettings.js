@@ -8,4 +8,6 @@ exports.nodeSettings = {
   testEnvironment: 'node',
   setupFilesAfterEnv: ['<rootDir>/test/jest/storageCleanup.js'],
   transform: { '\\.[jt]s$': ['babel-jest', babelOptions] },
+  // The plural rules polyfill is published only as ES modules.
+  transformIgnorePatterns: ['node_modules/(?!@formatjs/)'],
 };
