@@ -8,6 +8,7 @@ import { createAuthentication } from './middleware/authentication';
 import { handleError, rejectUnknownRoute } from './middleware/errorHandler';
 import { createRequestLogger } from './middleware/requestLogger';
 import { createAccountRouter } from './routes/account';
+import { createAssistantRouter } from './routes/assistant';
 import { createAuditRouter } from './routes/audit';
 import { createAuthRouter } from './routes/auth';
 import { createFirmsRouter } from './routes/firms';
@@ -48,6 +49,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(createMembersRouter(dependencies));
   app.use(createAuditRouter(dependencies));
   app.use(createMediaRouter(dependencies));
+  app.use(createAssistantRouter(dependencies));
 
   app.use(rejectUnknownRoute);
   app.use(handleError);

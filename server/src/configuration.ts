@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { assistantSettingsSchema } from './assistant/assistantSettings';
 import { storageSettingsSchema } from './storage/storageSettings';
 
 const configurationSchema = z.object({
@@ -9,6 +10,7 @@ const configurationSchema = z.object({
   MAX_FIRM_COUNT: z.coerce.number().int().min(1).default(1),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   ...storageSettingsSchema.shape,
+  ...assistantSettingsSchema.shape,
 });
 
 export type Configuration = z.output<typeof configurationSchema>;

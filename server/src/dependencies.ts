@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import type { AssistantModel } from './assistant/assistantModel';
 import type { RateLimits } from './services/rateLimiter';
 import type { MediaStorage } from './storage/mediaStorage';
 
@@ -15,5 +16,8 @@ export interface AppDependencies extends ServiceDependencies {
   /** `Infinity` for no limit. */
   maxFirmCount: number;
   rateLimits: RateLimits;
+  /** `null` when no endpoint is configured. */
+  assistantModel: AssistantModel | null;
+  modelTimeoutMs: number;
   mediaStorage: MediaStorage;
 }

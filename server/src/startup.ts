@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import type { Server } from 'node:http';
 import { createApp } from './app';
+import { createConfiguredModel } from './assistant/assistantSettings';
+import { MODEL_TIMEOUT_MS } from './assistant/requestSuggestion';
 import type { Configuration } from './configuration';
 import { migrateDatabase } from './database/migrate';
 import { createPool } from './database/pool';
@@ -19,6 +21,8 @@ export async function createDependencies(configuration: Configuration): Promise<
     getCurrentTime: () => new Date(),
     maxFirmCount: configuration.MAX_FIRM_COUNT,
     rateLimits: DEFAULT_RATE_LIMITS,
+    assistantModel: createConfiguredModel(configuration),
+    modelTimeoutMs: MODEL_TIMEOUT_MS,
     mediaStorage: await initializeMediaStorage(configuration),
   };
 }

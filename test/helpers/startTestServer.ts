@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Pool } from 'pg';
 import { createApp } from '../../server/src/app';
+import { MODEL_TIMEOUT_MS } from '../../server/src/assistant/requestSuggestion';
 import { createPool } from '../../server/src/database/pool';
 import type { AppDependencies } from '../../server/src/dependencies';
 import { createLogger } from '../../server/src/logger';
@@ -50,6 +51,8 @@ export async function startTestServer(overrides: DependencyOverrides = {}): Prom
     getCurrentTime: () => new Date(fixedTime ?? Date.now()),
     maxFirmCount: Infinity,
     mediaStorage: createDirectoryStorage(mediaDirectory),
+    assistantModel: null,
+    modelTimeoutMs: MODEL_TIMEOUT_MS,
     ...overrides,
     rateLimits: { ...TEST_RATE_LIMITS, ...overrides.rateLimits },
   };

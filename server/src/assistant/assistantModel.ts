@@ -12,7 +12,13 @@ export interface AssistantModel {
   generateSuggestion(task: AssistantTask, signal: AbortSignal): Promise<string>;
 }
 
-/** A failure whose message holds no text from the case or the provider, and so may be logged. */
+/** `code` is logged, so it never holds text from the case or the provider. */
 export class AssistantModelError extends Error {
-  override name = 'AssistantModelError';
+  readonly code: string;
+
+  constructor(code: string) {
+    super(`The assistant model failed: ${code}`);
+    this.name = 'AssistantModelError';
+    this.code = code;
+  }
 }

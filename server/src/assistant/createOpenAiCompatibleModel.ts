@@ -3,7 +3,7 @@ import { ChatOpenAICompletions } from '@langchain/openai';
 import { AssistantModelError, type AssistantModel } from './assistantModel';
 import { buildSystemPrompt } from './prompts';
 
-export interface AssistantEndpoint {
+interface AssistantEndpoint {
   /** The URL to which `/chat/completions` is appended. */
   baseUrl: string;
   model: string;
@@ -22,8 +22,7 @@ const TRACING_VARIABLES = [
 
 /** A provider's error can quote the prompt, so only its class name and HTTP status are kept. */
 function throwSanitizedError(error: Error & { status?: number }): never {
-  const reason = error.status ? `HTTP status ${error.status}` : error.constructor.name;
-  throw new AssistantModelError(`The request to AI_BASE_URL failed: ${reason}`);
+  throw new AssistantModelError(error.status ? `HTTP_${error.status}` : error.constructor.name);
 }
 
 /** Removes the reasoning block and the code fence that some models put around their answer. */
@@ -60,7 +59,7 @@ export function createOpenAiCompatibleModel(endpoint: AssistantEndpoint): Assist
       ];
       const reply = await chatModel.invoke(messages, { signal }).catch(throwSanitizedError);
       if (reply.response_metadata.finish_reason !== 'stop') {
-        throw new AssistantModelError('The output is incomplete: finish_reason is not "stop"');
+        throw new AssistantModelError('INCOMPLETE_OUTPUT');
       }
       return unwrapAnswer(reply.text);
     },

@@ -43,6 +43,13 @@ export const errors: Translation<typeof en.errors> = {
   file_hash_mismatch: 'Le fichier a été altéré pendant son envoi au serveur.',
   server_storage_full: 'Le serveur n’a plus d’espace de stockage.',
 
+  assistant_unavailable: 'Assistant indisponible, réessayez',
+  assistant_not_configured:
+    'L’assistant n’est pas configuré sur ce serveur. Contactez votre administrateur.',
+  assistant_text_required: 'Écrivez ou sélectionnez d’abord du texte.',
+  assistant_request_too_large:
+    'Ce dossier contient plus de texte que l’assistant ne peut en lire (120\u00A0000 caractères). Partez plutôt du modèle de rapport.',
+
   network_unreachable: 'Le serveur est injoignable. Vérifiez votre connexion, puis réessayez.',
   request_timeout: 'Le serveur a mis trop de temps à répondre. Réessayez.',
   device_storage_full: 'Ce téléphone n’a plus d’espace. Libérez-en, puis réessayez.',
