@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import Toast from 'react-native-toast-message';
 import { usePlatform } from '../context/RuntimeContext';
+import { showToast } from '../context/toast';
 import { getFailureCode } from '../services/failureCode';
 import { useErrorMessage } from './useErrorMessage';
 
@@ -27,7 +27,7 @@ export function useAction<Input = void, Result = unknown>(
       if (onError) {
         onError(getErrorMessage(error), error);
       } else {
-        Toast.show({ type: 'error', text1: getErrorMessage(error) });
+        showToast({ type: 'error', message: getErrorMessage(error) });
       }
     },
   });

@@ -1,4 +1,6 @@
+export { auth } from './auth';
 export { common } from './common';
 export { errors } from './errors';
 export { formats } from './formats';
+export { navigation } from './navigation';
 export { validation } from './validation';

@@ -1,0 +1,31 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastHost } from './src/components/common';
+import { AppearanceProvider } from './src/context/AppearanceProvider';
+import { createQueryClient } from './src/context/queryClient';
+import { RuntimeContext } from './src/context/RuntimeContext';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import type { Runtime } from './src/services/runtime';
+
+export function App({ runtime }: { runtime: Runtime }) {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <RuntimeContext value={runtime}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <QueryClientProvider client={queryClient}>
+              <AppearanceProvider>
+                <RootNavigator />
+                <ToastHost />
+              </AppearanceProvider>
+            </QueryClientProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </RuntimeContext>
+  );
+}

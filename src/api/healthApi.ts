@@ -1,0 +1,5 @@
+import type { HttpClient } from './httpClient';
+
+export function checkHealth(client: HttpClient): Promise<void> {
+  return client.sendRequest({ method: 'GET', url: '/health' });
+}

@@ -1,0 +1,51 @@
+export const auth = {
+  tagline: 'From the first photo on site\nto the finished report.',
+  email: 'E-mail',
+  password: 'Password',
+  passwordHint: 'At least 10 characters.',
+  signIn: 'Sign in',
+  signOut: 'Sign out',
+  newUser: 'New to Jurat?',
+  unsentWorkKept: 'Any work that was not sent yet is kept on this phone.',
+  step: 'Step {{step}} of 2',
+  intent: { create: 'Create a firm', join: 'Join a firm' },
+  switchIntent: { create: 'Create a firm instead', join: 'I have an invite code' },
+  signUp: {
+    title: 'Your account',
+    message: 'Colleagues see your name on cases, and it is printed on the reports you finalise.',
+    name: 'Full name',
+    submit: 'Create account',
+  },
+  createFirm: {
+    title: 'Name your firm',
+    message: 'You become its admin, and can invite colleagues from Settings.',
+    name: 'Firm name',
+    submit: 'Create firm',
+  },
+  joinFirm: {
+    title: 'Enter your invite code',
+    message: 'Your firm’s admin finds it under Team. You join as an officer.',
+    inviteCode: 'Invite code',
+    submit: 'Join firm',
+  },
+  server: {
+    address: 'Server address',
+    hint: 'Your firm hosts its own Jurat server. Your admin has its address.',
+    example: 'cases.example.org',
+    change: 'Change server',
+    invalid: 'Enter an address such as cases.example.org.',
+    insecure: 'The address must start with https://, so that your cases travel encrypted.',
+    unreachable: 'No Jurat server answers at this address. Check it, and your connection.',
+  },
+  startFailed: {
+    title: 'Jurat could not start',
+    message:
+      'This phone’s storage is not available. Nothing has been deleted. Check that the phone has free space, then try again.',
+  },
+  storeDamaged: {
+    title: 'Your cases could not be opened',
+    message:
+      'Recover downloads them again from your firm’s server. The damaged file is kept on this phone.',
+    recover: 'Recover',
+  },
+} as const;

@@ -1,0 +1,6 @@
+export const navigation = {
+  Cases: 'Cases',
+  Agenda: 'Agenda',
+  Activity: 'Activity',
+  Settings: 'Settings',
+} as const;

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState, ScrollScreen } from '../components/common';
+import { useRuntime } from '../context/RuntimeContext';
+import { useAction } from '../hooks/useAction';
+
+export function StoreDamagedScreen() {
+  const { t } = useTranslation('auth');
+  const { sessionManager } = useRuntime();
+  const recover = useAction(sessionManager.replaceDamagedStore);
+  const signOut = useAction(sessionManager.signOut);
+  return (
+    <ScrollScreen>
+      <EmptyState
+        icon="database-alert-outline"
+        colorVariant="amber"
+        title={t('storeDamaged.title')}
+        message={t('storeDamaged.message')}
+        action={{
+          label: t('storeDamaged.recover'),
+          icon: 'backup-restore',
+          loading: recover.isPending,
+          onPress: () => recover.mutate(),
+        }}
+        secondaryAction={{ label: t('signOut'), onPress: () => signOut.mutate() }}
+      />
+    </ScrollScreen>
+  );
+}

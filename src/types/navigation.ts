@@ -1,0 +1,52 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type FirmIntent = 'create' | 'join';
+
+export type AuthStackParams = {
+  SignIn: undefined;
+  SignUp: { intent: FirmIntent };
+};
+
+export type TabParams = {
+  Cases: undefined;
+  Agenda: undefined;
+  Activity: undefined;
+  Settings: undefined;
+};
+
+export type CaseSectionName = 'photos' | 'documents' | 'notes' | 'reports' | 'history';
+
+export type MainStackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  CaseForm: { caseId?: string };
+  CaseDetail: { caseId: string; section?: CaseSectionName };
+  NoteEditor: { caseId: string };
+  Camera: { caseId: string };
+  PhotoViewer: { caseId: string; photoId: string };
+  ReportEditor: { caseId: string };
+  ReportView: { caseId: string; reportId: string };
+  SyncQueue: { caseId?: string };
+  Reminders: undefined;
+  Team: undefined;
+  FirmDetails: undefined;
+  Account: undefined;
+  Security: undefined;
+  DeletionRequest: undefined;
+};
+
+export type AuthScreenProps<Name extends keyof AuthStackParams> = StackScreenProps<
+  AuthStackParams,
+  Name
+>;
+
+export type MainScreenProps<Name extends keyof MainStackParams> = StackScreenProps<
+  MainStackParams,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends MainStackParams {}
+  }
+}
