@@ -1,0 +1,19 @@
+import { Platform } from 'react-native';
+import { createDeviceInfo } from './deviceInfo';
+
+jest.mock('react-native-localize', () => ({
+  getLocales: () => [{ languageTag: 'fr-BE' }, { languageTag: 'en-GB' }],
+  getTimeZone: () => 'Europe/Brussels',
+}));
+
+it('names the device by its model', () => {
+  jest.spyOn(Platform, 'constants', 'get').mockReturnValueOnce({ Model: 'Pixel 9' });
+
+  expect(createDeviceInfo().deviceName).toBe(
+    Platform.select({ ios: 'iPhone', android: 'Pixel 9' }),
+  );
+});
+
+it('lists language tags in order of preference', () => {
+  expect(createDeviceInfo().getLanguageTags()).toEqual(['fr-BE', 'en-GB']);
+});
