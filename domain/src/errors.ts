@@ -65,6 +65,12 @@ export const ERROR_CATALOGUE = {
     message:
       'This case has more text than the assistant can read (120,000 characters). Start from the report template instead.',
   },
+
+  // Reports
+  report_uploads_pending: {
+    status: 409,
+    message: 'The PDF will be ready once all its photos have been uploaded.',
+  },
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_CATALOGUE;

@@ -15,6 +15,7 @@ import { createFirmsRouter } from './routes/firms';
 import { createHealthRouter } from './routes/health';
 import { createMediaRouter } from './routes/media';
 import { createMembersRouter } from './routes/members';
+import { createReportsRouter } from './routes/reports';
 import { createSyncRouter } from './routes/sync';
 
 /** At the default levels, compressing a pull page takes longer than reading it. */
@@ -49,6 +50,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(createMembersRouter(dependencies));
   app.use(createAuditRouter(dependencies));
   app.use(createMediaRouter(dependencies));
+  app.use(createReportsRouter(dependencies));
   app.use(createAssistantRouter(dependencies));
 
   app.use(rejectUnknownRoute);

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-/** Returns the SHA-256 of `text` encoded as UTF-8, in hexadecimal. */
-export function computeSha256(text: string): string {
-  return createHash('sha256').update(text).digest('hex');
+/** Returns the SHA-256 of `content` in hexadecimal. Text is encoded as UTF-8. */
+export function computeSha256(content: string | Buffer): string {
+  return createHash('sha256').update(content).digest('hex');
 }

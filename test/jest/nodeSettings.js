@@ -1,5 +1,7 @@
 const babelOptions = {
   configFile: false,
+  // pdfkit's dependencies find their data files through `import.meta.url`.
+  plugins: ['babel-plugin-transform-import-meta'],
   presets: [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'],
 };
 

@@ -3,6 +3,13 @@ const { nodeSettings } = require('./nodeSettings');
 /** Jest loads CommonJS, so Babel converts the packages that are published only as ES modules. */
 const ESM_PACKAGES = [
   'file-type',
+  'fontkit',
+  'linebreak',
+  'brotli',
+  'dfa',
+  'unicode-properties',
+  'unicode-trie',
+  '@noble',
   'strtok3',
   'token-types',
   'uint8array-extras',

@@ -1,5 +1,19 @@
 import type { StoredSnapshot } from '@jurat/domain/sync/pushState';
-import type { Queryable } from '../database/pool';
+import { getOnlyRow, type Queryable } from '../database/pool';
+
+export async function getReportSnapshotJson(
+  database: Queryable,
+  firmId: string,
+  reportId: string,
+): Promise<string> {
+  const result = await database.query<Pick<StoredSnapshot, 'snapshotJson'>>(
+    `SELECT snapshot_json AS "snapshotJson"
+     FROM report_snapshots
+     WHERE firm_id = $1 AND report_id = $2`,
+    [firmId, reportId],
+  );
+  return getOnlyRow(result).snapshotJson;
+}
 
 export async function insertReportSnapshots(
   database: Queryable,

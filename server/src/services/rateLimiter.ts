@@ -11,6 +11,7 @@ export const DEFAULT_RATE_LIMITS = {
   failedJoinsPerAccount: { maxAttemptCount: 10, windowSeconds: 15 * 60 },
   failedJoinsPerIp: { maxAttemptCount: 200, windowSeconds: 15 * 60 },
   assistantRequestsPerMember: { maxAttemptCount: 30, windowSeconds: 10 * 60 },
+  reportPdfsPerMember: { maxAttemptCount: 200, windowSeconds: 15 * 60 },
 };
 
 export type RateLimits = typeof DEFAULT_RATE_LIMITS;

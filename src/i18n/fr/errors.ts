@@ -43,6 +43,8 @@ export const errors: Translation<typeof en.errors> = {
   file_hash_mismatch: 'Le fichier a été altéré pendant son envoi au serveur.',
   server_storage_full: 'Le serveur n’a plus d’espace de stockage.',
 
+  report_uploads_pending: 'Le PDF sera prêt dès que toutes ses photos auront été envoyées.',
+
   assistant_unavailable: 'Assistant indisponible, réessayez',
   assistant_not_configured:
     'L’assistant n’est pas configuré sur ce serveur. Contactez votre administrateur.',

@@ -60,7 +60,7 @@ export const englishPhrases = {
     served_in_person: (recipient: string) => `I served the documents on ${recipient} in person`,
     left_with_person: (recipient: string, capacity: string) =>
       `I left the documents with ${recipient} (${capacity})`,
-    notice_left: () => 'I left a notice of my visit',
+    notice_left: () => 'I left a notice',
     no_answer: () => 'There was no answer',
     refused: () => 'The documents were refused',
     not_at_address: () => 'The addressee was not to be found at this address',

@@ -1,0 +1,77 @@
+import { buffer } from 'node:stream/consumers';
+import type { SnapshotPhoto } from '@jurat/domain/reports/reportSnapshot';
+import sharp from 'sharp';
+import { computeSha256 } from '../sha256';
+import { getMediaKey, type MediaStorage } from '../storage/mediaStorage';
+
+export interface PhotoImage {
+  jpeg: Buffer;
+  width: number;
+  height: number;
+}
+
+/** Images by photo id. */
+export type PhotoImages = Map<string, PhotoImage>;
+
+/** At least 240 dpi at the printed size. */
+export const IMAGE_LONG_EDGE_PX = 1024;
+export const JPEG_QUALITIES = [80, 60, 45, 30] as const;
+
+/** The images share this budget, so that a report with 150 photos can be sent by e-mail. */
+const TOTAL_IMAGE_BYTES = 18_750_000;
+const MIN_IMAGE_BYTES = TOTAL_IMAGE_BYTES / 150;
+
+/** Half of libuv's default thread pool, which other requests need for files and passwords. */
+const BATCH_SIZE = 2;
+
+async function readVerifiedPhoto(storage: MediaStorage, firmId: string, photo: SnapshotPhoto) {
+  const file = await storage.openFile(getMediaKey(firmId, photo.sha256));
+  if (!file) {
+    throw new Error(`Media storage has no file for uploaded photo ${photo.id}`);
+  }
+  const bytes = await buffer(file.stream);
+  const sha256 = computeSha256(bytes);
+  if (sha256 !== photo.sha256) {
+    throw new Error(
+      `The file of photo ${photo.id} has SHA-256 ${sha256}, expected ${photo.sha256}`,
+    );
+  }
+  return bytes;
+}
+
+/** Uses the highest of `JPEG_QUALITIES` that fits in `maxBytes`, or else the lowest. */
+async function resizePhoto(original: Buffer, maxBytes: number): Promise<PhotoImage> {
+  const { data: pixels, info } = await sharp(original, { failOn: 'truncated' })
+    .autoOrient()
+    .resize(IMAGE_LONG_EDGE_PX, IMAGE_LONG_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const encodeJpeg = (quality: number) => sharp(pixels, { raw: info }).jpeg({ quality }).toBuffer();
+
+  const [highestQuality, ...lowerQualities] = JPEG_QUALITIES;
+  let jpeg = await encodeJpeg(highestQuality);
+  for (const quality of lowerQualities) {
+    if (jpeg.length > maxBytes) {
+      jpeg = await encodeJpeg(quality);
+    }
+  }
+  return { jpeg, width: info.width, height: info.height };
+}
+
+/** Rejects if the stored file of one of `photos` is missing, unreadable or has another hash. */
+export async function loadPhotoImages(
+  storage: MediaStorage,
+  firmId: string,
+  photos: SnapshotPhoto[],
+): Promise<PhotoImages> {
+  const maxBytes = Math.max(MIN_IMAGE_BYTES, TOTAL_IMAGE_BYTES / photos.length);
+  const images: PhotoImages = new Map();
+  const loadImage = async (photo: SnapshotPhoto) => {
+    const original = await readVerifiedPhoto(storage, firmId, photo);
+    images.set(photo.id, await resizePhoto(original, maxBytes));
+  };
+  for (let start = 0; start < photos.length; start += BATCH_SIZE) {
+    await Promise.all(photos.slice(start, start + BATCH_SIZE).map(loadImage));
+  }
+  return images;
+}

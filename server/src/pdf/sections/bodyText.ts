@@ -1,0 +1,46 @@
+import { parseReportBody, type BodyBlock } from '@jurat/domain/reports/reportBody';
+import {
+  addSpaceBefore,
+  buildHeading,
+  buildParagraph,
+  buildSubheading,
+  keepLastWithNext,
+} from '../layout/blocks';
+import type { Block } from '../layout/pagination';
+import { CONTENT_LEFT, CONTENT_WIDTH, TEXT_STYLES } from '../layout/styles';
+import type { PdfDocument } from '../layout/textLines';
+import type { RenderContext } from './renderContext';
+
+const LIST_INDENT = 14;
+const LIST_COLUMN = { left: CONTENT_LEFT + LIST_INDENT, width: CONTENT_WIDTH - LIST_INDENT };
+
+function buildListItem(pdf: PdfDocument, text: string): Block[] {
+  const [dash] = buildParagraph(pdf, '–', TEXT_STYLES.body);
+  // With no height of its own, the dash is drawn beside the first line.
+  return [
+    { ...dash, height: 0, keepWithNext: true },
+    ...buildParagraph(pdf, text, TEXT_STYLES.body, LIST_COLUMN),
+  ];
+}
+
+function buildBodyBlock(pdf: PdfDocument, { kind, text }: BodyBlock): Block[] {
+  switch (kind) {
+    case 'heading':
+      return buildHeading(pdf, text);
+    case 'subheading':
+      return buildSubheading(pdf, text);
+    case 'listItem':
+      return addSpaceBefore(3, buildListItem(pdf, text));
+    case 'paragraph':
+      return addSpaceBefore(6, buildParagraph(pdf, text, TEXT_STYLES.body));
+  }
+}
+
+export function buildBodyText({ pdf, snapshot }: RenderContext): Block[] {
+  return parseReportBody(snapshot.body).flatMap((bodyBlock, index, bodyBlocks) => {
+    const blocks = buildBodyBlock(pdf, bodyBlock);
+    const introducesList =
+      bodyBlock.kind === 'paragraph' && bodyBlocks[index + 1]?.kind === 'listItem';
+    return introducesList ? keepLastWithNext(blocks) : blocks;
+  });
+}

@@ -1,0 +1,63 @@
+import { formatList } from '@jurat/domain/reports/reportFormats';
+import type { SnapshotVisit } from '@jurat/domain/reports/reportSnapshot';
+import type { Block } from '../layout/pagination';
+import { buildTitledTable, type Cell } from '../layout/tables';
+import { formatCoordinates, formatDateAndTime, NO_VALUE } from './formats';
+import type { RenderContext } from './renderContext';
+
+function buildArrivalCell(context: RenderContext, visit: SnapshotVisit): Cell {
+  const coordinates = formatCoordinates(context, visit.arrivalCoordinates);
+  const provenance = visit.enteredAfterwards ? context.labels.enteredAfterwards : '';
+  return {
+    text: formatDateAndTime(context, visit.arrivedAt),
+    detail: `${coordinates}\n${provenance}`,
+  };
+}
+
+function buildDepartureCell(context: RenderContext, visit: SnapshotVisit): Cell {
+  if (visit.leftAt === null) {
+    return { text: NO_VALUE };
+  }
+  return {
+    text: formatDateAndTime(context, visit.leftAt),
+    detail: formatCoordinates(context, visit.departureCoordinates),
+  };
+}
+
+function formatPeoplePresent({ snapshot }: RenderContext, visit: SnapshotVisit): string {
+  return formatList(visit.presentPartyNames, snapshot.letterhead.language);
+}
+
+function buildOutcomeCell(context: RenderContext, visit: SnapshotVisit): Cell {
+  const { labels } = context;
+  const capacity = visit.recipientCapacity && `(${visit.recipientCapacity})`;
+  const recipient = [visit.recipientName, capacity].filter(Boolean).join(' ');
+  const names = formatPeoplePresent(context, visit);
+  return {
+    strong: visit.outcome ? labels.outcomes[visit.outcome] : NO_VALUE,
+    text: `${recipient}\n${names && labels.presentNames(names)}`,
+  };
+}
+
+/** In a record of service, the visits are attempts and the last column is their outcome. */
+export function buildVisitTable(context: RenderContext): Block[] {
+  const { pdf, snapshot, labels } = context;
+  const isService = snapshot.caseType === 'service';
+  return buildTitledTable(pdf, {
+    title: isService ? labels.attempts : labels.visits,
+    columns: [
+      { title: labels.rowNumber, share: 0.04 },
+      { title: labels.arrival, share: 0.31 },
+      { title: labels.departure, share: 0.31 },
+      { title: isService ? labels.outcome : labels.peoplePresent, share: 0.34 },
+    ],
+    rows: snapshot.visits.map((visit, index) => [
+      { text: String(index + 1) },
+      buildArrivalCell(context, visit),
+      buildDepartureCell(context, visit),
+      isService
+        ? buildOutcomeCell(context, visit)
+        : { text: formatPeoplePresent(context, visit) || NO_VALUE },
+    ]),
+  });
+}
