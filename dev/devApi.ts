@@ -3,7 +3,7 @@
 /** Vite forwards this path to the API, so that the server needs no CORS headers. */
 export const API_PROXY_PATH = '/api';
 
-/** A request with this header is answered with a model that never replies. */
+/** A request with this header is served with an assistant model that times out. */
 export const ASSISTANT_TIMEOUT_HEADER = 'X-Dev-Assistant-Timeout';
 
 export const DEV_STATUS_PATH = '/dev/status';

@@ -40,6 +40,11 @@ textarea {
   outline: none;
 }
 
+/* react-native-web ignores `thumbColor` on a Switch that is on, and paints the thumb teal. */
+div[style*='rgb(0, 150, 136)'] {
+  background-color: white !important;
+}
+
 .status-bar,
 .home-indicator,
 .system-request {

@@ -1,0 +1,37 @@
+import path from 'node:path';
+import { test, type Page } from '@playwright/test';
+import { LOCALES, SELECTED_VARIANTS } from './variants';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../screenshots');
+
+/** Playwright cannot fast-forward or observe the animations and layouts that JavaScript drives. */
+const TRANSITION_DURATION_MS = 450;
+
+async function waitForRendering(page: Page): Promise<void> {
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  await page.waitForFunction(
+    () => document.fonts.status === 'loaded' && [...document.images].every(image => image.complete),
+  );
+}
+
+/** Writes `screenshots/NAME.VARIANT.png` for each selected variant of the scenario's language. */
+export async function captureScreen(device: Page, name: string): Promise<void> {
+  const { locale } = test.info().project.use;
+  const variants = SELECTED_VARIANTS.filter(variant => LOCALES[variant.language] === locale);
+  const initialViewport = device.viewportSize();
+
+  for (const variant of variants) {
+    await device.setViewportSize(variant.viewport);
+    await device.emulateMedia({ colorScheme: variant.colorScheme });
+    await waitForRendering(device);
+    await device.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, `${name}.${variant.name}.png`),
+      style: '.system-request { visibility: hidden; }',
+    });
+  }
+
+  await device.emulateMedia({ colorScheme: 'light' });
+  if (initialViewport) {
+    await device.setViewportSize(initialViewport);
+  }
+}

@@ -1,0 +1,79 @@
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import type { AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import express, { Router } from 'express';
+import { API_PROXY_PATH } from '../../../dev/devApi';
+import { createDevApp, createDevDependencies } from '../../../dev/devApp';
+import { seedDemoFirm } from '../../../dev/demo/seedDemoFirm';
+import { exitWithError } from '../../../dev/exitWithError';
+import { readConfiguration } from '../../../server/src/configuration';
+import createTemplateDatabase from '../../helpers/databaseGlobalSetup';
+import dropTestDatabases from '../../helpers/databaseGlobalTeardown';
+import { createTestDatabase } from '../../helpers/databaseServer';
+import { SEED_DEMO_FIRM_PATH } from './urls';
+
+// Serves a fresh build of the preview and the real API on one ephemeral port, until a signal.
+
+async function buildPreview(outputDirectory: string): Promise<void> {
+  const { build } = await import('vite');
+  await build({
+    configFile: path.resolve(__dirname, '../../../dev/preview/vite.config.mts'),
+    logLevel: 'error',
+    build: { outDir: outputDirectory },
+  });
+}
+
+async function createApiRouter(mediaDirectory: string): Promise<Router> {
+  const database = await createTestDatabase();
+  const dependencies = await createDevDependencies(
+    readConfiguration({
+      DATABASE_URL: database.url,
+      LOG_LEVEL: 'error',
+      MEDIA_DIRECTORY: mediaDirectory,
+    }),
+  );
+  // Every test signs up its users from the same IP address.
+  const rateLimits = {
+    ...dependencies.rateLimits,
+    signUpsPerIp: { maxAttemptCount: 100_000, windowSeconds: 60 },
+  };
+  let seeding: Promise<void> | undefined;
+
+  const router = Router();
+  router.post(SEED_DEMO_FIRM_PATH, async (_request, response) => {
+    seeding ??= seedDemoFirm(dependencies);
+    await seeding;
+    response.json({});
+  });
+  router.use(createDevApp({ ...dependencies, rateLimits }));
+  return router;
+}
+
+async function startServer(temporaryDirectory: string): Promise<void> {
+  const previewDirectory = path.join(temporaryDirectory, 'preview');
+  await buildPreview(previewDirectory);
+
+  const app = express();
+  app.use(API_PROXY_PATH, await createApiRouter(path.join(temporaryDirectory, 'media')));
+  app.use(express.static(previewDirectory));
+  const server = app.listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  console.log(`E2E_BASE_URL=http://127.0.0.1:${(server.address() as AddressInfo).port}`);
+}
+
+async function main(): Promise<void> {
+  const stopSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  await createTemplateDatabase();
+  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'jurat-e2e-'));
+  try {
+    await startServer(temporaryDirectory);
+    await stopSignal;
+  } finally {
+    await dropTestDatabases();
+    await rm(temporaryDirectory, { recursive: true, force: true });
+  }
+}
+
+main().then(() => process.exit(), exitWithError);
