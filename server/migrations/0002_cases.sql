@@ -1,5 +1,6 @@
 -- Phones choose row ids, so every primary key includes firm_id: an id taken in one firm never
--- collides with, or reveals, a row of another.
+-- collides with, or reveals, a row of another. firm_id comes last in an index: until a table has
+-- statistics, the planner would scan the whole firm through an index that starts with it.
 
 CREATE TABLE cases (
   firm_id uuid NOT NULL REFERENCES firms,
@@ -30,7 +31,7 @@ CREATE TABLE cases (
   withdrawn_at timestamptz,
   withdrawal_reason text,
   PRIMARY KEY (id, firm_id),
-  UNIQUE (firm_id, reference)
+  UNIQUE (reference, firm_id)
 );
 CREATE INDEX ON cases (assignee_id);
 CREATE INDEX ON cases (created_by);
