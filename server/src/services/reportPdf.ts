@@ -33,10 +33,15 @@ async function loadFinalSnapshot(database: Queryable, firmId: string, report: Re
   return JSON.parse(snapshotJson) as ReportSnapshot;
 }
 
-async function buildDraftSnapshot(database: Queryable, caseRow: Case, report: Report) {
-  const firm = await getFirm(database, caseRow.firmId);
-  const rowKeys = await listRowKeysOfCases(database, firm.id, [caseRow.id]);
-  const rows = await loadCaseRows(database, firm.id, rowKeys);
+async function buildDraftSnapshot(
+  database: Queryable,
+  firmId: string,
+  caseRow: Case,
+  report: Report,
+) {
+  const firm = await getFirm(database, firmId);
+  const rowKeys = await listRowKeysOfCases(database, firmId, [caseRow.id]);
+  const rows = await loadCaseRows(database, firmId, rowKeys);
   // Printed as saved, the citation of a renumbered photo would point at a different one.
   const hasRenumberedPhoto = findCitationProblems(report, rows.photos).some(
     problem => problem.kind === 'renumbered',
@@ -65,7 +70,7 @@ async function loadReportContent(database: Queryable, member: Member, reportId: 
   const isFinal = report.status === 'final';
   const snapshot = isFinal
     ? await loadFinalSnapshot(database, member.firmId, report)
-    : await buildDraftSnapshot(database, caseRow, report);
+    : await buildDraftSnapshot(database, member.firmId, caseRow, report);
 
   const photoIds = snapshot.photos.map(photo => photo.id);
   const photoRows = await listPhotos(database, member.firmId, photoIds);
