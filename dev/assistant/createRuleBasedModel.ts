@@ -4,13 +4,20 @@ import { rephraseText } from './rephraseText';
 import { assignBodyParagraphs, writeSections } from './sectionParagraphs';
 
 async function generateSuggestion({ action, language, promptContext }: AssistantTask) {
-  const { caseType, body, selection = '' } = promptContext;
+  const { caseType, notes, body, selection = '' } = promptContext;
   if (action === 'rephrase') {
     return rephraseText(selection, language);
   }
   const bodyParagraphs = assignBodyParagraphs(body, caseType, language);
-  const newParagraphs = action === 'draft' ? draftParagraphs(promptContext, language) : [];
-  return writeSections([...bodyParagraphs, ...newParagraphs], caseType, language);
+  if (action === 'restructure') {
+    return writeSections(bodyParagraphs, caseType, language);
+  }
+  const rewordedParagraphs = bodyParagraphs.map(({ sectionId, text }) => {
+    const isCopiedNote = notes.some(note => [note.text, `${note.text}.`].includes(text));
+    return { sectionId, text: isCopiedNote ? formalizeText(text, language) : text };
+  });
+  const newParagraphs = draftParagraphs(promptContext, language);
+  return writeSections([...rewordedParagraphs, ...newParagraphs], caseType, language);
 }
 
 /** A fake for development without AI_BASE_URL. It derives its text from the request by rules. */

@@ -18,10 +18,12 @@ const NUMBER_WORD = [...VALUES_BY_NUMBER_WORD.keys()].reverse().join('|');
 // The lookahead excludes French elisions: "l'entrée" is not litres.
 const UNIT = `(${Object.values(UNIT_SPELLINGS).join('|')})(?!['’][a-zà-ÿ])`;
 const ORDINAL_SUFFIX = 'st|nd|rd|th|er|[èe]?re|[èe]me|e';
+/** The position after the "x" of "40x60" or "40cmx60cm". */
+const AFTER_DIMENSION = '(?<=(?:\\b|x)\\d+(?:[cm]?m)?x)';
 
 /** Captures a minus sign, a currency before the number, the number, and a unit after it. */
 const QUANTITY = new RegExp(
-  `((?<=[ (])[-−](?=\\d))?(?:([€£$]|\\b(?:eur|gbp|usd|cad|chf))${SPACE}?|${WORD_START}|(?<=[\\dm]x))` +
+  `((?<=[ (])[-−](?=\\d))?(?:([€£$]|\\b(?:eur|gbp|usd|cad|chf))${SPACE}?|${WORD_START}|${AFTER_DIMENSION})` +
     `(${DIGITS}|${NUMBER_WORD})(?:(?:${SPACE}|-)?${UNIT}|${ORDINAL_SUFFIX})?(?:${WORD_END}|(?=x\\d))`,
   'gi',
 );

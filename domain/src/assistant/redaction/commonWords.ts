@@ -1,3 +1,4 @@
+import { VALUES_BY_NUMBER_WORD } from '../facts/numberVocabulary';
 import { createWordSet } from './vocabulary';
 
 /**
@@ -6,7 +7,7 @@ import { createWordSet } from './vocabulary';
  * omission hides a word from the model, which is restored afterwards, and leaks nothing.
  */
 export const DESCRIPTIVE_WORDS = createWordSet(`
-  attic balcony banks barn basin bath bathroom beam bed bedroom bell board boiler bolt book box
+  attic balcony banks barn basin bath bathroom beam bed bedroom bell bin board boiler bolt book box
   branch brick bridge brook bush cable car carpet castle ceiling cellar chair chapel chimney church
   clay corner cottage counter crack cupboard desk ditch door drain farm fence field fields flood
   floor forest frame frost garage garden gas gate gates glass grass gutter hall hedge hill hole home
@@ -15,6 +16,7 @@ export const DESCRIPTIVE_WORDS = createWordSet(`
   post power rail rain river road rock roof room sand school shed shop sill sink slate snow sofa
   spring stain stairs station steel step steps stone street table tap tile tiles tower tree van wall
   walls water well wells window wood woods yard
+  construction electrical energy flooring glazing heating plumbing repairs roofing security view
   black blue brown gold gray green grey orange red silver white yellow
   north south east west upper lower left right front back rear side main middle
   above behind below beside between near under
@@ -27,6 +29,7 @@ export const DESCRIPTIVE_WORDS = createWordSet(`
   grange grenier grille haie jardin lit mairie maison marche meuble moulin mur parc parquet peinture
   pierre placard plafond pont port portail porte poteau poutre puits riviere roche salle salon
   sejour serrure sol tache terrasse toit tour trou tuyau vitre volet
+  chauffage electricite maconnerie menuiserie plomberie renovation toiture travaux vue
   blanc blanche bleu brun brune gris grise jaune noir noire rose rouge roux vert verte
   nord sud ouest bas basse haut haute droit droite gauche cote derriere devant
   beau belle carre court fort grand grande gros grosse leger neuf petit petite rond vieux
@@ -43,5 +46,9 @@ const HOMONYMS = createWordSet(`
 `);
 
 export function isCommonWord(foldedWord: string): boolean {
-  return DESCRIPTIVE_WORDS.has(foldedWord) || HOMONYMS.has(foldedWord);
+  return (
+    DESCRIPTIVE_WORDS.has(foldedWord) ||
+    HOMONYMS.has(foldedWord) ||
+    VALUES_BY_NUMBER_WORD.has(foldedWord)
+  );
 }

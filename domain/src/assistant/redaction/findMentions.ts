@@ -1,7 +1,7 @@
 import type { TextRange } from '../../reports/textAlignment';
 import { findDateFacts } from '../facts/dateFacts';
 import { isMeasurement } from './contactPatterns';
-import { isUsedAsName } from './nameContext';
+import { followsPersonMarker, isUsedAsName } from './nameContext';
 import type { Term, TermIndex } from './termIndex';
 import { tokenizeText, type Token } from './tokens';
 import { PARTICLES } from './vocabulary';
@@ -11,7 +11,7 @@ export type Mention = TextRange & Pick<Term, 'label'>;
 /** What may separate the tokens of one name or address. */
 const TERM_SEPARATOR = /^[\s,.'’‘ʼ`´&/()\u00ad\u200b\u2010-\u2015-]*$/;
 
-/** In "the door of Okafor" or "le mur de Gaulle", the particle belongs to the sentence. */
+/** In "the Acme van" or "près des Lilas", the particle belongs to the sentence. */
 function startsWithPreposition(tokens: Token[], startIndex: number): boolean {
   return PARTICLES.has(tokens[startIndex]?.text ?? '') && tokens[startIndex + 1]?.separator === ' ';
 }
@@ -40,16 +40,14 @@ function findLongestMention(tokens: Token[], startIndex: number, termIndex: Term
 /** Returns the ranges of `text` that mention an indexed name or address. They can overlap. */
 export function findMentions(text: string, termIndex: TermIndex): Mention[] {
   const tokens = tokenizeText(text);
-  const mentions = tokens.flatMap((_, index) =>
-    startsWithPreposition(tokens, index)
-      ? []
-      : (findLongestMention(tokens, index, termIndex) ?? []),
-  );
-  // "8 May 2027" is a date even if the client is Mrs May or lives in rue du 8 Mai.
-  const dates = mentions.length > 0 ? findDateFacts(text) : [];
-  return mentions.filter(
-    mention =>
-      !isMeasurement(text, mention) &&
-      !dates.some(date => date.start <= mention.start && mention.end <= date.end),
-  );
+  const dates = findDateFacts(text);
+  return tokens.flatMap((_, index) => {
+    const mention = findLongestMention(tokens, index, termIndex);
+    if (!mention || startsWithPreposition(tokens, index) || isMeasurement(text, mention)) {
+      return [];
+    }
+    // "8 May 2027" is a date even if the client is Mrs May or lives in rue du 8 Mai.
+    const isInDate = dates.some(date => date.start <= mention.start && mention.end <= date.end);
+    return isInDate && !followsPersonMarker(tokens, index) ? [] : mention;
+  });
 }

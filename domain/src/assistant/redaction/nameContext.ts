@@ -1,11 +1,17 @@
 import { DESCRIPTIVE_WORDS } from './commonWords';
 import type { Token } from './tokens';
-import { AUXILIARY_WORDS, TITLES, WORDS_AFTER_PERSON, WORDS_BEFORE_PERSON } from './vocabulary';
+import {
+  AUXILIARY_WORDS,
+  TITLES,
+  VERBS_BEFORE_PERSON,
+  WORDS_AFTER_PERSON,
+  WORDS_BEFORE_PERSON,
+} from './vocabulary';
 
 const SENTENCE_END = /[.!?\n]/;
 const MAX_LOOKAHEAD_TOKENS = 3;
 
-function followsPersonMarker(tokens: Token[], index: number): boolean {
+export function followsPersonMarker(tokens: Token[], index: number): boolean {
   const previous = tokens[index - 1];
   const separator = tokens[index]?.separator ?? '';
   if (!previous) {
@@ -14,7 +20,10 @@ function followsPersonMarker(tokens: Token[], index: number): boolean {
   // In "a 3 m wall", "m" is a unit and not "Monsieur".
   const isUnit = /^mm?$/.test(previous.text) && /\d/.test(tokens[index - 2]?.text ?? '');
   const isTitle = TITLES.has(previous.folded) && !isUnit;
-  return isTitle || (WORDS_BEFORE_PERSON.has(previous.folded) && !SENTENCE_END.test(separator));
+  const introducesPerson = /^(?:to|with|on|a|avec)$/.test(previous.folded)
+    ? VERBS_BEFORE_PERSON.has(tokens[index - 2]?.folded ?? '')
+    : WORDS_BEFORE_PERSON.has(previous.folded);
+  return isTitle || (introducesPerson && !SENTENCE_END.test(separator));
 }
 
 /** Returns the next word of the sentence that is not an auxiliary, or '' if there is none. */

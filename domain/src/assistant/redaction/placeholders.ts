@@ -20,7 +20,7 @@ const ANY_LABEL = `${ANY_KIND}(?:[ \\\\_-]{0,2}V?\\d+){0,2}`;
 
 /** A placeholder as issued, or respelled as in "[Person 1]", "{CLIENT}" and "PERSON_1". */
 const PLACEHOLDER = new RegExp(
-  `\\[ ?${ANY_LABEL} ?\\]|\\{ ?${ANY_LABEL} ?\\}|\\b${ANY_KIND}(?:_V?\\d+){1,2}\\b`,
+  `\\[ ?${ANY_LABEL} ?\\]|\\{ ?${ANY_LABEL} ?\\}|${ANY_KIND}(?:_V?\\d+){1,2}`,
   'gi',
 );
 

@@ -1,6 +1,13 @@
 import { isCommonWord } from './commonWords';
 import { joinKeys, tokenizeText, type Token } from './tokens';
-import { ADDRESS_WORDS, COMPANY_WORDS, PARTICLES, TITLES } from './vocabulary';
+import {
+  ADDRESS_WORDS,
+  COMPANY_WORDS,
+  LEGAL_FORMS,
+  PARTICLES,
+  STREET_TYPES,
+  TITLES,
+} from './vocabulary';
 
 /** A name or address to redact. `label` is its placeholder without brackets. */
 export interface Entity {
@@ -29,24 +36,34 @@ const MAX_PARTIAL_TERM_TOKENS = 6;
 /** British, Canadian and five-digit postcodes. */
 const POSTCODE = /\b(?:[a-z]{1,2}\d[a-z\d]?\s*\d[a-z]{2}|[a-z]\d[a-z]\s*\d[a-z]\d|\d\d ?\d{3})\b/gi;
 
+const GENERIC_WORDS = {
+  name: new Set([...PARTICLES, ...TITLES, ...LEGAL_FORMS, ...COMPANY_WORDS]),
+  address: new Set([...PARTICLES, ...STREET_TYPES, ...ADDRESS_WORDS]),
+};
+
 function isParticle(token: Token): boolean {
   return PARTICLES.has(token.folded);
 }
 
 function isDistinctive({ folded }: Token, kind: Entity['kind']): boolean {
-  if (/\d/.test(folded) || PARTICLES.has(folded)) {
-    return false;
-  }
-  return kind === 'name'
-    ? folded.length >= 2 && !TITLES.has(folded) && !COMPANY_WORDS.has(folded)
-    : folded.length >= 3 && !ADDRESS_WORDS.has(folded);
+  const minLength = kind === 'name' ? 2 : 3;
+  return folded.length >= minLength && !/\d/.test(folded) && !GENERIC_WORDS[kind].has(folded);
+}
+
+/** "Park Lane" and "First Avenue" identify a street although each of their words is generic. */
+function isStreetName(tokens: Token[]): boolean {
+  const words = tokens.filter(token => !isParticle(token) && !/\d/.test(token.folded));
+  return words.length >= 2 && words.some(token => STREET_TYPES.has(token.folded));
+}
+
+function isOrdinaryWord({ folded }: Token): boolean {
+  const isGeneric = GENERIC_WORDS.name.has(folded) || GENERIC_WORDS.address.has(folded);
+  return isGeneric || folded.length === 1 || isCommonWord(folded);
 }
 
 function isAmbiguousTerm(tokens: Token[]): boolean {
-  const words = tokens.filter(token => !isParticle(token)).map(token => token.folded);
-  const isOrdinary = (word: string) =>
-    word.length === 1 || isCommonWord(word) || ADDRESS_WORDS.has(word) || TITLES.has(word);
-  return words.length <= 1 && words.every(isOrdinary);
+  const words = tokens.filter(token => !isParticle(token));
+  return words.length <= 1 && words.every(isOrdinaryWord);
 }
 
 /** Returns the runs of consecutive `tokens` that do not end with a particle. */
@@ -62,7 +79,7 @@ function listSubsequences(tokens: Token[]): Token[][] {
 /** Returns the name with its surname first, the surname alone and its plural ("the Okafors"). */
 function listSurnameVariants(tokens: Token[]): Token[][] {
   const surname = tokens.at(-1);
-  if (!surname || COMPANY_WORDS.has(surname.folded) || /^(?:\d+|.)$/.test(surname.folded)) {
+  if (!surname || LEGAL_FORMS.has(surname.folded) || /^(?:\d+|.)$/.test(surname.folded)) {
     return [];
   }
   const givenNames = tokens.slice(0, -1).filter(token => !TITLES.has(token.folded));
@@ -76,12 +93,20 @@ function listPostcodes(address: string): Token[][] {
   return postcodes.map(postcode => tokenizeText(postcode.replace(/^\d\d/, '$& ')));
 }
 
+/** Returns the name without its legal form, and also without words such as "Holdings". */
+function listShortNames(tokens: Token[]): Token[][] {
+  const name = tokens.filter(({ folded }) => !LEGAL_FORMS.has(folded));
+  const shortName = name.filter(({ folded }) => !COMPANY_WORDS.has(folded));
+  return [name, shortName].filter(run => run.length > 1 && !run.every(isParticle));
+}
+
 function listPartialTerms({ kind, value }: Entity): Token[][] {
   const tokens = tokenizeText(value);
-  return [
-    ...listSubsequences(tokens).filter(run => run.some(token => isDistinctive(token, kind))),
-    ...(kind === 'name' ? listSurnameVariants(tokens) : listPostcodes(value)),
-  ];
+  const runs = listSubsequences(tokens);
+  const distinctiveRuns = runs.filter(run => run.some(token => isDistinctive(token, kind)));
+  return kind === 'name'
+    ? [...distinctiveRuns, ...listShortNames(tokens), ...listSurnameVariants(tokens)]
+    : [...distinctiveRuns, ...runs.filter(isStreetName), ...listPostcodes(value)];
 }
 
 /** Indexes `entities`. A complete name or address wins over a part of another, then the earlier. */

@@ -11,23 +11,29 @@ export const TITLES = createWordSet(`
 
 export const PARTICLES = createWordSet(`
   the of and at on in upon for c o s a au aux d de des du en et l la le les sous sur
-  al ben bin da del der di el van von
+  da del der el van von
+`);
+
+export const LEGAL_FORMS = createWordSet(`
+  ltd limited plc llp llc inc corp co company cie sa sarl sas sasu sci scp selarl snc eurl gmbh
 `);
 
 /** Words of a company's name that do not identify it on their own. */
 export const COMPANY_WORDS = createWordSet(`
-  ltd limited plc llp llc inc corp co company cie sa sarl sas sasu sci scp selarl snc eurl gmbh
   association bank banque cabinet council estate estates ets family fils freres gestion group groupe
   holding holdings homes housing immobilier immobiliere insurance assurances lettings management
   partners properties property service services solicitors son sons syndic syndicat
   copropriete coproprietaires trading trust
 `);
 
-/** Words of an address that do not identify it on their own. */
-export const ADDRESS_WORDS = createWordSet(`
+export const STREET_TYPES = createWordSet(`
   street st road rd avenue ave av lane ln drive dr close court ct crescent gardens grove mews park
   place pl row square sq terrace walk way yard estate industrial business
   rue boulevard bd blvd allee chemin cours faubourg impasse passage quai route voie zone lieu dit
+`);
+
+/** Other words of an address that do not identify it on their own. */
+export const ADDRESS_WORDS = createWordSet(`
   flat apartment apt unit suite room house building block floor ground first second third top
   basement front rear left right door appartement appt batiment bat escalier etage porte residence
   rez chaussee gauche droite eme bis ter cedex saint sainte
@@ -69,6 +75,9 @@ export const ABBREVIATIONS = new Map(
 export const WORDS_BEFORE_PERSON = createWordSet(`
   asked called met phoned rang told client debtor tenant chez cliente debiteur locataire
 `);
+
+/** Verbs whose preposition is followed by a person, as in "spoke to" and "remis à". */
+export const VERBS_BEFORE_PERSON = createWordSet('spoke talked handed served met parle remis');
 
 /** Words that show the previous word to be a person. */
 export const WORDS_AFTER_PERSON = createWordSet(`
