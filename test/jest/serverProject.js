@@ -10,6 +10,7 @@ const ESM_PACKAGES = [
   'unicode-properties',
   'unicode-trie',
   '@noble',
+  '@formatjs',
   'strtok3',
   'token-types',
   'uint8array-extras',
