@@ -71,3 +71,11 @@ it.each([
 ] as const)('rephrases shorthand in %s', async (language, selection, expected) => {
   expect(await generateSuggestion('rephrase', language, { selection })).toBe(expected);
 });
+
+it('rewords a note that was copied into the body', async () => {
+  const request = { notes: ['big stain'], body: '# Findings\nbig stain.' };
+
+  expect(await generateSuggestion('draft', 'en', request)).toContain(
+    '# Findings\nLarge stain.\n\n#',
+  );
+});

@@ -1,6 +1,6 @@
 import type { AssistantModel, AssistantTask } from '../../server/src/assistant/assistantModel';
 import { draftParagraphs } from './draftParagraphs';
-import { rephraseText } from './rephraseText';
+import { formalizeText, rephraseText } from './rephraseText';
 import { assignBodyParagraphs, writeSections } from './sectionParagraphs';
 
 async function generateSuggestion({ action, language, promptContext }: AssistantTask) {
