@@ -1,9 +1,10 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
+import { getDatabaseUrl } from '../../dev/database';
 import { migrateDatabase } from '../../server/src/database/migrate';
 import { createLogger } from '../../server/src/logger';
-import { createDatabase, dropDatabases, getDatabaseUrl } from './databaseServer';
+import { createDatabase, dropDatabases } from './databaseServer';
 
 const ENV_FILE_PATH = path.join(__dirname, '../../.env');
 

@@ -1,29 +1,10 @@
 import { randomBytes } from 'node:crypto';
-import { userInfo } from 'node:os';
-import { Client, escapeIdentifier } from 'pg';
+import { escapeIdentifier } from 'pg';
+import { getDatabaseUrl, runMaintenanceQuery } from '../../dev/database';
 
 export interface TestDatabase {
   url: string;
   drop(): Promise<void>;
-}
-
-/** Returns the URL of `databaseName` on the PostgreSQL server that DATABASE_URL names. */
-export function getDatabaseUrl(databaseName: string): string {
-  const url = new URL(process.env.DATABASE_URL || 'postgres://localhost:5432');
-  // pg's own default is $USER, which can be unset.
-  url.username ||= process.env.PGUSER ?? userInfo().username;
-  url.pathname = databaseName;
-  return url.href;
-}
-
-async function runMaintenanceQuery(text: string, values: unknown[] = []) {
-  const client = new Client(getDatabaseUrl('postgres'));
-  await client.connect();
-  try {
-    return await client.query(text, values);
-  } finally {
-    await client.end();
-  }
 }
 
 /** Creates a database whose name is `namePrefix` and a random suffix, and returns that name. */
@@ -46,7 +27,7 @@ export async function dropDatabases(namePrefix: string): Promise<void> {
   }
 }
 
-/** The name of this run's migrated template, which also prefixes the names of its other databases. */
+/** The name of this run's migrated template, and the prefix of its other databases' names. */
 export function getTemplateName(): string {
   const templateName = process.env.TEST_TEMPLATE_DATABASE;
   if (!templateName) {

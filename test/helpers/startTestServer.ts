@@ -14,7 +14,7 @@ import { createDirectoryStorage } from '../../server/src/storage/directoryStorag
 import { createTestDatabase } from './databaseServer';
 
 /** Pass another test server's `pool` to start a second instance on its database. */
-interface DependencyOverrides extends Partial<Omit<AppDependencies, 'rateLimits'>> {
+export interface DependencyOverrides extends Partial<Omit<AppDependencies, 'rateLimits'>> {
   rateLimits?: Partial<RateLimits>;
 }
 
@@ -31,7 +31,7 @@ export interface TestServer {
 }
 
 /** A test file signs up more users than an office does. */
-const TEST_RATE_LIMITS = {
+export const TEST_RATE_LIMITS = {
   ...DEFAULT_RATE_LIMITS,
   signUpsPerIp: { maxAttemptCount: 100_000, windowSeconds: 60 },
 };

@@ -15,7 +15,7 @@ export async function getFirm(database: Queryable, firmId: string): Promise<Firm
   );
 }
 
-/** `FOR UPDATE` would deadlock with the key-share locks that foreign key checks take on the firm. */
+/** `FOR UPDATE` would deadlock with the key-share locks of foreign key checks. */
 export async function lockFirm(database: Queryable, firmId: string): Promise<Firm> {
   const result = await database.query<Firm>(
     `SELECT ${FIRM_COLUMNS} FROM firms WHERE id = $1 FOR NO KEY UPDATE`,

@@ -14,7 +14,7 @@ export interface RowChange extends RowKey {
   byteCount: number;
 }
 
-export interface NewRowChange {
+interface NewRowChange {
   tableName: string;
   rowId: string;
   caseId: string;
