@@ -5,12 +5,17 @@ export interface QueueCounts {
   failedCount: number;
 }
 
-/** Counts the mutations and uploads that the server has not accepted. */
-export async function countQueuedItems(database: SqlExecutor): Promise<QueueCounts> {
+/** Counts the mutations and uploads that the server has not accepted, in one case or in all. */
+export async function countQueuedItems(
+  database: SqlExecutor,
+  caseId?: string,
+): Promise<QueueCounts> {
   const [counts] = await database.execute<QueueCounts>(
     `SELECT count(*) FILTER (WHERE NOT has_failed) AS pendingCount,
             count(*) FILTER (WHERE has_failed) AS failedCount
-     FROM queued_items`,
+     FROM queued_items
+     WHERE case_id = coalesce(?, case_id)`,
+    [caseId ?? null],
   );
   return counts ?? { pendingCount: 0, failedCount: 0 };
 }

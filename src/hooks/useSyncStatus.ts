@@ -8,6 +8,6 @@ export function useSyncStatus(): SyncStatus {
   return useStore(useSession().syncEngine.status);
 }
 
-export function useQueueCounts(): QueueCounts | undefined {
-  return useLocalQuery(['queueCounts'], countQueuedItems);
+export function useQueueCounts(caseId?: string): QueueCounts | undefined {
+  return useLocalQuery(['queueCounts', caseId], database => countQueuedItems(database, caseId));
 }

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { isToday } from 'date-fns/isToday';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../context/SessionContext';
+import { useAction } from '../../hooks/useAction';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { Button, Card, ListRow } from '../common';
+import { useSyncSummary } from './useSyncSummary';
+
+function useLastSyncedLabel(): string {
+  const { t } = useTranslation('sync');
+  const { formatShortDate, formatTime } = useFormatters();
+  const { lastSyncedAt } = useSyncStatus();
+  if (lastSyncedAt === null) {
+    return t('neverSynced');
+  }
+  const time = formatTime(lastSyncedAt);
+  return isToday(lastSyncedAt)
+    ? t('lastSyncedToday', { time })
+    : t('lastSyncedOn', { date: formatShortDate(lastSyncedAt), time });
+}
+
+export function SyncStatusCard({ opensQueue = true }: { opensQueue?: boolean }) {
+  const { t } = useTranslation('sync');
+  const navigation = useNavigation();
+  const { syncEngine } = useSession();
+  const summary = useSyncSummary();
+  const lastSyncedLabel = useLastSyncedLabel();
+  const syncAction = useAction(async () => {
+    await syncEngine.runSync();
+    const { error } = syncEngine.status.getState();
+    if (error) {
+      throw error;
+    }
+  });
+
+  return (
+    <Card padded={false}>
+      <ListRow
+        icon={summary?.icon ?? 'cloud-sync-outline'}
+        colorVariant={summary?.colorVariant}
+        title={summary?.label ?? t('state.syncing')}
+        subtitle={lastSyncedLabel}
+        onPress={opensQueue ? () => navigation.navigate('SyncQueue', {}) : undefined}
+        control={
+          <Button
+            size="small"
+            label={t('syncNow')}
+            loading={syncAction.isPending}
+            onPress={() => syncAction.mutate()}
+          />
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import type { IconName } from '../../constants/appearance';
+import type { ColorVariant } from '../../constants/theme';
+import type { QueueCounts } from '../../database/queuedItems';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useQueueCounts, useSyncStatus } from '../../hooks/useSyncStatus';
+import type { SyncStatus } from '../../services/sync/syncEngine';
+
+type SummaryState = 'failed' | 'offline' | 'pending' | 'error' | 'syncing' | 'synced';
+
+const APPEARANCES: Record<SummaryState, { icon: IconName; colorVariant: ColorVariant }> = {
+  failed: { icon: 'cloud-alert-outline', colorVariant: 'red' },
+  offline: { icon: 'cloud-off-outline', colorVariant: 'grey' },
+  pending: { icon: 'cloud-upload-outline', colorVariant: 'amber' },
+  error: { icon: 'cloud-off-outline', colorVariant: 'amber' },
+  syncing: { icon: 'cloud-sync-outline', colorVariant: 'indigo' },
+  synced: { icon: 'cloud-check-outline', colorVariant: 'green' },
+};
+
+function getWorstState(counts: QueueCounts, status: SyncStatus, isOnline: boolean): SummaryState {
+  if (counts.failedCount > 0) {
+    return 'failed';
+  }
+  if (!isOnline) {
+    return 'offline';
+  }
+  if (counts.pendingCount > 0) {
+    return 'pending';
+  }
+  if (status.error) {
+    return 'error';
+  }
+  return status.lastSyncedAt === null ? 'syncing' : 'synced';
+}
+
+/** Describes the worst sync state of the store, or of one case. `null` until it has been read. */
+export function useSyncSummary(caseId?: string) {
+  const { t } = useTranslation('sync');
+  const counts = useQueueCounts(caseId);
+  const status = useSyncStatus();
+  const isOnline = useIsOnline();
+  if (!counts) {
+    return null;
+  }
+
+  const state = getWorstState(counts, status, isOnline);
+  const labelParts = [
+    state !== 'failed' && state !== 'pending' && t(`state.${state}`),
+    counts.failedCount > 0 && t('failedCount', { count: counts.failedCount }),
+    counts.pendingCount > 0 && t('pendingCount', { count: counts.pendingCount }),
+  ];
+  return { label: labelParts.filter(Boolean).join(' · '), ...APPEARANCES[state] };
+}
