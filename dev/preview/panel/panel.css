@@ -2,7 +2,7 @@
   --surface: light-dark(#fff, #23252b);
   --fill: light-dark(#e9eaee, #363942);
   --muted: light-dark(#585d68, #aab0bc);
-  --accent: light-dark(#2a4a8c, #8fb0f5);
+  --accent: light-dark(#4338ca, #a9a3ff);
 
   display: flex;
   align-items: center;

@@ -45,7 +45,6 @@ interface Fixtures {
 const DISPLAY_NAMES = { clerk: 'Clara Benoit', officer: 'Samir Finch' };
 
 export const test = baseTest.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
   apiUrl: ({}, provide) => provide(getPreviewOrigin() + API_PROXY_PATH),
 
   firmAdmin: async ({ apiUrl }, provide) => provide(await createFirmWithAdmin(apiUrl)),
