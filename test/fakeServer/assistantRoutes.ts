@@ -1,14 +1,13 @@
+import { ASSISTANT_ACTIONS, ASSISTANT_REQUEST_SCHEMAS } from '@jurat/domain/api/assistant';
 import { CatalogueError } from '@jurat/domain/errors';
 import { Router } from 'express';
-import { requireMembership, type FakeState } from './fakeState';
-
-const ASSISTANT_PATHS = ['/ai/draft', '/ai/restructure', '/ai/rephrase'];
+import { parseInput, requireMembership, type FakeState } from './fakeState';
 
 export interface FakeAssistant {
   /** `timeout` leaves each request unanswered until the client aborts it. */
   mode: 'success' | 'failure' | 'timeout';
   suggestion: string;
-  /** Every authenticated request, oldest first. */
+  /** Every valid request, oldest first. */
   requests: { path: string; body: unknown }[];
 }
 
@@ -19,16 +18,19 @@ export function createFakeAssistant(): FakeAssistant {
 export function createAssistantRoutes(state: FakeState, assistant: FakeAssistant): Router {
   const router = Router();
 
-  router.post(ASSISTANT_PATHS, (request, response) => {
-    requireMembership(state, request);
-    assistant.requests.push({ path: request.path, body: request.body });
-    if (assistant.mode === 'failure') {
-      throw new CatalogueError('internal_error');
-    }
-    if (assistant.mode === 'success') {
-      response.json({ suggestion: assistant.suggestion });
-    }
-  });
+  for (const action of ASSISTANT_ACTIONS) {
+    router.post(`/ai/${action}`, (request, response) => {
+      requireMembership(state, request);
+      parseInput(ASSISTANT_REQUEST_SCHEMAS[action], request.body);
+      assistant.requests.push({ path: request.path, body: request.body });
+      if (assistant.mode === 'failure') {
+        throw new CatalogueError('assistant_unavailable');
+      }
+      if (assistant.mode === 'success') {
+        response.json({ suggestion: assistant.suggestion });
+      }
+    });
+  }
 
   return router;
 }

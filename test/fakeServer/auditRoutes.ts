@@ -1,53 +1,67 @@
-import { recordExportSchema, type AuditPage } from '@jurat/domain/api/audit';
+import { auditQuerySchema, recordExportSchema, type AuditPage } from '@jurat/domain/api/audit';
+import { CatalogueError } from '@jurat/domain/errors';
 import { findById } from '@jurat/domain/model/rowSet';
 import { capTimestamp } from '@jurat/domain/mutations/timestamps';
-import { idSchema } from '@jurat/domain/validation/values';
 import { Router } from 'express';
-import { z } from 'zod';
-import { appendAuditEvent } from './fakeFirm';
+import { appendAuditEvent, getRemovedAtByCaseId, listVisibleCaseIds } from './fakeFirm';
 import {
   assertAdmin,
   assertCaseVisible,
   getTimestamp,
   parseInput,
   requireMembership,
+  type FakeMembership,
   type FakeState,
 } from './fakeState';
 
-const auditQuerySchema = z.object({
-  caseId: idSchema.optional(),
-  since: z.coerce.number().int().min(0).default(0),
-});
+const MAX_AUDIT_PAGE_SIZE = 200;
+
+/** Throws `not_found` if the member could never see the case. */
+function hasLostCase({ fakeFirm, actor }: FakeMembership, caseId: string): boolean {
+  const isVisible = listVisibleCaseIds(fakeFirm, actor).includes(caseId);
+  if (!isVisible && !getRemovedAtByCaseId(fakeFirm, actor).has(caseId)) {
+    throw new CatalogueError('not_found');
+  }
+  return !isVisible;
+}
 
 export function createAuditRoutes(state: FakeState): Router {
   const router = Router();
 
   router.get('/audit', (request, response) => {
     const membership = requireMembership(state, request);
-    const { caseId, since } = parseInput(auditQuerySchema, request.query);
+    const { caseId, cursor = Infinity } = parseInput(auditQuerySchema, request.query);
     if (caseId) {
       assertCaseVisible(membership, caseId);
     } else {
       assertAdmin(membership.actor);
     }
     const matchingEvents = membership.fakeFirm.auditEvents.filter(
-      event => event.eventIndex > since && (!caseId || event.caseId === caseId),
+      event => event.eventIndex < cursor && (!caseId || event.caseId === caseId),
     );
-    const auditEvents = matchingEvents.slice(0, state.pullPageSize);
+    const pageSize = Math.min(state.pullPageSize, MAX_AUDIT_PAGE_SIZE);
+    const auditEvents = matchingEvents.reverse().slice(0, pageSize);
     response.json({
       auditEvents,
-      cursor: String(auditEvents.at(-1)?.eventIndex ?? since),
+      cursor: String(auditEvents.at(-1)?.eventIndex ?? 1),
       hasMore: matchingEvents.length > auditEvents.length,
     } satisfies AuditPage);
   });
 
   router.post('/audit', (request, response) => {
-    const { fakeFirm, actor } = requireMembership(state, request);
+    const membership = requireMembership(state, request);
     const { id, caseId, occurredAt, ...entry } = parseInput(recordExportSchema, request.body);
-    if (!findById(fakeFirm.auditEvents, id ?? null)) {
+    if (!findById(membership.fakeFirm.auditEvents, id ?? null)) {
       const receivedAt = getTimestamp(state);
-      const at = capTimestamp(occurredAt ?? receivedAt, receivedAt);
-      appendAuditEvent(fakeFirm, { id, caseId, actorId: actor.id, entry, at, receivedAt });
+      appendAuditEvent(membership.fakeFirm, {
+        id,
+        caseId,
+        actorId: membership.actor.id,
+        entry,
+        at: capTimestamp(occurredAt ?? receivedAt, receivedAt),
+        receivedAt,
+        receivedAfterAccessEnded: caseId !== null && hasLostCase(membership, caseId),
+      });
     }
     response.json({});
   });

@@ -3,9 +3,10 @@ import { loginSchema, refreshSchema, signUpSchema, type Tokens } from '@jurat/do
 import { CatalogueError } from '@jurat/domain/errors';
 import { Router } from 'express';
 import {
+  assertNotDeactivated,
+  findSession,
   parseInput,
   requireLiveSession,
-  requireSession,
   type FakeSession,
   type FakeState,
   type FakeUser,
@@ -13,13 +14,21 @@ import {
 
 function issueTokens(session: FakeSession): Tokens {
   const tokens = { accessToken: randomUUID(), refreshToken: randomUUID() };
-  session.accessTokens.push(tokens.accessToken);
+  const validAccessTokens = session.hasAccessExpired ? [] : session.accessTokens;
+  session.accessTokens = [...validAccessTokens, tokens.accessToken];
+  session.hasAccessExpired = false;
   session.refreshTokens.push(tokens.refreshToken);
   return tokens;
 }
 
 function startSession(state: FakeState, user: FakeUser): Tokens {
-  const session: FakeSession = { user, accessTokens: [], refreshTokens: [], isRevoked: false };
+  const session: FakeSession = {
+    user,
+    accessTokens: [],
+    refreshTokens: [],
+    hasAccessExpired: false,
+    isRevoked: false,
+  };
   state.sessions.push(session);
   return issueTokens(session);
 }
@@ -43,6 +52,7 @@ export function createAuthRoutes(state: FakeState): Router {
     if (user?.password !== password) {
       throw new CatalogueError('invalid_credentials');
     }
+    assertNotDeactivated(state, user);
     response.json(startSession(state, user));
   });
 
@@ -51,12 +61,13 @@ export function createAuthRoutes(state: FakeState): Router {
     const session = requireLiveSession(
       state.sessions.find(({ refreshTokens }) => refreshTokens.includes(refreshToken)),
     );
+    assertNotDeactivated(state, session.user);
     session.refreshTokens = [refreshToken];
     response.json(issueTokens(session));
   });
 
   router.post('/auth/logout', (request, response) => {
-    const endedSession = requireSession(state, request);
+    const endedSession = findSession(state, request);
     state.sessions = state.sessions.filter(session => session !== endedSession);
     response.json({});
   });

@@ -18,6 +18,7 @@ export interface FakeSession {
   accessTokens: string[];
   /** The last token used, which stays valid until its successor is used, and that successor. */
   refreshTokens: string[];
+  hasAccessExpired: boolean;
   isRevoked: boolean;
 }
 
@@ -56,9 +57,18 @@ export function requireLiveSession(session: FakeSession | undefined): FakeSessio
   return session;
 }
 
-export function requireSession(state: FakeState, request: Request): FakeSession {
+export function findSession(state: FakeState, request: Request): FakeSession | undefined {
   const token = request.get('Authorization')?.replace('Bearer ', '') ?? '';
-  return requireLiveSession(state.sessions.find(session => session.accessTokens.includes(token)));
+  return state.sessions.find(session => session.accessTokens.includes(token));
+}
+
+export function requireUser(state: FakeState, request: Request): FakeUser {
+  const session = requireLiveSession(findSession(state, request));
+  assertNotDeactivated(state, session.user);
+  if (session.hasAccessExpired) {
+    throw new CatalogueError('unauthenticated');
+  }
+  return session.user;
 }
 
 export interface FakeMembership {
@@ -66,20 +76,20 @@ export interface FakeMembership {
   actor: Member;
 }
 
-/** Returns `undefined` before the user has joined a firm. Throws for a deactivated member. */
-export function findMembership(state: FakeState, request: Request): FakeMembership | undefined {
-  const { user } = requireSession(state, request);
-  const membership = state.firms
+export function findMembership(state: FakeState, user: FakeUser): FakeMembership | undefined {
+  return state.firms
     .flatMap(fakeFirm => fakeFirm.members.map(actor => ({ fakeFirm, actor })))
     .find(({ actor }) => actor.userId === user.id);
-  if (membership && !membership.actor.active) {
+}
+
+export function assertNotDeactivated(state: FakeState, user: FakeUser): void {
+  if (findMembership(state, user)?.actor.active === false) {
     throw new CatalogueError('member_deactivated');
   }
-  return membership;
 }
 
 export function requireMembership(state: FakeState, request: Request): FakeMembership {
-  const membership = findMembership(state, request);
+  const membership = findMembership(state, requireUser(state, request));
   if (!membership) {
     throw new CatalogueError('firm_required');
   }

@@ -19,17 +19,18 @@ import {
   findMembership,
   getTimestamp,
   parseInput,
-  requireSession,
+  requireUser,
   type FakeMembership,
   type FakeState,
   type FakeUser,
 } from './fakeState';
 
 function requireUserWithoutFirm(state: FakeState, request: Request): FakeUser {
-  if (findMembership(state, request)) {
+  const user = requireUser(state, request);
+  if (findMembership(state, user)) {
     throw new CatalogueError('already_member');
   }
-  return requireSession(state, request).user;
+  return user;
 }
 
 function addMember(fakeFirm: FakeFirm, user: FakeUser, role: Role): Member {
@@ -95,7 +96,7 @@ export function createFirmRoutes(state: FakeState): Router {
   });
 
   router.get('/account', (request, response) => {
-    const membership = findMembership(state, request);
+    const membership = findMembership(state, requireUser(state, request));
     response.json(membership ? serializeMembership(membership) : { firm: null, member: null });
   });
 

@@ -8,7 +8,7 @@ import multer from 'multer';
 import sharp from 'sharp';
 import { z } from 'zod';
 import { computeSha256 } from '../helpers/apiClient';
-import { appendAuditEvent, getRemovedAtByCaseId, markChanged } from './fakeFirm';
+import { appendAuditEvent, markChanged } from './fakeFirm';
 import {
   assertCaseVisible,
   getTimestamp,
@@ -27,21 +27,22 @@ const uploadFieldsSchema = z.object({
   sha256: sha256Schema,
 });
 
-function requireWriteAccess(
+function requireUploadTarget(
   { fakeFirm, actor }: FakeMembership,
-  caseId: string,
+  { id, caseId, kind }: z.output<typeof uploadFieldsSchema>,
   receivedAt: string,
 ) {
-  const caseRow = findById(fakeFirm.rows.cases, caseId);
-  if (!caseRow) {
-    throw new CatalogueError('case_not_found');
+  const { cases, photos, documents } = fakeFirm.rows;
+  const caseRow = findById(cases, caseId);
+  const item = kind === 'photo' ? findById(photos, id) : findById(documents, id);
+  if (!caseRow || item?.caseId !== caseId) {
+    throw new CatalogueError('item_not_found');
   }
-  const removedAt = getRemovedAtByCaseId(fakeFirm, actor).get(caseId) ?? null;
-  const access = getWriteAccess({ actor, caseRow, removedAt, receivedAt });
-  if (access === 'none') {
+  const hasFullAccess = getWriteAccess({ actor, caseRow, removedAt: null, receivedAt }) === 'full';
+  if (!hasFullAccess && item.authorId !== actor.id) {
     throw new CatalogueError('case_forbidden');
   }
-  return access;
+  return { item, hasFullAccess };
 }
 
 function readMedia(membership: FakeMembership, mediaId: string) {
@@ -62,14 +63,10 @@ export function createMediaRoutes(state: FakeState): Router {
   router.post('/media', multer().single('file'), (request, response) => {
     const membership = requireMembership(state, request);
     const { fakeFirm, actor } = membership;
-    const { id, caseId, kind, sha256 } = parseInput(uploadFieldsSchema, request.body);
+    const fields = parseInput(uploadFieldsSchema, request.body);
+    const { id, caseId, kind, sha256 } = fields;
     const receivedAt = getTimestamp(state);
-    const access = requireWriteAccess(membership, caseId, receivedAt);
-    const { photos, documents } = fakeFirm.rows;
-    const item = kind === 'photo' ? findById(photos, id) : findById(documents, id);
-    if (item?.caseId !== caseId) {
-      throw new CatalogueError('item_not_found');
-    }
+    const { item, hasFullAccess } = requireUploadTarget(membership, fields, receivedAt);
     const content = request.file?.buffer;
     if (!content?.length) {
       throw new CatalogueError('file_empty');
@@ -87,7 +84,7 @@ export function createMediaRoutes(state: FakeState): Router {
         actorId: actor.id,
         entry: { action: 'media.uploaded', mediaId: id, kind, sha256 },
         receivedAt,
-        receivedAfterAccessEnded: access === 'evidence_only',
+        receivedAfterAccessEnded: !hasFullAccess,
       });
     }
     response.json({ id, mediaUrl: item.mediaUrl });

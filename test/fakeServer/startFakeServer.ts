@@ -67,7 +67,7 @@ export async function startFakeServer() {
     },
     /** Each signed-in client gets a 401, and then succeeds in refreshing. */
     expireAccessTokens() {
-      state.sessions = state.sessions.map(session => ({ ...session, accessTokens: [] }));
+      state.sessions = state.sessions.map(session => ({ ...session, hasAccessExpired: true }));
     },
     /** Each signed-in client gets a 401, and then fails to refresh. */
     expireSessions() {

@@ -1,4 +1,9 @@
-import { pushRequestSchema, type MutationResult, type PullResponse } from '@jurat/domain/api/sync';
+import {
+  MAX_PULL_BYTES,
+  pushRequestSchema,
+  type MutationResult,
+  type PullResponse,
+} from '@jurat/domain/api/sync';
 import { groupRowsByCase, listRowIds, mergeRowSets, omitRows } from '@jurat/domain/model/rowSet';
 import { processPush } from '@jurat/domain/sync/processPush';
 import { parsePushBatch } from '@jurat/domain/sync/pushBatch';
@@ -24,12 +29,8 @@ import {
   type FakeState,
 } from './fakeState';
 
-const pullQuerySchema = z.object({
-  since: z
-    .string()
-    .regex(/^\d+\.\d+$/)
-    .optional(),
-});
+/** A cursor is `memberId:scopeEpoch.changeSeq`. */
+const cursorSchema = z.string().regex(/^[\w-]+:\d+\.\d+$/);
 
 function getCaseIdsByRowId({ rows }: FakeFirm): Map<string, string> {
   const caseIdsByRowId = new Map<string, string>();
@@ -71,16 +72,23 @@ function applyPush(
   return results;
 }
 
-/** A cursor is `scopeEpoch.changeSeq`. */
+function findFirstRowOfNextPage(rows: { id: string }[], pageSize: number) {
+  let byteCount = 0;
+  return rows.find((row, index) => {
+    byteCount += Buffer.byteLength(JSON.stringify(row));
+    return index === pageSize || byteCount > MAX_PULL_BYTES;
+  });
+}
+
 function readPullPage(
   { fakeFirm, actor }: FakeMembership,
   cursor: string | undefined,
   pageSize: number,
 ): PullResponse {
-  const scopeEpoch = fakeFirm.scopeEpochByMemberId.get(actor.id) ?? 0;
-  const [cursorEpoch = scopeEpoch, cursorSeq = 0] = cursor?.split('.').map(Number) ?? [];
-  const resetRequired = cursorEpoch !== scopeEpoch || cursorSeq > fakeFirm.lastChangeSeq;
-  const startSeq = resetRequired ? 0 : cursorSeq;
+  const scope = `${actor.id}:${fakeFirm.scopeEpochByMemberId.get(actor.id) ?? 0}`;
+  const [cursorScope = scope, cursorSeq = '0'] = cursor?.split('.') ?? [];
+  const resetRequired = cursorScope !== scope || Number(cursorSeq) > fakeFirm.lastChangeSeq;
+  const startSeq = resetRequired ? 0 : Number(cursorSeq);
 
   const rowsByVisibleCase = groupRowsByCase(fakeFirm.rows, listVisibleCaseIds(fakeFirm, actor));
   const rows = mergeRowSets([...rowsByVisibleCase.values()]);
@@ -91,12 +99,11 @@ function readPullPage(
   );
 
   const getChangeSeq = (id: string) => fakeFirm.changeSeqById.get(id) ?? 0;
-  const otherIds = [...firms, ...fakeFirm.members, ...removals].map(({ id }) => id);
-  const nextPageSeq = [...rowIds, ...otherIds]
-    .map(getChangeSeq)
-    .filter(changeSeq => changeSeq > startSeq)
-    .sort((first, second) => first - second)[pageSize];
-  const endSeq = nextPageSeq === undefined ? fakeFirm.lastChangeSeq : nextPageSeq - 1;
+  const changedRows = [...Object.values(rows).flat(), ...firms, ...fakeFirm.members, ...removals]
+    .filter(({ id }) => getChangeSeq(id) > startSeq)
+    .sort((first, second) => getChangeSeq(first.id) - getChangeSeq(second.id));
+  const nextRow = findFirstRowOfNextPage(changedRows, pageSize);
+  const endSeq = nextRow ? getChangeSeq(nextRow.id) - 1 : fakeFirm.lastChangeSeq;
   const isInPage = (id: string) => getChangeSeq(id) > startSeq && getChangeSeq(id) <= endSeq;
 
   return {
@@ -106,8 +113,8 @@ function readPullPage(
       members: fakeFirm.members.filter(({ id }) => isInPage(id)),
     },
     removedCaseIds: removals.filter(({ id }) => isInPage(id)).map(({ caseId }) => caseId),
-    cursor: `${scopeEpoch}.${endSeq}`,
-    hasMore: nextPageSeq !== undefined,
+    cursor: `${scope}.${endSeq}`,
+    hasMore: nextRow !== undefined,
     resetRequired,
   };
 }
@@ -123,8 +130,8 @@ export function createSyncRoutes(state: FakeState): Router {
 
   router.get('/sync/pull', (request, response) => {
     const membership = requireMembership(state, request);
-    const { since } = parseInput(pullQuerySchema, request.query);
-    response.json(readPullPage(membership, since, state.pullPageSize));
+    const cursor = parseInput(cursorSchema.optional(), request.query.since);
+    response.json(readPullPage(membership, cursor, state.pullPageSize));
   });
 
   return router;

@@ -171,7 +171,7 @@ export async function pullAll(client: ApiClient, cursor?: string): Promise<PullR
   };
 }
 
-/** Returns the first page of a case's events, or of the whole firm's without `caseId`. */
+/** Returns the latest events of a case, or of the firm without `caseId`, newest first. */
 export async function fetchAuditEvents(client: ApiClient, caseId?: string): Promise<AuditEvent[]> {
   const path = caseId === undefined ? '/audit' : `/audit?caseId=${caseId}`;
   const { auditEvents } = await requireSuccess(client.get<AuditPage>(path));
