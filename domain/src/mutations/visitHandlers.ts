@@ -51,16 +51,24 @@ export function createVisit(
   return acceptMutation({ visits: [visit], cases: [updatedRow] }, ...auditEntries);
 }
 
-export function updateVisit(
-  { rows, actor }: HandlerContext,
-  payload: Payload<'visit.update'>,
-): HandlerResult {
-  const visit = findById(rows.visits, payload.id);
+function findEditableVisit({ rows, actor }: HandlerContext, visitId: string) {
+  const visit = findById(rows.visits, visitId);
   if (!visit) {
-    return rejectMutation('item_not_found');
+    return { rejection: rejectMutation('item_not_found') };
   }
   if (!canRetractRecord(actor, visit)) {
-    return rejectMutation('role_forbidden');
+    return { rejection: rejectMutation('role_forbidden') };
+  }
+  return { visit };
+}
+
+export function updateVisit(
+  context: HandlerContext,
+  payload: Payload<'visit.update'>,
+): HandlerResult {
+  const { visit, rejection } = findEditableVisit(context, payload.id);
+  if (rejection) {
+    return rejection;
   }
   const { updatedRow, changes } = updateFields(visit, payload);
   if (changes.length === 0) {
@@ -75,16 +83,10 @@ export function updateVisit(
   );
 }
 
-export function endVisit(
-  { rows, actor }: HandlerContext,
-  payload: Payload<'visit.end'>,
-): HandlerResult {
-  const visit = findById(rows.visits, payload.id);
-  if (!visit) {
-    return rejectMutation('item_not_found');
-  }
-  if (!canRetractRecord(actor, visit)) {
-    return rejectMutation('role_forbidden');
+export function endVisit(context: HandlerContext, payload: Payload<'visit.end'>): HandlerResult {
+  const { visit, rejection } = findEditableVisit(context, payload.id);
+  if (rejection) {
+    return rejection;
   }
   if (visit.leftAt !== null) {
     return NO_CHANGE;
@@ -104,21 +106,18 @@ export function endVisit(
 }
 
 export function retractVisit(
-  { rows, actor, effectiveAt }: HandlerContext,
+  context: HandlerContext,
   payload: Payload<'visit.retract'>,
 ): HandlerResult {
-  const visit = findById(rows.visits, payload.id);
-  if (!visit) {
-    return rejectMutation('item_not_found');
-  }
-  if (!canRetractRecord(actor, visit)) {
-    return rejectMutation('role_forbidden');
+  const { visit, rejection } = findEditableVisit(context, payload.id);
+  if (rejection) {
+    return rejection;
   }
   if (visit.retractedAt !== null) {
     return NO_CHANGE;
   }
   return acceptMutation(
-    { visits: [{ ...visit, retractedAt: effectiveAt }] },
+    { visits: [{ ...visit, retractedAt: context.effectiveAt }] },
     { action: 'visit.retracted', visitId: visit.id },
   );
 }

@@ -34,6 +34,7 @@ interface PushProgress {
   removalsByKey: Map<string, CaseRemoval>;
   snapshots: StoredSnapshot[];
   resultsToStore: MutationResult[];
+  referenceYear: number;
   lastReferenceNumber: number;
 }
 
@@ -53,8 +54,8 @@ function assignServerValues(
 ): AppliedMutation {
   if (mutation.type === 'case.create') {
     progress.lastReferenceNumber += 1;
-    const year = getReferenceYear(state.firm, state.receivedAt);
-    return addReference(applied, formatReference(year, progress.lastReferenceNumber));
+    const reference = formatReference(progress.referenceYear, progress.lastReferenceNumber);
+    return addReference(applied, reference);
   }
   if (mutation.type === 'report.finalise') {
     const rows = getCaseRows(progress, mutation);
@@ -173,6 +174,7 @@ export function processPush(
     removalsByKey: new Map(),
     snapshots: [],
     resultsToStore: [],
+    referenceYear: getReferenceYear(state.firm, state.receivedAt),
     lastReferenceNumber: state.lastReferenceNumber,
   };
   const results = batch.items.map(item =>
