@@ -12,8 +12,10 @@ exports.createPhoneProject = platformName => ({
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platformName, platforms: ['android', 'ios', 'native'] },
   resolver: 'react-native-reanimated/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/jest/storageCleanup.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/jest/phoneSetup.js',
+    '<rootDir>/test/jest/storageCleanup.js',
+  ],
   testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/platform/native/**/*.test.ts'],
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
 });

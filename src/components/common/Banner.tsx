@@ -34,24 +34,30 @@ export function Banner({ message, title, colorVariant = 'grey', icon, action }: 
         name={icon ?? DEFAULT_ICONS[colorVariant] ?? 'information-outline'}
         tone={colorVariant}
       />
-      <AppText
-        role={isAlert ? 'alert' : undefined}
-        variant="secondary"
-        tone={colorVariant}
-        style={styles.message}
-      >
-        {title ? (
-          <AppText variant="label" tone={colorVariant} style={styles.title}>{`${title} `}</AppText>
-        ) : null}
-        {message}
-      </AppText>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="label" tone={colorVariant} align="right" style={styles.actionLabel}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      <View style={styles.body}>
+        <AppText
+          role={isAlert ? 'alert' : undefined}
+          variant="secondary"
+          tone={colorVariant}
+          style={styles.message}
+        >
+          {title ? (
+            <AppText
+              variant="label"
+              tone={colorVariant}
+              style={styles.title}
+            >{`${title} `}</AppText>
+          ) : null}
+          {message}
+        </AppText>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <AppText variant="label" tone={colorVariant} style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -64,8 +70,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.control,
   },
-  message: { flex: 1, paddingVertical: SPACING.md, fontFamily: FONTS.medium },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  message: { flexGrow: 1, flexBasis: 180, paddingVertical: SPACING.md, fontFamily: FONTS.medium },
   title: { fontFamily: FONTS.bold },
-  action: { justifyContent: 'center', maxWidth: '40%' },
+  action: { justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 });

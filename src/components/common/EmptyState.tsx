@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xl,
   },
-  column: { width: '100%', maxWidth: 300, gap: SPACING.sm },
+  column: { width: '100%', maxWidth: 286, gap: SPACING.sm },
   action: { marginTop: SPACING.lg },
 });

@@ -41,10 +41,14 @@ export function ListRow({
   const content = (
     <>
       {icon ? <IconTile icon={icon} colorVariant={colorVariant} /> : leading}
-      <RowText title={title} subtitle={subtitle} titleTone={titleTone}>
-        {children}
-      </RowText>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <RowText title={title} subtitle={subtitle} titleTone={titleTone}>
+            {children}
+          </RowText>
+        </View>
+        {trailing}
+      </View>
       {showChevron && <Icon name="chevron-right" tone="muted" />}
     </>
   );
@@ -65,15 +69,17 @@ export function ListRow({
           {content}
         </View>
       )}
-      {control ? <View style={[styles.trailing, styles.control]}>{control}</View> : null}
+      {control ? <View style={styles.control}>{control}</View> : null}
     </View>
   );
 }
 
+// `trailing` and `control` wrap under the text when it would be narrower than its `flexBasis`.
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 200,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -81,6 +87,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: SPACING.md,
   },
-  trailing: { maxWidth: '45%' },
-  control: { marginRight: CARD_PADDING },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  text: { flexGrow: 1, flexBasis: 100, flexDirection: 'row' },
+  control: { maxWidth: '90%', marginRight: CARD_PADDING, marginVertical: SPACING.sm },
 });

@@ -39,12 +39,12 @@ export function OptionRow({
     <OptionTile selected={selected} disabled={disabled} onPress={onPress} style={styles.row}>
       {icon ? <Icon name={icon} tone={selected ? 'indigo' : 'muted'} /> : leading}
       <RowText title={title} subtitle={description} />
+      {selected && <Icon name="check-circle" tone="accent" />}
       {count !== undefined && (
         <AppText variant="pill" tone={selected ? 'indigo' : 'muted'}>
           {formatCount(count)}
         </AppText>
       )}
-      {selected && <Icon name="check-circle" tone="accent" />}
     </OptionTile>
   );
 }

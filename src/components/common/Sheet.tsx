@@ -8,7 +8,6 @@ import { MAX_HEADER_FONT_SCALE, RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
-import { layoutStyles } from './layoutStyles';
 import { Overlay } from './overlay/Overlay';
 import { OverlayScrollView } from './overlay/OverlayScrollView';
 import { useSwipeToClose } from './overlay/useSwipeToClose';
@@ -75,7 +74,7 @@ function SheetHeader({ title, subtitle, largeTitle, icon, headerRight }: SheetHe
   return (
     <View style={styles.header}>
       {icon && <IconTile icon={icon} />}
-      <View style={layoutStyles.fill}>
+      <View style={styles.titles}>
         <AppText
           role="heading"
           variant={largeTitle ? 'title' : 'heading'}
@@ -110,12 +109,14 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   header: {
+    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  titles: { flexGrow: 1, flexBasis: 140 },
   subtitle: { marginTop: 2 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   footer: {

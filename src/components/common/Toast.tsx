@@ -1,40 +1,21 @@
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import type { Appearance } from '../../constants/appearance';
 import { ANIMATION_DURATION_MS, SIZES, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import type { ToastOptions, ToastType } from '../../context/toast';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
-
-type ToastType = 'success' | 'error' | 'info';
 
 const TOAST_APPEARANCE: Record<ToastType, Appearance> = {
   success: { icon: 'check', colorVariant: 'green' },
   error: { icon: 'alert-circle-outline', colorVariant: 'red' },
   info: { icon: 'information-outline', colorVariant: 'indigo' },
 };
-const SHORT_DURATION_MS = 3000;
-const LONG_DURATION_MS = 7000;
-
-interface ToastOptions {
-  message: string;
-  type?: ToastType;
-  action?: { label: string; onPress: () => void };
-}
-
-export function showToast(options: ToastOptions): void {
-  const needsAttention = options.type === 'error' || options.action !== undefined;
-  Toast.show({
-    type: 'card',
-    props: options,
-    visibilityTime: needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
-  });
-  AccessibilityInfo.announceForAccessibility(options.message);
-}
 
 function ToastCard({ props, isVisible, hide }: ToastConfigParams<ToastOptions>) {
   const { message, type = 'success', action } = props;

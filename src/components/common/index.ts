@@ -49,6 +49,6 @@ export { StackHeader } from './StackHeader';
 export { SwitchRow } from './SwitchRow';
 export { TabHeader } from './TabHeader';
 export { TextField } from './TextField';
-export { showToast, ToastHost } from './Toast';
+export { ToastHost } from './Toast';
 export { Touchable } from './Touchable';
 export { useValidationMessage } from './useValidationMessage';
