@@ -49,7 +49,7 @@ const englishLabels = {
   itemValue: 'Value',
   notValued: 'Not valued',
   total: 'Total estimated value',
-  partialTotal: 'Excludes goods that were not valued',
+  partialTotal: 'Excludes goods not valued',
 
   documents: 'List of documents',
   document: 'Document',

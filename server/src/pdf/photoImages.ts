@@ -22,7 +22,7 @@ const TOTAL_IMAGE_BYTES = 18_750_000;
 const MIN_IMAGE_BYTES = TOTAL_IMAGE_BYTES / 150;
 
 /** Half of libuv's default thread pool, which other requests need for files and passwords. */
-const BATCH_SIZE = 2;
+export const BATCH_SIZE = 2;
 
 async function readVerifiedPhoto(storage: MediaStorage, firmId: string, photo: SnapshotPhoto) {
   const file = await storage.openFile(getMediaKey(firmId, photo.sha256));

@@ -42,20 +42,20 @@ function createDocument({ caseType, reference, letterhead, signOff }: ReportSnap
   });
 }
 
-function layOutPages(context: RenderContext, images: PhotoImages): Page[] {
+async function layOutPages(context: RenderContext, images: PhotoImages): Promise<Page[]> {
   const content = [
     ...buildFrontMatter(context),
-    ...buildBodyText(context),
-    ...buildPartyTable(context),
-    ...buildVisitTable(context),
-    ...buildInventoryTable(context),
-    ...buildDocumentTable(context),
+    ...(await buildBodyText(context)),
+    ...(await buildPartyTable(context)),
+    ...(await buildVisitTable(context)),
+    ...(await buildInventoryTable(context)),
+    ...(await buildDocumentTable(context)),
   ];
   // The sign-off always shares its page with some of what it approves.
   const reportBlocks = [...keepLastWithNext(content), ...buildSignOff(context)];
   return [
     ...paginateBlocks(reportBlocks, CONTENT_HEIGHT),
-    ...paginateBlocks(buildPhotoAnnex(context, images), CONTENT_HEIGHT),
+    ...paginateBlocks(await buildPhotoAnnex(context, images), CONTENT_HEIGHT),
   ];
 }
 
@@ -64,7 +64,7 @@ export async function renderReportPdf(input: ReportPdfInput): Promise<Buffer> {
   const pdf = createDocument(snapshot);
   const labels = PDF_LABELS[snapshot.letterhead.language];
   const context = { pdf, snapshot, snapshotSha256, labels };
-  const pages = layOutPages(context, images);
+  const pages = await layOutPages(context, images);
 
   for (const [pageIndex, page] of pages.entries()) {
     pdf.addPage();

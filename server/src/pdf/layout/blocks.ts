@@ -26,7 +26,12 @@ export function buildRule(pdf: PdfDocument, color = COLORS.rule): Block {
   return { height, draw: top => pdf.rect(CONTENT_LEFT, top, CONTENT_WIDTH, height).fill(color) };
 }
 
-/** One block per line. Neither the first nor the last line is ever alone on a page. */
+/** Whether a page break after line or row `index` would isolate the first or last of `count`. */
+export function isBreakForbiddenAfter(index: number, count: number): boolean {
+  return count > 1 && (index === 0 || index === count - 2);
+}
+
+/** Returns one block per line. */
 export function buildParagraph(
   pdf: PdfDocument,
   text: string,
@@ -36,7 +41,7 @@ export function buildParagraph(
   const lines = wrapText(pdf, text, style, column.width);
   return lines.map((line, index) => ({
     height: style.lineHeight,
-    keepWithNext: lines.length > 1 && (index === 0 || index === lines.length - 2),
+    keepWithNext: isBreakForbiddenAfter(index, lines.length),
     draw: top => drawLine(pdf, line, column, top + style.lineHeight / 2),
   }));
 }

@@ -1,4 +1,11 @@
-import { buildHeading, buildRule, keepTogether, keepWithNext } from './blocks';
+import {
+  buildHeading,
+  buildRule,
+  isBreakForbiddenAfter,
+  keepTogether,
+  keepWithNext,
+} from './blocks';
+import { mapWithYield } from './mapWithYield';
 import type { Block } from './pagination';
 import { COLORS, CONTENT_LEFT, CONTENT_WIDTH, TEXT_STYLES } from './styles';
 import { drawLine, wrapText, type Column, type PdfDocument } from './textLines';
@@ -77,18 +84,18 @@ function buildRow(pdf: PdfDocument, columns: Column[], cells: Cell[], ruleColor?
 
 /**
  * Builds a table under its heading, or nothing if it has no rows. The header repeats on each page,
- * and the last row, which may be a total, never starts a page.
+ * and neither the first row nor the last, which may be a total, is ever alone on a page.
  */
-export function buildTitledTable(pdf: PdfDocument, table: Table): Block[] {
+export async function buildTitledTable(pdf: PdfDocument, table: Table): Promise<Block[]> {
   if (table.rows.length === 0) {
     return [];
   }
   const columns = positionColumns(table.columns);
   const titles = table.columns.map(({ title }) => ({ label: title }));
   const header = keepWithNext(buildRow(pdf, columns, titles, COLORS.accent));
-  const body = table.rows
-    .map(cells => buildRow(pdf, columns, cells))
-    .flatMap((row, index) => (index === table.rows.length - 2 ? keepWithNext(row) : row))
+  const rows = await mapWithYield(table.rows, cells => buildRow(pdf, columns, cells));
+  const body = rows
+    .flatMap((row, index) => (isBreakForbiddenAfter(index, rows.length) ? keepWithNext(row) : row))
     .map(block => ({ ...block, continuationHeader: header }));
   return [...buildHeading(pdf, table.title), ...header, ...body];
 }

@@ -6,6 +6,7 @@ import {
   buildSubheading,
   keepLastWithNext,
 } from '../layout/blocks';
+import { mapWithYield } from '../layout/mapWithYield';
 import type { Block } from '../layout/pagination';
 import { CONTENT_LEFT, CONTENT_WIDTH, TEXT_STYLES } from '../layout/styles';
 import type { PdfDocument } from '../layout/textLines';
@@ -36,11 +37,13 @@ function buildBodyBlock(pdf: PdfDocument, { kind, text }: BodyBlock): Block[] {
   }
 }
 
-export function buildBodyText({ pdf, snapshot }: RenderContext): Block[] {
-  return parseReportBody(snapshot.body).flatMap((bodyBlock, index, bodyBlocks) => {
+export async function buildBodyText({ pdf, snapshot }: RenderContext): Promise<Block[]> {
+  const bodyBlocks = parseReportBody(snapshot.body);
+  const blockLists = await mapWithYield(bodyBlocks, (bodyBlock, index) => {
     const blocks = buildBodyBlock(pdf, bodyBlock);
     const introducesList =
       bodyBlock.kind === 'paragraph' && bodyBlocks[index + 1]?.kind === 'listItem';
     return introducesList ? keepLastWithNext(blocks) : blocks;
   });
+  return blockLists.flat();
 }

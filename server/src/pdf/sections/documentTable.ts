@@ -9,7 +9,7 @@ function formatFileSize(sizeBytes: number, language: Language): string {
   return size.toLocaleString(language, { style: 'unit', unit, maximumFractionDigits: 1 });
 }
 
-export function buildDocumentTable({ pdf, snapshot, labels }: RenderContext): Block[] {
+export function buildDocumentTable({ pdf, snapshot, labels }: RenderContext): Promise<Block[]> {
   return buildTitledTable(pdf, {
     title: labels.documents,
     columns: [

@@ -37,7 +37,7 @@ function buildTotalRow(context: RenderContext): Cell[] {
   return [{}, label, {}, {}, {}, { strong: formatValue(context, totalCents) }];
 }
 
-export function buildInventoryTable(context: RenderContext): Block[] {
+export function buildInventoryTable(context: RenderContext): Promise<Block[]> {
   const { pdf, snapshot, labels } = context;
   const itemRows = snapshot.inventoryItems.map((item, index) => buildItemRow(context, item, index));
   return buildTitledTable(pdf, {

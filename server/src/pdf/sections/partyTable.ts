@@ -4,7 +4,7 @@ import { buildTitledTable } from '../layout/tables';
 import { NO_VALUE } from './formats';
 import type { RenderContext } from './renderContext';
 
-export function buildPartyTable({ pdf, snapshot, labels }: RenderContext): Block[] {
+export function buildPartyTable({ pdf, snapshot, labels }: RenderContext): Promise<Block[]> {
   return buildTitledTable(pdf, {
     title: labels.people,
     columns: [

@@ -2,6 +2,7 @@ import { groupPhotosByArea, type PhotoGroup } from '@jurat/domain/reports/photoG
 import { formatPhotoCitation } from '@jurat/domain/reports/reportFormats';
 import type { SnapshotPhoto } from '@jurat/domain/reports/reportSnapshot';
 import { addSpaceBefore, buildHeading, buildSubheading, keepTogether } from '../layout/blocks';
+import { mapWithYield } from '../layout/mapWithYield';
 import type { Block } from '../layout/pagination';
 import { COLORS, CONTENT_LEFT, CONTENT_WIDTH, TEXT_STYLES } from '../layout/styles';
 import { buildCellLines, ROW_LINE_HEIGHT, type Cell } from '../layout/tables';
@@ -66,26 +67,30 @@ function buildPhoto(context: RenderContext, photo: SnapshotPhoto, image?: PhotoI
   return addSpaceBefore(8, [...frame, ...lines.slice(adjacentLines.length)]);
 }
 
-function buildArea(
+async function buildArea(
   context: RenderContext,
   { areaLabel, photos }: PhotoGroup<SnapshotPhoto>,
   images: PhotoImages,
-): Block[] {
+): Promise<Block[]> {
   const { pdf, labels } = context;
   const continuationHeader = buildSubheading(pdf, areaLabel && labels.continued(areaLabel));
-  const photoBlocks = photos
-    .flatMap(photo => buildPhoto(context, photo, images.get(photo.id)))
-    .map(block => ({ ...block, continuationHeader }));
-  return [...buildSubheading(pdf, areaLabel), ...photoBlocks];
+  const blockLists = await mapWithYield(photos, photo =>
+    buildPhoto(context, photo, images.get(photo.id)),
+  );
+  return [
+    ...buildSubheading(pdf, areaLabel),
+    ...blockLists.flat().map(block => ({ ...block, continuationHeader })),
+  ];
 }
 
-export function buildPhotoAnnex(context: RenderContext, images: PhotoImages): Block[] {
+export async function buildPhotoAnnex(
+  context: RenderContext,
+  images: PhotoImages,
+): Promise<Block[]> {
   const { pdf, snapshot, labels } = context;
-  if (snapshot.photos.length === 0) {
-    return [];
+  const areas: Block[][] = [];
+  for (const group of groupPhotosByArea(snapshot.photos)) {
+    areas.push(await buildArea(context, group, images));
   }
-  return [
-    ...buildHeading(pdf, labels.photos),
-    ...groupPhotosByArea(snapshot.photos).flatMap(group => buildArea(context, group, images)),
-  ];
+  return areas.length > 0 ? [...buildHeading(pdf, labels.photos), ...areas.flat()] : [];
 }

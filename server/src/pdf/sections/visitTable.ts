@@ -40,7 +40,7 @@ function buildOutcomeCell(context: RenderContext, visit: SnapshotVisit): Cell {
 }
 
 /** In a record of service, the visits are attempts and the last column is their outcome. */
-export function buildVisitTable(context: RenderContext): Block[] {
+export function buildVisitTable(context: RenderContext): Promise<Block[]> {
   const { pdf, snapshot, labels } = context;
   const isService = snapshot.caseType === 'service';
   return buildTitledTable(pdf, {
