@@ -1,8 +1,8 @@
 import { existsSync, mkdirSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { Mutex } from 'async-mutex';
 import Database from 'better-sqlite3';
-import type { SqlExecutor, Sqlite, SqliteConnection, SqlValue } from '../../src/platform/sqlite';
+import { createSqliteConnection } from '../../src/platform/createSqliteConnection';
+import type { Sqlite, SqlValue } from '../../src/platform/sqlite';
 import type { TestStorage } from './testStorage';
 
 const DATABASE_FILE_SUFFIXES = ['', '-wal', '-shm'];
@@ -26,39 +26,15 @@ function runStatement<Row>(database: Database.Database, sql: string, parameters:
   }
 }
 
-function createConnection(database: Database.Database): SqliteConnection {
-  const mutex = new Mutex();
-  const transaction: SqlExecutor = {
-    execute: async (sql, parameters) => runStatement(database, sql, parameters),
-  };
-
-  async function runTransaction<Result>(callback: (executor: SqlExecutor) => Promise<Result>) {
-    runStatement(database, 'BEGIN');
-    try {
-      const result = await callback(transaction);
-      runStatement(database, 'COMMIT');
-      return result;
-    } finally {
-      if (database.inTransaction) {
-        runStatement(database, 'ROLLBACK');
-      }
-    }
-  }
-
-  return {
-    execute: (sql, parameters) => mutex.runExclusive(() => transaction.execute(sql, parameters)),
-    runTransaction: callback => mutex.runExclusive(() => runTransaction(callback)),
-    async close() {
-      await mutex.runExclusive(() => database.close());
-    },
-  };
-}
-
 /** Real SQLite on files, with the phone's journal settings and its one queue per connection. */
 export function createTestSqlite(storage: TestStorage): TestSqlite {
   const databaseDirectory = join(storage.rootDirectory, 'databases');
   const getPath = (fileName: string) => join(databaseDirectory, fileName);
   mkdirSync(databaseDirectory, { recursive: true });
+
+  async function deleteDatabase(fileName: string): Promise<void> {
+    DATABASE_FILE_SUFFIXES.forEach(suffix => rmSync(getPath(fileName + suffix), { force: true }));
+  }
 
   return {
     databaseDirectory,
@@ -68,19 +44,22 @@ export function createTestSqlite(storage: TestStorage): TestSqlite {
       try {
         runStatement(database, 'PRAGMA journal_mode = WAL');
         runStatement(database, 'PRAGMA synchronous = FULL');
+        runStatement(database, 'PRAGMA foreign_keys = ON');
       } catch (error) {
         database.close();
         throw error;
       }
-      return createConnection(database);
+      return createSqliteConnection({
+        execute: async (sql, parameters) => runStatement(database, sql, parameters),
+        close: () => database.close(),
+      });
     },
     async renameDatabase(fileName, newFileName) {
+      await deleteDatabase(newFileName);
       DATABASE_FILE_SUFFIXES.filter(suffix => existsSync(getPath(fileName + suffix))).forEach(
         suffix => renameSync(getPath(fileName + suffix), getPath(newFileName + suffix)),
       );
     },
-    async deleteDatabase(fileName) {
-      DATABASE_FILE_SUFFIXES.forEach(suffix => rmSync(getPath(fileName + suffix), { force: true }));
-    },
+    deleteDatabase,
   };
 }
