@@ -94,3 +94,7 @@ export function groupRowsByCase(rows: RowSet, caseIds: string[]): Map<string, Ro
 export function listRowIds(rows: Partial<RowSet>): string[] {
   return Object.values(rows).flatMap(tableRows => tableRows.map(row => row.id));
 }
+
+export function hasRowId(rows: Partial<RowSet>, id: string): boolean {
+  return Object.values(rows).some(tableRows => tableRows.some(row => row.id === id));
+}

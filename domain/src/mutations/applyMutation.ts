@@ -101,7 +101,8 @@ function runHandler(context: HandlerContext, { type, payload }: Mutation): Handl
 
 /** Adds the case row to `changes` if a value derived from its children differs. */
 function updateDerivedFields(context: HandlerContext, changes: Partial<RowSet>): Partial<RowSet> {
-  const rows = mergeRowSets([context.rows, changes]);
+  const { photos, documents, reports } = context.rows;
+  const rows = mergeRowSets([{ photos, documents, reports }, changes]);
   const derived = updateFields(changes.cases?.[0] ?? context.caseRow, {
     photoCount: excludeDeleted(rows.photos).length,
     docCount: excludeDeleted(rows.documents).length,

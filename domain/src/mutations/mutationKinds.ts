@@ -1,4 +1,4 @@
-import { findById, listRowIds, type RowSet } from '../model/rowSet';
+import { findById, hasRowId, type RowSet } from '../model/rowSet';
 import type { MutationContext } from './handlerContext';
 import type { Mutation } from './schemas';
 
@@ -15,10 +15,9 @@ export function isReportMutation(mutation: Mutation): boolean {
 /** Whether `mutation` would give a new row or revision an id that `rows` already holds. */
 export function hasDuplicateId(rows: RowSet, mutation: Mutation): boolean {
   if (isReportMutation(mutation)) {
-    const revisions = rows.reports.map(report => report.revision);
-    return [...listRowIds(rows), ...revisions].includes(mutation.id);
+    return hasRowId(rows, mutation.id) || rows.reports.some(row => row.revision === mutation.id);
   }
-  return isCreateMutation(mutation) && listRowIds(rows).includes(mutation.payload.id);
+  return isCreateMutation(mutation) && hasRowId(rows, mutation.payload.id);
 }
 
 /** Whether `mutation` adds evidence or completes the actor's own, which `evidence_only` allows. */

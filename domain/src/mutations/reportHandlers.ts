@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { canFinaliseReports, canViewCase } from '../cases/permissions';
 import type { AuditEntry } from '../model/audit';
 import type { FinaliseFailure, Report } from '../model/report';
-import { excludeDeleted, findById, listRowIds } from '../model/rowSet';
+import { excludeDeleted, findById, hasRowId } from '../model/rowSet';
 import { getCitedPhotoNumbers } from '../reports/photoCitations';
 import {
   findCurrentDraft,
@@ -61,7 +61,7 @@ function buildSavedDraft(context: HandlerContext, payload: Payload<'report.save'
   }
   return {
     ...content,
-    id: listRowIds(rows).includes(payload.id) ? mutationId : payload.id,
+    id: hasRowId(rows, payload.id) ? mutationId : payload.id,
     caseId: payload.caseId,
     version: getNextVersion(rows.reports),
     status: 'draft',
