@@ -1,6 +1,6 @@
 import { CatalogueError } from '@jurat/domain/errors';
 import type { Member } from '@jurat/domain/model/firm';
-import type { Request, RequestHandler } from 'express';
+import type { Request as HttpRequest, RequestHandler } from 'express';
 import type { ServiceDependencies } from '../dependencies';
 import type { MemberSyncState } from '../queries/members';
 import { authenticateAccessToken, type Caller } from '../services/sessions';
@@ -11,7 +11,7 @@ declare module 'express-serve-static-core' {
   }
 }
 
-export function getBearerToken(request: Request): string {
+export function getBearerToken(request: HttpRequest): string {
   const token = request.get('Authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
   if (!token) {
     throw new CatalogueError('unauthenticated');
@@ -27,14 +27,14 @@ export function createAuthentication(dependencies: ServiceDependencies): Request
 }
 
 /** Returns the signed-in user, who may not belong to a firm yet. */
-export function getCaller(request: Request): Caller {
+export function getCaller(request: HttpRequest): Caller {
   if (!request.caller) {
     throw new CatalogueError('unauthenticated');
   }
   return request.caller;
 }
 
-export function getMemberSyncState(request: Request): MemberSyncState {
+export function getMemberSyncState(request: HttpRequest): MemberSyncState {
   const { syncState } = getCaller(request);
   if (!syncState) {
     throw new CatalogueError('firm_required');
@@ -43,6 +43,6 @@ export function getMemberSyncState(request: Request): MemberSyncState {
 }
 
 /** Returns the caller's active membership as it was when the request arrived. */
-export function getMember(request: Request): Member {
+export function getMember(request: HttpRequest): Member {
   return getMemberSyncState(request).member;
 }

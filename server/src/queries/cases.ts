@@ -8,7 +8,7 @@ export async function listCases(
 ): Promise<Case[]> {
   const { rows } = await database.query<Case>(
     `SELECT
-       id, reference, title, client_name AS "clientName", address, type, description,
+       id, firm_id AS "firmId", reference, title, client_name AS "clientName", address, type, description,
        due_date AS "dueDate", planned_visit_at AS "plannedVisitAt", assignee_id AS "assigneeId",
        assigned_at AS "assignedAt", assigned_by AS "assignedBy", status,
        review_comment AS "reviewComment", review_comment_by AS "reviewCommentBy",
