@@ -8,10 +8,10 @@ export async function listCases(
 ): Promise<Case[]> {
   const { rows } = await database.query<Case>(
     `SELECT
-       id, firm_id AS "firmId", reference, title, client_name AS "clientName", address, type, description,
-       due_date AS "dueDate", planned_visit_at AS "plannedVisitAt", assignee_id AS "assigneeId",
-       assigned_at AS "assignedAt", assigned_by AS "assignedBy", status,
-       review_comment AS "reviewComment", review_comment_by AS "reviewCommentBy",
+       id, firm_id AS "firmId", reference, title, client_name AS "clientName", address, type,
+       description, due_date AS "dueDate", planned_visit_at AS "plannedVisitAt",
+       assignee_id AS "assigneeId", assigned_at AS "assignedAt", assigned_by AS "assignedBy",
+       status, review_comment AS "reviewComment", review_comment_by AS "reviewCommentBy",
        photo_count AS "photoCount", doc_count AS "docCount", has_conflict AS "hasConflict",
        created_by AS "createdBy", creation_date AS "creationDate", created_at AS "createdAt",
        updated_at AS "updatedAt", closed_at AS "closedAt", archived_at AS "archivedAt",
