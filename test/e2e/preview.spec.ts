@@ -11,3 +11,9 @@ test('fails requests in airplane mode, also after a relaunch', async ({
 
   await expect(device.signIn(firmAdmin)).rejects.toThrow('NetworkError');
 });
+
+test('signs in with a demo login', async ({ openDemoDevice }) => {
+  const device = await openDemoDevice();
+
+  await expect(device.getByRole('heading', { name: 'Cases', exact: true })).toBeVisible();
+});

@@ -12,6 +12,7 @@ import { readConfiguration } from '../../../server/src/configuration';
 import createTemplateDatabase from '../../helpers/databaseGlobalSetup';
 import dropTestDatabases from '../../helpers/databaseGlobalTeardown';
 import { createTestDatabase } from '../../helpers/databaseServer';
+import { TEST_RATE_LIMITS } from '../../helpers/startTestServer';
 import { SEED_DEMO_FIRM_PATH } from './urls';
 
 // Serves a fresh build of the preview and the real API on one ephemeral port, until a signal.
@@ -34,11 +35,6 @@ async function createApiRouter(mediaDirectory: string): Promise<Router> {
       MEDIA_DIRECTORY: mediaDirectory,
     }),
   );
-  // Every test signs up its users from the same IP address.
-  const rateLimits = {
-    ...dependencies.rateLimits,
-    signUpsPerIp: { maxAttemptCount: 100_000, windowSeconds: 60 },
-  };
   let seeding: Promise<void> | undefined;
 
   const router = Router();
@@ -47,7 +43,7 @@ async function createApiRouter(mediaDirectory: string): Promise<Router> {
     await seeding;
     response.json({});
   });
-  router.use(createDevApp({ ...dependencies, rateLimits }));
+  router.use(createDevApp({ ...dependencies, rateLimits: TEST_RATE_LIMITS }));
   return router;
 }
 
