@@ -3,7 +3,14 @@ import { CHILD_TABLES } from './rowSets';
 import { clearServerCopies, deleteUnusedServerCopies, listServerCopyCaseIds } from './serverCopies';
 
 /** The tables whose rows all come from the server. */
-const DOWNLOADED_TABLES = ['firms', 'members', 'cases', ...CHILD_TABLES, 'stale_rows'];
+const DOWNLOADED_TABLES = [
+  'firms',
+  'members',
+  'cases',
+  ...CHILD_TABLES,
+  'stale_rows',
+  'cached_files',
+];
 
 /** Whether the store holds anything that exists nowhere else. */
 export async function hasUnsyncedWork(database: SqlExecutor): Promise<boolean> {

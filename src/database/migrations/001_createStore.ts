@@ -210,6 +210,13 @@ const LOCAL_TABLES = [
       WHERE state IN ('pending', 'sent', 'rejected')
         AND type IN ('photo.create', 'document.create')
     )`,
+  `CREATE TABLE cached_files (
+    file_name TEXT PRIMARY KEY,
+    case_id TEXT NOT NULL,
+    media_id TEXT,
+    size_bytes INTEGER NOT NULL,
+    last_used_at INTEGER NOT NULL
+  )`,
   `CREATE TABLE text_drafts (
     case_id TEXT NOT NULL,
     kind TEXT NOT NULL,

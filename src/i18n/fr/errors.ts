@@ -55,5 +55,6 @@ export const errors: Translation<typeof en.errors> = {
   network_unreachable: 'Le serveur est injoignable. Vérifiez votre connexion, puis réessayez.',
   request_timeout: 'Le serveur a mis trop de temps à répondre. Réessayez.',
   device_storage_full: 'Ce téléphone n’a plus d’espace. Libérez-en, puis réessayez.',
+  local_file_missing: 'Ce fichier n’est plus sur le téléphone.',
   unexpected: 'Un problème est survenu. Réessayez.',
 };

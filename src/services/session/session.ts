@@ -7,6 +7,7 @@ import type { Platform } from '../../platform';
 import type { SqlExecutor } from '../../platform/sqlite';
 import type { Unsubscribe } from '../../platform/subscription';
 import { loadTeam, openLocalStore, type LocalStore, type StoreOwner } from '../localStore';
+import { openMediaServices, type MediaServices } from '../media/mediaServices';
 import { createMutationWriter, type MutationWriter } from '../sync/mutationWriter';
 import { createSyncEngine, type SyncEngine } from '../sync/syncEngine';
 import { createSyncScheduler, type SyncScheduler } from '../sync/syncScheduler';
@@ -24,7 +25,7 @@ export interface FirmContext {
 }
 
 /** The store and services of one signed-in member. */
-export interface Session {
+export interface Session extends MediaServices {
   account: Account;
   /** As it was when the session opened; screens follow later changes through `useFirmContext`. */
   initialFirmContext: FirmContext;
@@ -66,6 +67,14 @@ async function createSession(
     createUuid: platform.createUuid,
     requestSync: syncScheduler.requestSync,
   });
+  const media = await openMediaServices({
+    platform,
+    store,
+    api,
+    writer,
+    syncEngine,
+    requestSync: syncScheduler.requestSync,
+  });
 
   return {
     account,
@@ -76,15 +85,17 @@ async function createSession(
     writer,
     syncEngine,
     syncScheduler,
+    ...media.services,
     startAutomaticTasks() {
-      const stopFunctions = [syncScheduler.start()];
+      const stopFunctions = [media.start(), syncScheduler.start()];
       return () => stopFunctions.forEach(stopTask => stopTask());
     },
     async runBackgroundTasks() {
       await syncEngine.runSync();
+      await media.runBackgroundTasks();
     },
     async close() {
-      const stopped = Promise.all([syncEngine.stop()]);
+      const stopped = Promise.all([syncEngine.stop(), media.stop()]);
       api.abortRequests();
       await stopped;
       await store.database.close();

@@ -1,0 +1,38 @@
+import { PHOTO_MIME_TYPE, type DocumentMimeType, type MediaItem } from '@jurat/domain/model/media';
+import type { CacheKey } from '../../database/cachedFiles';
+
+/** The fields of a `Photo` or a `CaseDocument` that identify its file. */
+export interface MediaFile extends Pick<MediaItem, 'id' | 'caseId' | 'sha256' | 'mediaUrl'> {
+  /** Only a document has one. */
+  mimeType?: DocumentMimeType | null;
+}
+
+export type MediaVariant = 'thumbnail' | 'full';
+
+export const FILE_EXTENSIONS: Record<DocumentMimeType, string> = {
+  'application/pdf': 'pdf',
+  'image/jpeg': 'jpg',
+  'image/png': 'png',
+  'image/webp': 'webp',
+  'image/gif': 'gif',
+  'image/tiff': 'tiff',
+  'image/heic': 'heic',
+};
+
+const MIME_TYPES_WITH_THUMBNAIL = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
+
+export function getMediaMimeType(media: Pick<MediaFile, 'id' | 'mimeType'>): DocumentMimeType {
+  return media.mimeType ?? PHOTO_MIME_TYPE;
+}
+
+export function hasThumbnail(media: MediaFile): boolean {
+  return MIME_TYPES_WITH_THUMBNAIL.includes(getMediaMimeType(media));
+}
+
+export function getMediaCacheKey(
+  media: Pick<MediaFile, 'id' | 'caseId' | 'mimeType'>,
+  variant: MediaVariant,
+): CacheKey {
+  const suffix = variant === 'full' ? FILE_EXTENSIONS[getMediaMimeType(media)] : 'thumbnail.jpg';
+  return { fileName: `${media.id}.${suffix}`, caseId: media.caseId, mediaId: media.id };
+}

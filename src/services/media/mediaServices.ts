@@ -1,0 +1,69 @@
+import type { Unsubscribe } from '../../platform/subscription';
+import type { MutationWriter } from '../sync/mutationWriter';
+import { createFileCache, type FileCache } from './fileCache';
+import { createMediaFileProvider, type MediaFileProvider } from './mediaFileProvider';
+import { createMediaImporter, type MediaImporter } from './mediaImporter';
+import { createMediaPrefetcher } from './mediaPrefetcher';
+import { deleteSharedCopies } from './shareFile';
+import { subscribeToSyncEnd } from './subscribeToSyncEnd';
+import { requeueOrphanedFiles } from './uploadDirectory';
+import { createUploadQueue, type UploadQueue, type UploadQueueOptions } from './uploadQueue';
+
+export interface MediaServices {
+  mediaImporter: MediaImporter;
+  uploadQueue: UploadQueue;
+  mediaFiles: MediaFileProvider;
+  fileCache: FileCache;
+}
+
+interface MediaServicesOptions extends Omit<UploadQueueOptions, 'fileCache'> {
+  writer: MutationWriter;
+}
+
+/** Composes a session's media services, and returns them with their lifecycle. */
+export async function openMediaServices(options: MediaServicesOptions) {
+  const { platform, store, api, writer, syncEngine } = options;
+  const { files, crashReporter } = platform;
+  await requeueOrphanedFiles(files, store).catch(crashReporter.recordError);
+  await deleteSharedCopies(files).catch(crashReporter.recordError);
+
+  const mediaImporter = createMediaImporter(platform, store, writer);
+  const fileCache = createFileCache(platform, store, api);
+  const mediaFiles = createMediaFileProvider(platform, store, api, fileCache);
+  const uploadQueue = createUploadQueue({ ...options, fileCache });
+  const prefetcher = createMediaPrefetcher(files, store, fileCache, mediaFiles);
+  const services: MediaServices = { mediaImporter, uploadQueue, mediaFiles, fileCache };
+  let isStopped = false;
+
+  function maintainCache(): void {
+    if (!isStopped) {
+      fileCache.deleteObsoleteFiles().catch(crashReporter.recordError);
+      prefetcher.runPrefetch().catch(crashReporter.recordError);
+    }
+  }
+
+  return {
+    services,
+    start(): Unsubscribe {
+      const stopFunctions = [uploadQueue.start(), subscribeToSyncEnd(syncEngine, maintainCache)];
+      return () => stopFunctions.forEach(stopTask => stopTask());
+    },
+    /** Follows a sync. It does not prefetch, because the OS allows little time. */
+    async runBackgroundTasks(): Promise<void> {
+      if (!isStopped) {
+        await fileCache.deleteObsoleteFiles().catch(crashReporter.recordError);
+        await uploadQueue.runUploads();
+      }
+    },
+    async stop(): Promise<void> {
+      isStopped = true;
+      await Promise.all([
+        uploadQueue.stop(),
+        prefetcher.stop(),
+        fileCache.stop(),
+        mediaImporter.waitForImports(),
+      ]);
+      await deleteSharedCopies(files).catch(crashReporter.recordError);
+    },
+  };
+}
