@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { SyncQueueScreen } from '../screens/SyncQueueScreen';
 import type { MainStackParams } from '../types/navigation';
 import { TabNavigator } from './TabNavigator';
 import { useStackOptions } from './useStackOptions';
@@ -10,6 +11,7 @@ export function MainNavigator() {
   return (
     <Stack.Navigator screenOptions={pushOptions}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
       <Stack.Group screenOptions={taskOptions}>
         <></>
       </Stack.Group>

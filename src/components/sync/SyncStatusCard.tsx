@@ -21,11 +21,17 @@ function useLastSyncedLabel(): string {
     : t('lastSyncedOn', { date: formatShortDate(lastSyncedAt), time });
 }
 
-export function SyncStatusCard({ opensQueue = true }: { opensQueue?: boolean }) {
+interface SyncStatusCardProps {
+  /** Limits the counts to one case. */
+  caseId?: string;
+  opensQueue?: boolean;
+}
+
+export function SyncStatusCard({ caseId, opensQueue = true }: SyncStatusCardProps) {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
   const { syncEngine } = useSession();
-  const summary = useSyncSummary();
+  const summary = useSyncSummary(caseId);
   const lastSyncedLabel = useLastSyncedLabel();
   const syncAction = useAction(async () => {
     await syncEngine.runSync();

@@ -197,6 +197,9 @@ const LOCAL_TABLES = [
     created_at TEXT NOT NULL
   )`,
   'CREATE INDEX uploads_by_case ON uploads (case_id)',
+  `CREATE VIEW orphaned_drafts AS
+    SELECT * FROM text_drafts
+    WHERE NOT EXISTS (SELECT 1 FROM cases WHERE id = case_id AND status != 'archived')`,
   // A photo or document counts once: as its mutation until that is accepted, then as its upload.
   `CREATE VIEW queued_items AS
     SELECT case_id, target_id, state = 'rejected' AS has_failed
@@ -209,7 +212,9 @@ const LOCAL_TABLES = [
       SELECT target_id FROM outbox
       WHERE state IN ('pending', 'sent', 'rejected')
         AND type IN ('photo.create', 'document.create')
-    )`,
+    )
+    UNION ALL
+    SELECT case_id, kind, TRUE FROM orphaned_drafts`,
   `CREATE TABLE cached_files (
     file_name TEXT PRIMARY KEY,
     case_id TEXT NOT NULL,

@@ -1,5 +1,6 @@
 import { PHOTO_MIME_TYPE, type DocumentMimeType, type MediaItem } from '@jurat/domain/model/media';
 import type { CacheKey } from '../../database/cachedFiles';
+import type { NewUpload } from '../../database/uploads';
 
 /** The fields of a `Photo` or a `CaseDocument` that identify its file. */
 export interface MediaFile extends Pick<MediaItem, 'id' | 'caseId' | 'sha256' | 'mediaUrl'> {
@@ -23,6 +24,10 @@ const MIME_TYPES_WITH_THUMBNAIL = ['image/jpeg', 'image/png', 'image/webp', 'ima
 
 export function getMediaMimeType(media: Pick<MediaFile, 'id' | 'mimeType'>): DocumentMimeType {
   return media.mimeType ?? PHOTO_MIME_TYPE;
+}
+
+export function getUploadMediaFile({ id, caseId, sha256, kind, mimeType }: NewUpload): MediaFile {
+  return { id, caseId, sha256, mediaUrl: null, mimeType: kind === 'document' ? mimeType : null };
 }
 
 export function hasThumbnail(media: MediaFile): boolean {

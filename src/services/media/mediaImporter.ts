@@ -1,7 +1,5 @@
 import { PHOTO_MIME_TYPE, type Photo } from '@jurat/domain/model/media';
-import { getNextPhotoNumber } from '@jurat/domain/mutations/mediaHandlers';
 import { Mutex } from 'async-mutex';
-import { listPhotos } from '../../database/photos';
 import { insertUpload } from '../../database/uploads';
 import type { Platform } from '../../platform';
 import type { LocationFix, PickedFile } from '../../platform/capture';
@@ -9,14 +7,17 @@ import type { LocalStore } from '../localStore';
 import type { MutationWriter } from '../sync/mutationWriter';
 import { compressCameraPhoto, compressGalleryPhoto } from './compressPhoto';
 import { inspectDocument, type InspectedDocument } from './inspectFile';
-import { isFreshLocationFix } from './locationFreshness';
+import {
+  buildPhotoPayload,
+  getCameraProvenance,
+  IMPORTED_PROVENANCE,
+  type Provenance,
+} from './photoMutation';
 import { storeUploadFile, type UploadIdentity } from './uploadDirectory';
 
 export type { InspectedDocument };
 
 export type ImportedPhoto = Pick<Photo, 'id' | 'caseId' | 'photoNumber'>;
-
-type Provenance = Pick<Photo, 'captureSource' | 'takenAt' | 'lat' | 'lng' | 'accuracyM'>;
 
 interface PhotoTarget {
   caseId: string;
@@ -62,19 +63,6 @@ export interface MediaImporter {
   waitForImports(): Promise<void>;
 }
 
-const NO_COORDINATES = { lat: null, lng: null, accuracyM: null };
-const GALLERY_PROVENANCE: Provenance = {
-  captureSource: 'gallery',
-  takenAt: null,
-  ...NO_COORDINATES,
-};
-
-function getCameraProvenance({ takenAt, locationFix }: CameraImport): Provenance {
-  const isFresh = isFreshLocationFix(locationFix, takenAt.getTime());
-  const { lat, lng, accuracyM } = isFresh ? locationFix : NO_COORDINATES;
-  return { captureSource: 'camera', takenAt: takenAt.toISOString(), lat, lng, accuracyM };
-}
-
 export function createMediaImporter(
   platform: Platform,
   store: LocalStore,
@@ -93,23 +81,23 @@ export function createMediaImporter(
     const identity: UploadIdentity = { id, caseId, kind: 'photo', mimeType: PHOTO_MIME_TYPE };
     return storeUploadFile({ files, store }, jpegPath, identity, upload =>
       writer.commitMutations(async (queueMutation, transaction) => {
-        const photoNumber = getNextPhotoNumber(await listPhotos(transaction, [caseId]));
-        const fields = { photoNumber, caption: '', areaLabel, ...provenance };
-        await queueMutation('photo.create', { ...upload, ...fields });
+        const payload = await buildPhotoPayload(transaction, upload, provenance);
+        await queueMutation('photo.create', { ...payload, areaLabel });
         await insertUpload(transaction, upload);
-        return { id, caseId, photoNumber };
+        return { id, caseId, photoNumber: payload.photoNumber };
       }),
     );
   }
 
   function importCameraPhoto(request: CameraImport): Promise<ImportedPhoto> {
+    const provenance = getCameraProvenance(request.takenAt, request.locationFix);
     // A rejection is reported when this photo gets the lock, and is not unhandled until then.
     request.capture.catch(() => undefined);
     return photoLock.runExclusive(async () => {
       const sourcePath = await request.capture;
       const jpegPath = await compressCameraPhoto(platform, sourcePath);
       try {
-        const photo = await savePhoto(jpegPath, request, getCameraProvenance(request));
+        const photo = await savePhoto(jpegPath, request, provenance);
         await deleteTemporaryFile(sourcePath);
         return photo;
       } catch (error) {
@@ -123,7 +111,7 @@ export function createMediaImporter(
 
   async function importGalleryPhoto(file: PickedFile, target: PhotoTarget) {
     const jpegPath = await compressGalleryPhoto(platform, file.path);
-    return savePhoto(jpegPath, target, GALLERY_PROVENANCE).finally(() =>
+    return savePhoto(jpegPath, target, IMPORTED_PROVENANCE).finally(() =>
       deleteTemporaryFile(jpegPath),
     );
   }
