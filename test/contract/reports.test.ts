@@ -68,6 +68,14 @@ describeContract(context => {
       expect(await pushAsAdmin(siteSave)).toEqual(firstResults);
     });
 
+    it('leaves other conflict drafts out of the answer', async () => {
+      await pushAsAdmin(buildReportSave({ caseId: draftBase.caseId }));
+
+      const [result] = await pushAsAdmin(siteSave);
+
+      expect(result.reports).toHaveLength(2);
+    });
+
     it('flags the case for a second new draft', async () => {
       await pushAsAdmin(buildReportSave({ caseId: draftBase.caseId }));
 

@@ -2,11 +2,7 @@ import { act, render } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App';
 import type { TestDevice } from './testDevice';
-
-const PHONE_METRICS = {
-  frame: { x: 0, y: 0, width: 390, height: 844 },
-  insets: { top: 47, right: 0, bottom: 34, left: 0 },
-};
+import { PHONE_METRICS } from './renderWithProviders';
 
 /** Renders the whole app on `device`, which then syncs by itself as it does on a phone. */
 export async function renderApp(device: TestDevice): Promise<void> {

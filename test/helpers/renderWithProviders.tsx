@@ -9,7 +9,7 @@ import type { ColorScheme } from '../../src/constants/theme';
 import { ThemeProvider } from '../../src/context/ThemeContext';
 import { createI18n } from '../../src/i18n/createI18n';
 
-const PHONE_METRICS = {
+export const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };

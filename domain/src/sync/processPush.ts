@@ -140,8 +140,8 @@ function addConflictingReports(state: PushState, rows: RowSet, result: MutationR
     return result;
   }
   const latestReport = findLatestReport(rows.reports);
-  const conflictDrafts = listConflictDrafts(rows.reports);
-  return { ...result, reports: latestReport ? [latestReport, ...conflictDrafts] : conflictDrafts };
+  const ownDrafts = listConflictDrafts(rows.reports).filter(draft => draft.revision === result.id);
+  return { ...result, reports: latestReport ? [latestReport, ...ownDrafts] : ownDrafts };
 }
 
 function processMutation(
