@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '../platform/sqlite';
+import { countQueuedItems, type QueueCounts } from './queuedItems';
 import { CHILD_TABLES } from './rowSets';
 import { clearServerCopies, deleteUnusedServerCopies, listServerCopyCaseIds } from './serverCopies';
 
@@ -15,9 +16,21 @@ const DOWNLOADED_TABLES = [
 /** Whether the store holds anything that exists nowhere else. */
 export async function hasUnsyncedWork(database: SqlExecutor): Promise<boolean> {
   const rows = await database.execute(
-    'SELECT 1 FROM queued_items UNION ALL SELECT 1 FROM text_drafts LIMIT 1',
+    `SELECT 1 FROM queued_items
+     UNION ALL SELECT 1 FROM text_drafts
+     UNION ALL SELECT 1 FROM pending_exports
+     LIMIT 1`,
   );
   return rows.length > 0;
+}
+
+export interface UnsyncedWorkCounts extends QueueCounts {
+  draftCount: number;
+}
+
+export async function countUnsyncedWork(database: SqlExecutor): Promise<UnsyncedWorkCounts> {
+  const drafts = await database.execute('SELECT 1 FROM text_drafts');
+  return { ...(await countQueuedItems(database)), draftCount: drafts.length };
 }
 
 /** Deletes everything that the server also has, and nothing else. */

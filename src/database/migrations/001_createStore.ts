@@ -222,6 +222,7 @@ const LOCAL_TABLES = [
     size_bytes INTEGER NOT NULL,
     last_used_at INTEGER NOT NULL
   )`,
+  'CREATE TABLE pending_exports (id TEXT PRIMARY KEY, case_id TEXT, request_json TEXT NOT NULL)',
   `CREATE TABLE text_drafts (
     case_id TEXT NOT NULL,
     kind TEXT NOT NULL,

@@ -6,6 +6,7 @@ import { upsertMembers } from '../../database/members';
 import type { Platform } from '../../platform';
 import type { SqlExecutor } from '../../platform/sqlite';
 import type { Unsubscribe } from '../../platform/subscription';
+import { createExportAudit, type ExportAudit } from '../exportAudit';
 import { loadTeam, openLocalStore, type LocalStore, type StoreOwner } from '../localStore';
 import { openMediaServices, type MediaServices } from '../media/mediaServices';
 import { createMutationWriter, type MutationWriter } from '../sync/mutationWriter';
@@ -35,6 +36,7 @@ export interface Session extends MediaServices {
   writer: MutationWriter;
   syncEngine: SyncEngine;
   syncScheduler: SyncScheduler;
+  exportAudit: ExportAudit;
   /** Starts the work that runs unprompted while the app is open. */
   startAutomaticTasks(): Unsubscribe;
   /** Sends what is queued, once; for the OS's background task. */
@@ -75,6 +77,13 @@ async function createSession(
     syncEngine,
     requestSync: syncScheduler.requestSync,
   });
+  const exportAudit = createExportAudit({
+    platform,
+    store,
+    api,
+    syncEngine,
+    requestSync: syncScheduler.requestSync,
+  });
 
   return {
     account,
@@ -85,17 +94,19 @@ async function createSession(
     writer,
     syncEngine,
     syncScheduler,
+    exportAudit,
     ...media.services,
     startAutomaticTasks() {
-      const stopFunctions = [media.start(), syncScheduler.start()];
+      const stopFunctions = [media.start(), exportAudit.start(), syncScheduler.start()];
       return () => stopFunctions.forEach(stopTask => stopTask());
     },
     async runBackgroundTasks() {
       await syncEngine.runSync();
+      await exportAudit.sendPendingExports();
       await media.runBackgroundTasks();
     },
     async close() {
-      const stopped = Promise.all([syncEngine.stop(), media.stop()]);
+      const stopped = Promise.all([syncEngine.stop(), media.stop(), exportAudit.stop()]);
       api.abortRequests();
       await stopped;
       await store.database.close();
