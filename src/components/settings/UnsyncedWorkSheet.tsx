@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../context/SessionContext';
+import type { UnsyncedWorkCounts } from '../../database/storeContents';
+import { useAction } from '../../hooks/useAction';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { Button, ListGroup, ListRow, Sheet } from '../common';
+
+interface UnsyncedWorkSheetProps {
+  visible: boolean;
+  counts: UnsyncedWorkCounts;
+  isSigningOut: boolean;
+  onSignOut: () => void;
+  onClose: () => void;
+}
+
+export function UnsyncedWorkSheet({
+  visible,
+  counts: { pendingCount, failedCount, draftCount },
+  isSigningOut,
+  onSignOut,
+  onClose,
+}: UnsyncedWorkSheetProps) {
+  const { t } = useTranslation('settings', { keyPrefix: 'signOut' });
+  const navigation = useNavigation();
+  const session = useSession();
+  const isOnline = useIsOnline();
+  const sync = useAction(async () => {
+    await session.runBackgroundTasks();
+    const { error } = session.syncEngine.status.getState();
+    if (error) {
+      throw error;
+    }
+  });
+  const openQueue = () => navigation.navigate('SyncQueue', {});
+
+  const footer = (
+    <>
+      {pendingCount > 0 && (
+        <Button
+          label={isOnline ? t('syncFirst') : t('needsConnection')}
+          icon={isOnline ? 'cloud-upload-outline' : 'cloud-off-outline'}
+          disabled={!isOnline}
+          loading={sync.isPending}
+          onPress={() => sync.mutate()}
+        />
+      )}
+      <Button variant="dangerText" label={t('anyway')} loading={isSigningOut} onPress={onSignOut} />
+    </>
+  );
+
+  return (
+    <Sheet
+      visible={visible}
+      largeTitle
+      title={t('unsyncedTitle')}
+      subtitle={t('unsyncedMessage')}
+      footer={footer}
+      onClose={onClose}
+    >
+      <ListGroup>
+        {failedCount > 0 && (
+          <ListRow
+            icon="cloud-alert-outline"
+            colorVariant="red"
+            title={t('failedCount', { count: failedCount })}
+            onPress={openQueue}
+          />
+        )}
+        {pendingCount > 0 && (
+          <ListRow
+            icon="cloud-upload-outline"
+            colorVariant="amber"
+            title={t('pendingCount', { count: pendingCount })}
+            onPress={openQueue}
+          />
+        )}
+        {draftCount > 0 && (
+          <ListRow
+            icon="note-edit-outline"
+            colorVariant="grey"
+            title={t('draftCount', { count: draftCount })}
+            subtitle={t('draftHint')}
+          />
+        )}
+      </ListGroup>
+    </Sheet>
+  );
+}
