@@ -10,6 +10,7 @@ const DOWNLOADED_TABLES = [
   'cases',
   ...CHILD_TABLES,
   'stale_rows',
+  'opened_assignments',
   'cached_files',
 ];
 

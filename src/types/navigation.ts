@@ -9,7 +9,7 @@ export type AuthStackParams = {
 };
 
 export type TabParams = {
-  Cases: undefined;
+  Cases: { assigneeId?: string } | undefined;
   Agenda: undefined;
   Activity: undefined;
   Settings: undefined;

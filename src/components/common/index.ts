@@ -18,6 +18,7 @@ export { Chip } from './Chip';
 export { ChoiceGrid } from './ChoiceGrid';
 export { Columns } from './Columns';
 export { ConfirmDialog } from './ConfirmDialog';
+export { DiscardDialog } from './DiscardDialog';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { Fab, FAB_CLEARANCE } from './Fab';

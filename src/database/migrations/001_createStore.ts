@@ -42,6 +42,7 @@ const SYNCED_TABLES = [
     closed_at TEXT,
     archived_at TEXT,
     withdrawn_at TEXT,
+    list_status TEXT GENERATED ALWAYS AS (iif(withdrawn_at IS NULL, status, 'withdrawn')) STORED,
     withdrawal_reason TEXT,
     review_comment TEXT,
     review_comment_by TEXT,
@@ -159,10 +160,22 @@ const SYNCED_TABLES = [
   )`,
 ];
 
+// Each sort column has an index with and without the assignee. For `list_status IN (…)` with a
+// LIMIT, SQLite reads only the first rows of each status, whatever the size of the table.
+const CASE_LIST_INDEXES = [
+  'CREATE INDEX case_list_by_due_date ON cases (list_status, due_date, id)',
+  'CREATE INDEX case_list_by_creation ON cases (list_status, created_at, id)',
+  'CREATE INDEX case_list_by_update ON cases (list_status, updated_at, id)',
+  'CREATE INDEX assignee_cases_by_due_date ON cases (assignee_id, list_status, due_date, id)',
+  'CREATE INDEX assignee_cases_by_creation ON cases (assignee_id, list_status, created_at, id)',
+  'CREATE INDEX assignee_cases_by_update ON cases (assignee_id, list_status, updated_at, id)',
+];
+
 const SYNC_BOOKKEEPING = [
   `CREATE TABLE sync_state (
     cursor TEXT,
     is_pull_complete INTEGER NOT NULL,
+    store_created_at TEXT NOT NULL DEFAULT CURRENT_TIMESTAMP,
     last_synced_at TEXT
   )`,
   'INSERT INTO sync_state (is_pull_complete) VALUES (0)',
@@ -223,6 +236,7 @@ const LOCAL_TABLES = [
     last_used_at INTEGER NOT NULL
   )`,
   'CREATE TABLE pending_exports (id TEXT PRIMARY KEY, case_id TEXT, request_json TEXT NOT NULL)',
+  'CREATE TABLE opened_assignments (case_id TEXT PRIMARY KEY, assigned_at TEXT NOT NULL)',
   `CREATE TABLE text_drafts (
     case_id TEXT NOT NULL,
     kind TEXT NOT NULL,
@@ -231,4 +245,9 @@ const LOCAL_TABLES = [
   )`,
 ];
 
-export const CREATE_STORE = [...SYNCED_TABLES, ...SYNC_BOOKKEEPING, ...LOCAL_TABLES];
+export const CREATE_STORE = [
+  ...SYNCED_TABLES,
+  ...CASE_LIST_INDEXES,
+  ...SYNC_BOOKKEEPING,
+  ...LOCAL_TABLES,
+];

@@ -32,6 +32,10 @@ export const common = {
     previousMonth: 'Previous month',
     showPassword: 'Show password',
   },
+  discardDialog: {
+    title: 'Discard your changes?',
+    message: 'What you entered has not been saved.',
+  },
   caseType: {
     finding: 'Finding / report',
     service: 'Service of documents',

@@ -1,4 +1,5 @@
 export { auth } from './auth';
+export { cases } from './cases';
 export { common } from './common';
 export { errors } from './errors';
 export { formats } from './formats';

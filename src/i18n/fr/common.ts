@@ -35,6 +35,10 @@ export const common: Translation<typeof en.common> = {
     previousMonth: 'Mois précédent',
     showPassword: 'Afficher le mot de passe',
   },
+  discardDialog: {
+    title: 'Abandonner la saisie\u00A0?',
+    message: 'Ce que vous avez saisi n’a pas été enregistré.',
+  },
   caseType: {
     finding: 'Constat',
     service: 'Signification',

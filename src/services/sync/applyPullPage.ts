@@ -9,6 +9,7 @@ import {
 import { subDays } from 'date-fns/subDays';
 import { upsertFirms } from '../../database/firms';
 import { upsertMembers } from '../../database/members';
+import { deleteOrphanedAssignments } from '../../database/openedAssignments';
 import { confirmAcknowledgedEntries, deleteEntriesConfirmedBefore } from '../../database/outbox';
 import { deleteRowSet, upsertRowSet } from '../../database/rowSets';
 import {
@@ -75,6 +76,7 @@ async function completePull(transaction: SqlExecutor, memberId: string): Promise
     subDays(now, CONFIRMED_RETENTION_DAYS).toISOString(),
   );
   await rebuildCases(transaction, memberId, copiedCaseIds);
+  await deleteOrphanedAssignments(transaction);
 }
 
 /** Writes a page together with its cursor, so that an interrupted pull resumes after it. */
