@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { CaseDetailScreen } from '../screens/CaseDetailScreen';
 import { SyncQueueScreen } from '../screens/SyncQueueScreen';
 import type { MainStackParams } from '../types/navigation';
 import { TabNavigator } from './TabNavigator';
@@ -11,6 +12,11 @@ export function MainNavigator() {
   return (
     <Stack.Navigator screenOptions={pushOptions}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen
+        name="CaseDetail"
+        component={CaseDetailScreen}
+        getId={({ params }) => params.caseId}
+      />
       <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
       <Stack.Group screenOptions={taskOptions}>
         <></>

@@ -2,11 +2,13 @@ import type { Case } from '@jurat/domain/model/case';
 import type { RowSet } from '@jurat/domain/model/rowSet';
 import type { ComponentType, ReactElement } from 'react';
 import type { QueueState } from '../../database/queuedItems';
+import type { NoteDraft } from '../../services/noteDrafts';
 
 export interface CaseContents {
   caseRow: Case;
   rows: RowSet;
   queueStates: Record<string, QueueState>;
+  noteDraft?: NoteDraft | null;
 }
 
 export interface CaseSectionItem {

@@ -16,6 +16,7 @@ export { Card, CARD_PADDING } from './Card';
 export { CheckRow } from './CheckRow';
 export { Chip } from './Chip';
 export { ChoiceGrid } from './ChoiceGrid';
+export { CollapsibleText } from './CollapsibleText';
 export { Columns } from './Columns';
 export { ConfirmDialog } from './ConfirmDialog';
 export { DiscardDialog } from './DiscardDialog';

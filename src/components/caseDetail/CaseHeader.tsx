@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import { AppText } from '../common';
+import { SyncBadge } from '../sync/SyncBadge';
+import { CaseBanners } from './CaseBanners';
+import type { CaseContents } from './caseSection';
+import { StatusCard } from './StatusCard';
+
+interface CaseHeaderProps {
+  contents: CaseContents;
+  onOpenReports: () => void;
+}
+
+export function CaseHeader({ contents, onOpenReports }: CaseHeaderProps) {
+  const { t } = useTranslation();
+  const { caseRow } = contents;
+  const summary = [
+    t(`caseType.${caseRow.type}`),
+    t('photoCount', { count: caseRow.photoCount }),
+    t('documentCount', { count: caseRow.docCount }),
+  ].join(' · ');
+
+  return (
+    <View style={styles.header}>
+      <View>
+        <AppText role="heading" variant="title">
+          {caseRow.title}
+        </AppText>
+        <View style={styles.summaryLine}>
+          <AppText variant="secondary" tone="muted" style={styles.summary}>
+            {summary}
+          </AppText>
+          <View style={styles.badge}>
+            <SyncBadge caseId={caseRow.id} />
+          </View>
+        </View>
+      </View>
+      <CaseBanners caseRow={caseRow} onOpenReports={onOpenReports} />
+      <StatusCard {...contents} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+  summaryLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 24,
+    marginTop: SPACING.xs,
+  },
+  summary: { flexGrow: 1, flexShrink: 1 },
+  // The badge's touch target is taller than its line.
+  badge: { maxWidth: '100%', marginVertical: -10 },
+});

@@ -1,0 +1,16 @@
+import type { CaseSectionName } from '../../types/navigation';
+import { notesSection } from '../notes/notesSection';
+import type { CaseSection } from './caseSection';
+
+/** The tabs, in the order in which they are displayed. */
+export const CASE_SECTION_NAMES: CaseSectionName[] = [
+  'photos',
+  'documents',
+  'notes',
+  'reports',
+  'history',
+];
+
+export const CASE_SECTIONS: Partial<Record<CaseSectionName, CaseSection>> = {
+  notes: notesSection,
+};

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { CaseSectionList } from '../components/caseDetail/CaseSectionList';
+import { CASE_SECTIONS } from '../components/caseDetail/caseSections';
+import { CaseUnavailable } from '../components/caseDetail/CaseUnavailable';
+import { BottomBar, Screen, ScrollScreen, SkeletonRows, StackHeader } from '../components/common';
+import { useCaseRows, useQueueStates } from '../hooks/useCaseRows';
+import { useLocalQuery } from '../hooks/useLocalQuery';
+import { findNoteDraft } from '../services/noteDrafts';
+import type { MainScreenProps } from '../types/navigation';
+
+export function CaseDetailScreen({ navigation, route }: MainScreenProps<'CaseDetail'>) {
+  const { t } = useTranslation(['caseDetail', 'common']);
+  const { caseId, section: sectionName = 'photos' } = route.params;
+  const rows = useCaseRows(caseId);
+  const queueStates = useQueueStates(caseId);
+  const noteDraft = useLocalQuery(['noteDraft', caseId], database =>
+    findNoteDraft(database, caseId),
+  );
+  const caseRow = rows?.cases[0];
+
+  if (!rows || !queueStates) {
+    return (
+      <ScrollScreen header={<StackHeader title={t('title')} onBack={navigation.goBack} />}>
+        <SkeletonRows />
+      </ScrollScreen>
+    );
+  }
+  if (!caseRow) {
+    return <CaseUnavailable />;
+  }
+
+  const contents = { caseRow, rows, queueStates, noteDraft };
+  const isEditable = caseRow.status !== 'archived';
+  const Actions = CASE_SECTIONS[sectionName]?.Actions;
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={caseRow.reference ?? t('common:pendingReference')}
+          onBack={navigation.goBack}
+        />
+      }
+      footer={
+        isEditable &&
+        Actions && (
+          <BottomBar>
+            <Actions {...contents} />
+          </BottomBar>
+        )
+      }
+    >
+      <CaseSectionList
+        contents={contents}
+        sectionName={sectionName}
+        onSelectSection={section => navigation.setParams({ section })}
+      />
+    </Screen>
+  );
+}
