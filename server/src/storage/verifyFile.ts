@@ -1,6 +1,9 @@
 import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
+import { open, stat } from 'node:fs/promises';
 import { CatalogueError } from '@jurat/domain/errors';
+import { detectMimeType } from '@jurat/domain/media/detectMimeType';
+import type { FileSource } from '@jurat/domain/media/fileSource';
+import { isFileTruncated } from '@jurat/domain/media/isFileTruncated';
 import {
   DOCUMENT_MIME_TYPES,
   PHOTO_MIME_TYPE,
@@ -8,7 +11,6 @@ import {
   type MediaItem,
   type MediaKind,
 } from '@jurat/domain/model/media';
-import { fileTypeFromFile } from 'file-type/node';
 import { hashStream } from './hashStream';
 import { isImageDamaged } from './images';
 
@@ -17,32 +19,32 @@ const ALLOWED_MIME_TYPES: Record<MediaKind, readonly DocumentMimeType[]> = {
   document: DOCUMENT_MIME_TYPES,
 };
 
-const MIME_TYPES_BY_VARIANT: Record<string, DocumentMimeType> = {
-  'image/apng': 'image/png',
-  'image/heic-sequence': 'image/heic',
-  'image/heif': 'image/heic',
-  'image/heif-sequence': 'image/heic',
-};
-
-/** A linearised PDF also has a marker near its start, after the placeholder offset 0. */
-const PDF_END_MARKER = /(?<!startxref\s{1,4}0\s{1,4})%%EOF/;
-const CHUNK_OVERLAP_LENGTH = 32;
-
-async function detectMimeType(filePath: string): Promise<string | undefined> {
-  const fileType = await fileTypeFromFile(filePath);
-  return fileType && (MIME_TYPES_BY_VARIANT[fileType.mime] ?? fileType.mime);
-}
-
-/** Searches the whole file, because scanners and mail gateways add bytes after the marker. */
-async function isPdfTruncated(filePath: string): Promise<boolean> {
-  let text = '';
-  for await (const chunk of createReadStream(filePath, 'latin1')) {
-    text = text.slice(-CHUNK_OVERLAP_LENGTH) + chunk;
-    if (PDF_END_MARKER.test(text)) {
-      return false;
+/** Applies the checks that the app makes before it queues a file. Returns the content type. */
+async function verifyFormat(
+  filePath: string,
+  sizeBytes: number,
+  kind: MediaKind,
+): Promise<DocumentMimeType> {
+  const fileHandle = await open(filePath);
+  const source: FileSource = {
+    sizeBytes,
+    async readBytes(offset, length) {
+      const { buffer, bytesRead } = await fileHandle.read(Buffer.alloc(length), 0, length, offset);
+      return buffer.subarray(0, bytesRead);
+    },
+  };
+  try {
+    const mimeType = await detectMimeType(source);
+    if (!mimeType || !ALLOWED_MIME_TYPES[kind].includes(mimeType)) {
+      throw new CatalogueError('file_type_unsupported');
     }
+    if (await isFileTruncated(source, mimeType)) {
+      throw new CatalogueError('file_truncated');
+    }
+    return mimeType;
+  } finally {
+    await fileHandle.close();
   }
-  return true;
 }
 
 /** Returns the file's real content type. Throws unless it is the whole file that `row` records. */
@@ -59,16 +61,8 @@ export async function verifyFile(
     throw new CatalogueError(size < row.sizeBytes ? 'file_truncated' : 'file_hash_mismatch');
   }
 
-  const detectedMimeType = await detectMimeType(filePath);
-  const mimeType = ALLOWED_MIME_TYPES[kind].find(allowed => allowed === detectedMimeType);
-  if (!mimeType) {
-    throw new CatalogueError('file_type_unsupported');
-  }
-  const isTruncated =
-    mimeType === 'application/pdf'
-      ? await isPdfTruncated(filePath)
-      : await isImageDamaged(filePath, mimeType);
-  if (isTruncated) {
+  const mimeType = await verifyFormat(filePath, size, kind);
+  if (await isImageDamaged(filePath, mimeType)) {
     throw new CatalogueError('file_truncated');
   }
   return mimeType;

@@ -1,7 +1,7 @@
 import { CatalogueError } from '@jurat/domain/errors';
-import { MAX_MEDIA_BYTES, PHOTO_MIME_TYPE } from '@jurat/domain/model/media';
+import { PHOTO_MIME_TYPE } from '@jurat/domain/model/media';
 import type { Platform } from '../../platform';
-import { inspectFile } from './inspectFile';
+import { decodeImage, inspectFile } from './inspectFile';
 
 const PHOTO_FORMAT = { maxDimension: 2560, quality: 82 };
 
@@ -25,19 +25,8 @@ export async function compressCameraPhoto(
 }
 
 /** Returns a compressed copy of any image that the phone can decode, whatever its size. */
-export async function compressGalleryPhoto(
-  { files, imageResizer }: Platform,
-  sourcePath: string,
-): Promise<string> {
+export async function compressGalleryPhoto(platform: Platform, path: string): Promise<string> {
   // Checked first, because a decoder fills the missing part of a truncated image with grey.
-  const { mimeType } = await inspectFile(files, sourcePath, Infinity);
-  try {
-    return await imageResizer.resizeToJpeg(sourcePath, PHOTO_FORMAT);
-  } catch {
-    // The resizer's errors do not distinguish a failed write from an undecodable image.
-    if ((await files.getFreeBytes()) < MAX_MEDIA_BYTES) {
-      throw new Error('ENOSPC: no space for the compressed photo');
-    }
-    throw new CatalogueError(mimeType ? 'file_truncated' : 'file_type_unsupported');
-  }
+  const { mimeType } = await inspectFile(platform.files, path, Infinity);
+  return decodeImage(platform, { path, mimeType }, PHOTO_FORMAT);
 }

@@ -3,20 +3,8 @@ import { detectMimeType } from '@jurat/domain/media/detectMimeType';
 import type { FileSource } from '@jurat/domain/media/fileSource';
 import { isFileTruncated } from '@jurat/domain/media/isFileTruncated';
 import { MAX_MEDIA_BYTES, type DocumentMimeType } from '@jurat/domain/model/media';
-import { MAX_NAME_LENGTH } from '@jurat/domain/validation/limits';
-import { removeUnsupportedCharacters } from '@jurat/domain/validation/text';
-import type { PickedFile } from '../../platform/capture';
+import type { Platform } from '../../platform';
 import type { FileSystem } from '../../platform/storage';
-
-const EXTENSION_PATTERN = /\.(pdf|jpe?g|png|webp|gif|tiff?|hei[cf])$/i;
-
-export interface InspectedDocument {
-  path: string;
-  mimeType: DocumentMimeType;
-  sizeBytes: number;
-  /** From the file's name; empty if the picker reported none. */
-  suggestedLabel: string;
-}
 
 /** Rejects an empty, oversized or truncated file. `mimeType` is `null` for an unknown format. */
 export async function inspectFile(files: FileSystem, path: string, maxBytes = MAX_MEDIA_BYTES) {
@@ -38,24 +26,18 @@ export async function inspectFile(files: FileSystem, path: string, maxBytes = MA
   return { mimeType, sizeBytes };
 }
 
-function suggestLabel(fileName: string): string {
-  const baseName = removeUnsupportedCharacters(fileName).trim().replace(EXTENSION_PATTERN, '');
-  return Array.from(baseName.normalize('NFC')).slice(0, MAX_NAME_LENGTH).join('').trim();
-}
-
-/** Takes the type and size from the copy's content, because pickers omit or misreport them. */
-export async function inspectDocument(
-  files: FileSystem,
-  { path, fileName }: PickedFile,
-): Promise<InspectedDocument> {
+/** Like `resizeToJpeg`, whose own errors do not distinguish a failed write from a bad image. */
+export async function decodeImage(
+  { files, imageResizer }: Platform,
+  { path, mimeType }: { path: string; mimeType: DocumentMimeType | null },
+  format: { maxDimension: number; quality: number },
+): Promise<string> {
   try {
-    const { mimeType, sizeBytes } = await inspectFile(files, path);
-    if (!mimeType) {
-      throw new CatalogueError('file_type_unsupported');
+    return await imageResizer.resizeToJpeg(path, format);
+  } catch {
+    if ((await files.getFreeBytes()) < MAX_MEDIA_BYTES) {
+      throw new Error('ENOSPC: no space for the resized image');
     }
-    return { path, mimeType, sizeBytes, suggestedLabel: suggestLabel(fileName ?? '') };
-  } catch (error) {
-    await files.deletePath(path);
-    throw error;
+    throw new CatalogueError(mimeType ? 'file_truncated' : 'file_type_unsupported');
   }
 }

@@ -20,9 +20,11 @@ export const FILE_EXTENSIONS: Record<DocumentMimeType, string> = {
   'image/heic': 'heic',
 };
 
+export const THUMBNAIL_FORMAT = { maxDimension: 400, quality: 80 };
+
 const MIME_TYPES_WITH_THUMBNAIL = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
 
-export function getMediaMimeType(media: Pick<MediaFile, 'id' | 'mimeType'>): DocumentMimeType {
+export function getMediaMimeType(media: Partial<MediaFile>): DocumentMimeType {
   return media.mimeType ?? PHOTO_MIME_TYPE;
 }
 
@@ -30,7 +32,7 @@ export function getUploadMediaFile({ id, caseId, sha256, kind, mimeType }: NewUp
   return { id, caseId, sha256, mediaUrl: null, mimeType: kind === 'document' ? mimeType : null };
 }
 
-export function hasThumbnail(media: MediaFile): boolean {
+export function hasThumbnail(media: Partial<MediaFile>): boolean {
   return MIME_TYPES_WITH_THUMBNAIL.includes(getMediaMimeType(media));
 }
 

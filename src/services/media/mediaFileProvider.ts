@@ -6,10 +6,15 @@ import type { Platform } from '../../platform';
 import type { LocalStore } from '../localStore';
 import { downloadVerifiedFile } from './downloadVerifiedFile';
 import type { FileCache } from './fileCache';
-import { getMediaCacheKey, getMediaMimeType, type MediaFile, type MediaVariant } from './mediaFile';
+import {
+  getMediaCacheKey,
+  getMediaMimeType,
+  THUMBNAIL_FORMAT,
+  type MediaFile,
+  type MediaVariant,
+} from './mediaFile';
 import { getUploadPath } from './uploadDirectory';
 
-const THUMBNAIL_FORMAT = { maxDimension: 400, quality: 80 };
 const MAX_CONCURRENT_DECODERS = 2;
 
 /**

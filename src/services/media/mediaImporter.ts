@@ -6,7 +6,7 @@ import type { LocationFix, PickedFile } from '../../platform/capture';
 import type { LocalStore } from '../localStore';
 import type { MutationWriter } from '../sync/mutationWriter';
 import { compressCameraPhoto, compressGalleryPhoto } from './compressPhoto';
-import { inspectDocument, type InspectedDocument } from './inspectFile';
+import { inspectDocument, type InspectedDocument } from './inspectDocument';
 import {
   buildPhotoPayload,
   getCameraProvenance,
@@ -147,7 +147,7 @@ export function createMediaImporter(
   return {
     importCameraPhoto,
     importGalleryPhotos,
-    inspectDocument: file => inspectDocument(files, file),
+    inspectDocument: file => inspectDocument(platform, file),
     importDocument,
     discardDocument: ({ path }) => deleteTemporaryFile(path),
     waitForImports: () => photoLock.waitForUnlock(),
