@@ -2,7 +2,6 @@ const { nodeSettings } = require('./nodeSettings');
 
 /** Jest loads CommonJS, so Babel converts the packages that are published only as ES modules. */
 const ESM_PACKAGES = [
-  'file-type',
   'fontkit',
   'linebreak',
   'brotli',
@@ -11,11 +10,6 @@ const ESM_PACKAGES = [
   'unicode-trie',
   '@noble',
   '@formatjs',
-  'strtok3',
-  'token-types',
-  'uint8array-extras',
-  '@tokenizer',
-  '@borewit',
 ];
 
 /** Tests that need the real server and PostgreSQL. */
