@@ -1,9 +1,11 @@
 export { auth } from './auth';
+export { camera } from './camera';
 export { caseDetail } from './caseDetail';
 export { cases } from './cases';
 export { common } from './common';
 export { errors } from './errors';
 export { formats } from './formats';
+export { media } from './media';
 export { navigation } from './navigation';
 export { notes } from './notes';
 export { settings } from './settings';
