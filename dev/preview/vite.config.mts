@@ -11,7 +11,7 @@ const MODULE_TYPES = { '.js': 'jsx' } as const;
 const WORKLET_IMPORT = /from ['"]react-native-(reanimated|worklets|gesture-handler)['"]/;
 const WORKLET_SOURCES = [
   /^(?!.*\/node_modules\/).*\.tsx?$/,
-  /\/react-native-keyboard-controller\/.*\.js$/,
+  /\/react-native-(keyboard-controller|zoom-toolkit)\/.*\.js$/,
 ];
 
 /** Reanimated finds a worklet's dependencies in the closure that its Babel plugin records. */
