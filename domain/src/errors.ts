@@ -29,6 +29,10 @@ export const ERROR_CATALOGUE = {
   // Mutations
   case_not_found: { status: 403, message: 'The server has not received this case yet.' },
   item_not_found: { status: 422, message: 'The server has not received this item yet.' },
+  restore_incomplete: {
+    status: 422,
+    message: 'The server was restored from a backup. This waits for a colleague’s phone to sync.',
+  },
   case_forbidden: { status: 403, message: 'You no longer have access to this case.' },
   case_archived: { status: 422, message: 'This case is archived and cannot be changed.' },
   duplicate_id: { status: 422, message: 'This item has already been added.' },

@@ -14,6 +14,8 @@ export type OutboxState = 'pending' | 'sent' | 'rejected' | 'acknowledged' | 'co
 export interface OutboxStateChange {
   sequence: number;
   state: OutboxState;
+  /** The server's time of acceptance. */
+  receivedAt?: string;
   errorCode?: ErrorCode;
   errorMessage?: string;
 }
@@ -115,7 +117,7 @@ export async function updateOutboxStates(
   await database.execute(
     `UPDATE outbox
      SET state = value ->> 'state', error_code = value ->> 'errorCode',
-         error_message = value ->> 'errorMessage'
+         error_message = value ->> 'errorMessage', received_at = value ->> 'receivedAt'
      FROM json_each(?)
      WHERE sequence = value ->> 'sequence'`,
     [JSON.stringify(changes)],
@@ -129,6 +131,19 @@ export async function confirmAcknowledgedEntries(
   await database.execute(
     "UPDATE outbox SET state = 'confirmed', confirmed_at = ? WHERE state = 'acknowledged'",
     [confirmedAt],
+  );
+}
+
+/** Queues every accepted mutation again, with what the server answered the first time. */
+export async function requeueAcceptedEntries(database: SqlExecutor): Promise<void> {
+  await database.execute(
+    `UPDATE outbox
+     SET state = 'sent',
+         mutation_json = json_set(mutation_json, '$.resend', json_object(
+           'firstReceivedAt', received_at,
+           'reference', (SELECT reference FROM cases WHERE id = target_id)
+         ))
+     WHERE state IN ('acknowledged', 'confirmed')`,
   );
 }
 

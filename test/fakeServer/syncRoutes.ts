@@ -7,6 +7,7 @@ import {
 import { groupRowsByCase, listRowIds, mergeRowSets, omitRows } from '@jurat/domain/model/rowSet';
 import { processPush } from '@jurat/domain/sync/processPush';
 import { parsePushBatch } from '@jurat/domain/sync/pushBatch';
+import { NO_RESTORE } from '@jurat/domain/sync/pushState';
 import { getReferenceYear } from '@jurat/domain/sync/serverValues';
 import { Router } from 'express';
 import { z } from 'zod';
@@ -50,6 +51,7 @@ function applyPush(
   const year = getReferenceYear(firm, receivedAt);
   const storedResults = fakeFirm.resultsByMemberId.get(actor.id) ?? [];
   const pushState = {
+    ...NO_RESTORE,
     firm,
     actor,
     members,

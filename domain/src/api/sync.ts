@@ -19,17 +19,27 @@ export type MutationOutcome = 'applied' | 'conflict' | 'rejected';
 export interface MutationResult {
   id: string;
   outcome: MutationOutcome;
+  /** When the server first accepted the mutation; not set when `outcome` is `rejected`. */
+  receivedAt?: string;
   /** Set when `outcome` is `rejected`. */
   error?: ErrorDetail;
   /** Both versions, when `outcome` is `conflict` and the sender can still see the case. */
   reports?: Report[];
 }
 
-export interface PushResponse {
+interface SyncResponse {
+  /**
+   * The request's cursor is from before a restore of the database. The phone must push its accepted
+   * mutations again, then pull from zero. A push that gets this answer has not been applied.
+   */
+  resendRequired?: boolean;
+}
+
+export interface PushResponse extends SyncResponse {
   results: MutationResult[];
 }
 
-export interface PullResponse {
+export interface PullResponse extends SyncResponse {
   changes: RowSet & { firms: Firm[]; members: Member[] };
   removedCaseIds: string[];
   cursor: string;
@@ -43,5 +53,5 @@ export interface PullResponse {
  * stores no outcome for it, so the phone keeps it queued and sends it again under the same id.
  */
 export function isMissingDependency(code: ErrorCode | undefined): boolean {
-  return code === 'case_not_found' || code === 'item_not_found';
+  return code === 'case_not_found' || code === 'item_not_found' || code === 'restore_incomplete';
 }

@@ -18,16 +18,22 @@ interface WriteAccessInput {
   /** When `actor` last lost sight of the case; `null` if they never did. */
   removedAt: string | null;
   receivedAt: string;
+  /** Access that ended at or after this time counts as current. Set only for a resent mutation. */
+  accessTime?: string;
 }
 
-function isInGracePeriod(accessEndedAt: string, receivedAt: string): boolean {
-  return Date.parse(receivedAt) - Date.parse(accessEndedAt) <= GRACE_PERIOD_MS;
+export function isInGracePeriod(startedAt: string, receivedAt: string): boolean {
+  return Date.parse(receivedAt) - Date.parse(startedAt) <= GRACE_PERIOD_MS;
 }
 
 export function getWriteAccess(input: WriteAccessInput): WriteAccess {
-  const { actor, caseRow, removedAt, receivedAt } = input;
+  const { actor, caseRow, removedAt, receivedAt, accessTime } = input;
   const isVisible = canViewCase(actor, caseRow);
   if (isVisible && caseRow.archivedAt === null) {
+    return 'full';
+  }
+  const accessEndedAt = isVisible ? caseRow.archivedAt : removedAt;
+  if (accessTime && accessEndedAt && accessEndedAt >= accessTime) {
     return 'full';
   }
   // Losing sight of an archived case does not start a second grace period.

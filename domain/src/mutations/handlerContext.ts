@@ -11,6 +11,8 @@ export interface MutationContext {
   /** When `actor` last lost sight of the case; `null` if they never did. */
   removedAt: string | null;
   receivedAt: string;
+  /** Access that ended at or after this time counts as current. Set only for a resent mutation. */
+  accessTime?: string;
 }
 
 /** What the handler of a mutation on an existing case receives. */

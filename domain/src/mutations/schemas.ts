@@ -160,6 +160,15 @@ const finaliseReportSchema = z.object({
   inventoryItems: z.array(approvedInventoryItemSchema).max(MAX_LIST_LENGTH).default([]),
 });
 
+/** What the server answered when it first accepted a mutation that a restore may have lost. */
+const resendSchema = z.object({
+  firstReceivedAt: timestampSchema,
+  reference: z
+    .string()
+    .regex(/^\d{4}-(0\d{3}|[1-9]\d{3,8})$/)
+    .nullable(),
+});
+
 function defineMutation<Type extends string, Schema extends z.ZodType>(
   type: Type,
   payload: Schema,
@@ -168,6 +177,7 @@ function defineMutation<Type extends string, Schema extends z.ZodType>(
     id: idSchema,
     type: z.literal(type),
     occurredAt: localTimestampSchema,
+    resend: resendSchema.optional(),
     payload,
   });
 }

@@ -23,11 +23,13 @@ import {
 } from '../../../test/helpers/rowBuilders';
 import { processPush } from './processPush';
 import { parsePushBatch } from './pushBatch';
+import { NO_RESTORE } from './pushState';
 
 const caseId = CASE_ID;
 
 function processMutations(mutations, overrides) {
   const state = {
+    ...NO_RESTORE,
     firm: buildFirm(),
     actor: ADMIN,
     members: MEMBERS,

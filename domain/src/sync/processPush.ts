@@ -15,7 +15,15 @@ import { getMutationCaseId, type Mutation } from '../mutations/schemas';
 import { capTimestamp } from '../mutations/timestamps';
 import { findLatestReport, listConflictDrafts } from '../reports/reportSelectors';
 import type { PushBatch } from './pushBatch';
-import type { CaseRemoval, PushState, PushWrites, StoredSnapshot } from './pushState';
+import type { CaseRemoval, FieldWrite, PushState, PushWrites, StoredSnapshot } from './pushState';
+import {
+  findFormerAssignee,
+  getAccessTime,
+  getFirstReceivedAt,
+  isAwaitingColleague,
+  listFieldWrites,
+  omitSupersededFields,
+} from './resentMutations';
 import {
   addReference,
   addSnapshotHash,
@@ -33,6 +41,8 @@ interface PushProgress {
   auditEvents: NewAuditEvent[];
   removalsByKey: Map<string, CaseRemoval>;
   snapshots: StoredSnapshot[];
+  fieldWrites: FieldWrite[];
+  lostReferences: Set<string>;
   resultsToStore: MutationResult[];
   referenceYear: number;
   lastReferenceNumber: number;
@@ -46,6 +56,15 @@ function createRejection({ id }: Mutation, code: ErrorCode): MutationResult {
   return { id, outcome: 'rejected', error: getErrorDetail(code) };
 }
 
+/** A case that a restore lost gets its reference back. */
+function takeReference(progress: PushProgress, { resend }: Mutation): string {
+  if (resend?.reference && progress.lostReferences.delete(resend.reference)) {
+    return resend.reference;
+  }
+  progress.lastReferenceNumber += 1;
+  return formatReference(progress.referenceYear, progress.lastReferenceNumber);
+}
+
 function assignServerValues(
   state: PushState,
   progress: PushProgress,
@@ -53,9 +72,7 @@ function assignServerValues(
   applied: AppliedMutation,
 ): AppliedMutation {
   if (mutation.type === 'case.create') {
-    progress.lastReferenceNumber += 1;
-    const reference = formatReference(progress.referenceYear, progress.lastReferenceNumber);
-    return addReference(applied, reference);
+    return addReference(applied, takeReference(progress, mutation));
   }
   if (mutation.type === 'report.finalise') {
     const rows = getCaseRows(progress, mutation);
@@ -66,6 +83,10 @@ function assignServerValues(
     }
   }
   return applied;
+}
+
+function recordRemoval(progress: PushProgress, removal: CaseRemoval): void {
+  progress.removalsByKey.set(`${removal.caseId}/${removal.memberId}`, removal);
 }
 
 /** The new assignee needs every row of the case, and the previous one may have to drop them. */
@@ -79,8 +100,7 @@ function recordReassignment(
   const caseRow = rows.cases[0];
   const previousAssignee = findById(state.members, previousAssigneeId);
   if (caseRow && previousAssignee && !canViewCase(previousAssignee, caseRow)) {
-    const removal = { caseId: caseRow.id, memberId: previousAssignee.id };
-    progress.removalsByKey.set(`${removal.caseId}/${removal.memberId}`, removal);
+    recordRemoval(progress, { caseId: caseRow.id, memberId: previousAssignee.id });
   }
 }
 
@@ -94,6 +114,7 @@ function recordEffects(
   const rows = mergeRowSets([getCaseRows(progress, mutation), changes]);
   progress.rowsByCaseId.set(caseId, rows);
   progress.changes.push(changes);
+  progress.fieldWrites.push(...listFieldWrites(state, mutation));
   listRowIds(changes).forEach(rowId => progress.caseIdsByRowId.set(rowId, caseId));
 
   for (const entry of auditEntries) {
@@ -114,15 +135,25 @@ function recordEffects(
 function processNewMutation(
   state: PushState,
   progress: PushProgress,
-  mutation: Mutation,
+  sentMutation: Mutation,
 ): MutationResult {
+  const receipt = { id: sentMutation.id, receivedAt: getFirstReceivedAt(state, sentMutation) };
+  const mutation = omitSupersededFields(state, sentMutation);
+  if (!mutation) {
+    return { ...receipt, outcome: 'applied' };
+  }
   const { actor, members, receivedAt } = state;
   const caseId = getMutationCaseId(mutation);
   const rows = getCaseRows(progress, mutation);
   const removedAt = state.removedAtByCaseId.get(caseId) ?? null;
-  const applied = applyMutation({ rows, actor, members, removedAt, receivedAt }, mutation);
+  const accessTime = getAccessTime(state, mutation);
+  const applied = applyMutation(
+    { rows, actor, members, removedAt, receivedAt, accessTime },
+    mutation,
+  );
   if (applied.outcome === 'rejected') {
-    return createRejection(mutation, applied.code);
+    const isDeferred = isAwaitingColleague(state, mutation, applied.code);
+    return createRejection(mutation, isDeferred ? 'restore_incomplete' : applied.code);
   }
   const overwritesAnotherCase = listRowIds(applied.changes).some(
     rowId => (progress.caseIdsByRowId.get(rowId) ?? caseId) !== caseId,
@@ -131,7 +162,11 @@ function processNewMutation(
     return createRejection(mutation, 'duplicate_id');
   }
   recordEffects(state, progress, mutation, assignServerValues(state, progress, mutation, applied));
-  return { id: mutation.id, outcome: applied.outcome };
+  const formerAssignee = findFormerAssignee(state, getCaseRows(progress, mutation), sentMutation);
+  if (formerAssignee) {
+    recordRemoval(progress, formerAssignee);
+  }
+  return { ...receipt, outcome: applied.outcome };
 }
 
 function addConflictingReports(state: PushState, rows: RowSet, result: MutationResult) {
@@ -173,6 +208,8 @@ export function processPush(
     auditEvents: [],
     removalsByKey: new Map(),
     snapshots: [],
+    fieldWrites: [],
+    lostReferences: new Set(state.lostReferences),
     resultsToStore: [],
     referenceYear: getReferenceYear(state.firm, state.receivedAt),
     lastReferenceNumber: state.lastReferenceNumber,
@@ -187,6 +224,7 @@ export function processPush(
       auditEvents: progress.auditEvents,
       removals: [...progress.removalsByKey.values()],
       snapshots: progress.snapshots,
+      fieldWrites: progress.fieldWrites,
       resultsToStore: progress.resultsToStore,
       lastReferenceNumber: progress.lastReferenceNumber,
     },

@@ -14,6 +14,7 @@ export interface PushBatch {
   caseIds: string[];
   /** Every id that a new row could take. A conflict draft takes its mutation's id. */
   rowIds: string[];
+  mutations: Mutation[];
 }
 
 const senderIdSchema = z.object({ id: z.string() }).catch({ id: '' });
@@ -39,6 +40,7 @@ export function parsePushBatch(inputs: unknown[]): PushBatch {
   const mutations = items.flatMap(item => ('mutation' in item ? item.mutation : []));
   return {
     items,
+    mutations,
     mutationIds: mutations.map(mutation => mutation.id),
     caseIds: [...new Set(mutations.map(getMutationCaseId))],
     rowIds: [...new Set(mutations.flatMap(listPossibleRowIds))],

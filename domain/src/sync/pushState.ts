@@ -3,8 +3,25 @@ import type { NewAuditEvent } from '../model/audit';
 import type { Firm, Member } from '../model/firm';
 import type { RowSet } from '../model/rowSet';
 
+export interface FieldWrite {
+  rowId: string;
+  field: string;
+  writtenAt: string;
+}
+
+/** What the server reads only when a push holds resent mutations. */
+export interface RestoreState {
+  restoredAt: string | null;
+  /** The last write of each edited field of the rows in `PushBatch.rowIds`. */
+  fieldWrites: FieldWrite[];
+  /** The references claimed by resent cases that were issued and that no case has. */
+  lostReferences: string[];
+}
+
+export const NO_RESTORE: RestoreState = { restoredAt: null, fieldWrites: [], lostReferences: [] };
+
 /** What the server reads, under the firm's lock, to process one push. */
-export interface PushState {
+export interface PushState extends RestoreState {
   firm: Firm;
   actor: Member;
   members: Member[];
@@ -42,6 +59,7 @@ export interface PushWrites {
   /** Each pair of case and member appears once and takes a new change sequence number. */
   removals: CaseRemoval[];
   snapshots: StoredSnapshot[];
+  fieldWrites: FieldWrite[];
   resultsToStore: MutationResult[];
   lastReferenceNumber: number;
 }

@@ -26,3 +26,20 @@ export async function setLastReferenceNumber(
     [firmId, year, lastNumber],
   );
 }
+
+/** Returns those of `references` that the counter has passed and that no case has. */
+export async function listUnusedReferences(
+  database: Queryable,
+  firmId: string,
+  references: string[],
+): Promise<string[]> {
+  const { rows } = await database.query<{ claimed: string }>(
+    `SELECT claimed
+     FROM unnest($2::text[]) AS claimed
+     JOIN reference_counters ON firm_id = $1 AND year = split_part(claimed, '-', 1)::integer
+     WHERE split_part(claimed, '-', 2)::integer BETWEEN 1 AND last_number
+       AND NOT EXISTS (SELECT FROM cases WHERE firm_id = $1 AND reference = claimed)`,
+    [firmId, references],
+  );
+  return rows.map(row => row.claimed);
+}

@@ -1,27 +1,32 @@
-import { pushRequestSchema } from '@jurat/domain/api/sync';
+import { pushRequestSchema, type PushResponse } from '@jurat/domain/api/sync';
 import { Router } from 'express';
 import { z } from 'zod';
 import type { AppDependencies } from '../dependencies';
-import { getMember, getMemberSyncState } from '../middleware/authentication';
+import { getMemberSyncState } from '../middleware/authentication';
 import { pullChanges } from '../services/pull';
-import { pullCursorSchema } from '../services/pullCursor';
+import { isCursorFromLostHistory, pullCursorSchema } from '../services/pullCursor';
 import { pushMutations } from '../services/push';
 import { parseInput } from './parseInput';
 
-const pullQuerySchema = z.object({ since: pullCursorSchema.optional() });
+const cursorQuerySchema = z.object({ since: pullCursorSchema.optional() });
 
 export function createSyncRouter(dependencies: AppDependencies): Router {
   const router = Router();
 
   router.post('/sync/push', async (request, response) => {
-    const member = getMember(request);
+    const syncState = getMemberSyncState(request);
+    const { since } = parseInput(cursorQuerySchema, request.query);
     const { mutations } = parseInput(pushRequestSchema, request.body);
-    response.json(await pushMutations(dependencies, member, mutations));
+    // New mutations must wait for the lost ones that they build on.
+    const body: PushResponse = isCursorFromLostHistory(since, syncState)
+      ? { results: [], resendRequired: true }
+      : await pushMutations(dependencies, syncState.member, mutations);
+    response.json(body);
   });
 
   router.get('/sync/pull', async (request, response) => {
     const syncState = getMemberSyncState(request);
-    const { since } = parseInput(pullQuerySchema, request.query);
+    const { since } = parseInput(cursorQuerySchema, request.query);
     response.json(await pullChanges(dependencies, syncState, since));
   });
 

@@ -13,16 +13,13 @@ import { verifyFile } from '../storage/verifyFile';
 import { appendAuditEntry } from './auditChain';
 import { saveCaseRows } from './caseRows';
 import { runMemberTransaction, type MemberTransaction } from './firmTransaction';
+import { getMediaUrl, markUpload } from './uploadMarkers';
 
 interface UploadFields {
   id: string;
   caseId: string;
   kind: MediaKind;
   sha256: string;
-}
-
-function getMediaUrl(mediaId: string): string {
-  return `/media/${mediaId}`;
 }
 
 /** Returns the row that an upload belongs to, or throws if `actor` may not upload its file. */
@@ -89,6 +86,7 @@ export async function storeUpload(
   }
   const mimeType = await verifyFile(temporaryPath, fields.kind, row);
   await mediaStorage.storeFile(getMediaKey(member.firmId, row.sha256), temporaryPath);
+  await markUpload(mediaStorage, member.firmId, row);
   await runMemberTransaction(dependencies, member, transaction =>
     recordUpload(transaction, fields, mimeType),
   );

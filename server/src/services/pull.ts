@@ -16,7 +16,12 @@ import { listVisibleChanges, type RowChange } from '../queries/rowChanges';
 import { isActivityTimestampStale } from './activityTimestamp';
 import { redactFirm } from './authorization';
 import { loadCaseRows, selectRowIds } from './caseRows';
-import { canResumeFromCursor, encodePullCursor, type PullCursor } from './pullCursor';
+import {
+  canResumeFromCursor,
+  encodePullCursor,
+  isCursorFromLostHistory,
+  type PullCursor,
+} from './pullCursor';
 
 /** The part of a response that is not rows: its keys, its cursor and a comma after each row. */
 const MAX_ENVELOPE_BYTES = 1024 + MAX_PULL_ROW_COUNT;
@@ -72,6 +77,7 @@ async function readPage(
     cursor: encodePullCursor(syncState, nextChange ? nextChange.changeSeq - 1 : lastChangeSeq),
     hasMore: nextChange !== undefined,
     resetRequired,
+    ...(isCursorFromLostHistory(cursor, syncState) && { resendRequired: true }),
   };
 }
 

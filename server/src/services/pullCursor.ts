@@ -23,12 +23,22 @@ export function encodePullCursor(syncState: MemberSyncState, changeSeq: number):
   return Buffer.from(fields.join(':')).toString('base64url');
 }
 
+/** Whether `cursor` has seen changes that the database lost when it was restored from a backup. */
+export function isCursorFromLostHistory(
+  cursor: PullCursor | undefined,
+  syncState: MemberSyncState,
+): boolean {
+  return (
+    cursor !== undefined &&
+    (cursor.restoreEpoch !== syncState.restoreEpoch || cursor.changeSeq > syncState.lastChangeSeq)
+  );
+}
+
 /** Whether the changes after `cursor` are all that its holder lacks. */
 export function canResumeFromCursor(cursor: PullCursor, syncState: MemberSyncState): boolean {
   return (
     cursor.memberId === syncState.member.id &&
-    cursor.restoreEpoch === syncState.restoreEpoch &&
     cursor.scopeEpoch === syncState.scopeEpoch &&
-    cursor.changeSeq <= syncState.lastChangeSeq
+    !isCursorFromLostHistory(cursor, syncState)
   );
 }

@@ -2,19 +2,47 @@ import type { PushResponse } from '@jurat/domain/api/sync';
 import type { Member } from '@jurat/domain/model/firm';
 import { processPush } from '@jurat/domain/sync/processPush';
 import { parsePushBatch, type PushBatch } from '@jurat/domain/sync/pushBatch';
-import type { PushState, PushWrites } from '@jurat/domain/sync/pushState';
+import {
+  NO_RESTORE,
+  type PushState,
+  type PushWrites,
+  type RestoreState,
+} from '@jurat/domain/sync/pushState';
 import { getReferenceYear } from '@jurat/domain/sync/serverValues';
-import type { ServiceDependencies } from '../dependencies';
 import { getRemovedAtByCaseId } from '../queries/caseRemovals';
+import { listFieldWrites, upsertFieldWrites } from '../queries/fieldWrites';
 import { insertMutationResults, listMutationResults } from '../queries/mutationResults';
-import { getLastReferenceNumber, setLastReferenceNumber } from '../queries/referenceCounters';
+import {
+  getLastReferenceNumber,
+  listUnusedReferences,
+  setLastReferenceNumber,
+} from '../queries/referenceCounters';
 import { insertReportSnapshots } from '../queries/reportSnapshots';
+import { findRestoredAt } from '../queries/restores';
 import { getCaseIdsByRowId, listRowKeysOfCases } from '../queries/rowChanges';
 import { computeSha256 } from '../sha256';
 import { appendAuditEvents } from './auditChain';
 import { saveCaseRemovals } from './caseRemovals';
 import { loadCaseRows, saveCaseRows } from './caseRows';
 import { runMemberTransaction, type MemberTransaction } from './firmTransaction';
+import { markIssuedReferences } from './referenceMarkers';
+import { relinkUploadedMedia, type StorageDependencies } from './uploadMarkers';
+
+function hasResentMutations(batch: PushBatch): boolean {
+  return batch.mutations.some(mutation => mutation.resend);
+}
+
+async function loadRestoreState(
+  { client, firm }: MemberTransaction,
+  batch: PushBatch,
+): Promise<RestoreState> {
+  const claimedReferences = batch.mutations.flatMap(mutation => mutation.resend?.reference ?? []);
+  return {
+    restoredAt: await findRestoredAt(client, firm.id),
+    fieldWrites: await listFieldWrites(client, firm.id, batch.rowIds),
+    lostReferences: await listUnusedReferences(client, firm.id, claimedReferences),
+  };
+}
 
 async function loadPushState(transaction: MemberTransaction, batch: PushBatch): Promise<PushState> {
   const { client, firm, actor, members, receivedAt } = transaction;
@@ -31,6 +59,7 @@ async function loadPushState(transaction: MemberTransaction, batch: PushBatch): 
     storedResults: await listMutationResults(client, actor, batch.mutationIds),
     lastReferenceNumber: await getLastReferenceNumber(client, firm.id, year),
     computeSha256,
+    ...(hasResentMutations(batch) ? await loadRestoreState(transaction, batch) : NO_RESTORE),
   };
 }
 
@@ -46,6 +75,9 @@ async function savePushWrites(
   if (writes.snapshots.length > 0) {
     await insertReportSnapshots(client, firm.id, writes.snapshots);
   }
+  if (writes.fieldWrites.length > 0) {
+    await upsertFieldWrites(client, firm.id, writes.fieldWrites);
+  }
   if (writes.resultsToStore.length > 0) {
     await insertMutationResults(client, actor, writes.resultsToStore, receivedAt);
   }
@@ -55,16 +87,30 @@ async function savePushWrites(
   }
 }
 
-export function pushMutations(
-  dependencies: ServiceDependencies,
+async function applyBatch(transaction: MemberTransaction, batch: PushBatch) {
+  const { firm, receivedAt } = transaction;
+  const state = await loadPushState(transaction, batch);
+  const { results, writes } = processPush(state, batch);
+  await savePushWrites(transaction, state, writes);
+  const year = getReferenceYear(firm, receivedAt);
+  return { results, counter: { firmId: firm.id, year, lastNumber: writes.lastReferenceNumber } };
+}
+
+export async function pushMutations(
+  dependencies: StorageDependencies,
   member: Member,
   mutations: unknown[],
 ): Promise<PushResponse> {
   const batch = parsePushBatch(mutations);
-  return runMemberTransaction(dependencies, member, async transaction => {
-    const state = await loadPushState(transaction, batch);
-    const { results, writes } = processPush(state, batch);
-    await savePushWrites(transaction, state, writes);
-    return { results };
-  });
+  const { results, counter } = await runMemberTransaction(dependencies, member, transaction =>
+    applyBatch(transaction, batch),
+  );
+  // File work stays outside the firm's lock. If it fails, the phone repeats the push.
+  if (batch.mutations.some(mutation => mutation.type === 'case.create')) {
+    await markIssuedReferences(dependencies.mediaStorage, counter);
+  }
+  if (hasResentMutations(batch)) {
+    await relinkUploadedMedia(dependencies, member.firmId, batch.rowIds);
+  }
+  return { results };
 }

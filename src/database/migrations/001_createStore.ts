@@ -187,6 +187,7 @@ const SYNC_BOOKKEEPING = [
     state TEXT NOT NULL,
     error_code TEXT,
     error_message TEXT,
+    received_at TEXT,
     confirmed_at TEXT,
     mutation_json TEXT NOT NULL
   )`,

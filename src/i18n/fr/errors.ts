@@ -25,6 +25,8 @@ export const errors: Translation<typeof en.errors> = {
 
   case_not_found: 'Le serveur n’a pas encore reçu ce dossier.',
   item_not_found: 'Le serveur n’a pas encore reçu cet élément.',
+  restore_incomplete:
+    'Le serveur a été restauré. Cet élément attend la synchronisation du téléphone d’un collègue.',
   case_forbidden: 'Vous n’avez plus accès à ce dossier.',
   case_archived: 'Ce dossier est archivé et ne peut plus être modifié.',
   duplicate_id: 'Cet élément a déjà été ajouté.',

@@ -5,12 +5,19 @@ import { hasAcknowledgedEntries } from '../../database/outbox';
 import { getSyncState } from '../../database/syncState';
 import type { LocalStore } from '../localStore';
 import { applyPullPage } from './applyPullPage';
+import { ResendRequiredError } from './resendRequired';
 
-/** Pulls every page after the stored cursor, and calls `onPageApplied` after each commit. */
+interface PullOptions {
+  /** Pulls everything. The stored cursor stays until the first page replaces it. */
+  isFromZero: boolean;
+  onPageApplied(page: PullResponse): void;
+}
+
+/** Pulls and commits every page after the stored cursor. */
 export async function pullChanges(
   store: LocalStore,
   api: ApiClient,
-  onPageApplied: (page: PullResponse) => void,
+  { isFromZero, onPageApplied }: PullOptions,
 ): Promise<void> {
   async function commitPage(page: PullResponse): Promise<void> {
     await store.runWrite(transaction => applyPullPage(transaction, store.memberId, page));
@@ -18,8 +25,13 @@ export async function pullChanges(
   }
 
   const { cursor, isPullComplete } = await getSyncState(store.database);
-  let page = await fetchPullPage(api, cursor);
-  const isUpToDate = isPullComplete && page.cursor === cursor;
+  let page = isFromZero
+    ? { ...(await fetchPullPage(api, null)), resetRequired: true }
+    : await fetchPullPage(api, cursor);
+  if (page.resendRequired) {
+    throw new ResendRequiredError();
+  }
+  const isUpToDate = isPullComplete && !page.resetRequired && page.cursor === cursor;
   if (isUpToDate && !(await hasAcknowledgedEntries(store.database))) {
     return;
   }

@@ -12,10 +12,12 @@ import {
   type OutboxEntry,
   type OutboxStateChange,
 } from '../../database/outbox';
+import { getSyncState } from '../../database/syncState';
 import type { SqlExecutor } from '../../platform/sqlite';
 import type { LocalStore } from '../localStore';
 import { dependsOnMutation } from './mutationDependencies';
 import { rebuildCases } from './rebuildCases';
+import { ResendRequiredError } from './resendRequired';
 
 /** Small enough to be sent within the request timeout on a weak connection. */
 const TARGET_BATCH_BYTES = 256 * 1024;
@@ -61,7 +63,7 @@ function getStateChange({ sequence }: OutboxEntry, result?: MutationResult): Out
     return { sequence, state: 'sent' };
   }
   if (result.outcome !== 'rejected') {
-    return { sequence, state: 'acknowledged' };
+    return { sequence, state: 'acknowledged', receivedAt: result.receivedAt };
   }
   return {
     sequence,
@@ -73,7 +75,11 @@ function getStateChange({ sequence }: OutboxEntry, result?: MutationResult): Out
 
 async function sendBatch(store: LocalStore, api: ApiClient, entries: OutboxEntry[]): Promise<void> {
   const mutations = entries.map(entry => entry.mutation);
-  const { results } = await pushMutations(api, mutations);
+  const { cursor } = await getSyncState(store.database);
+  const { results, resendRequired } = await pushMutations(api, cursor, mutations);
+  if (resendRequired) {
+    throw new ResendRequiredError();
+  }
   const resultsById = new Map(results.map(result => [result.id, result]));
   const stateChanges = entries.map(entry =>
     getStateChange(entry, resultsById.get(entry.mutation.id)),

@@ -2,12 +2,14 @@ import { Mutex } from 'async-mutex';
 import { isSameMinute } from 'date-fns/isSameMinute';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../../api/apiClient';
+import { requeueAcceptedEntries } from '../../database/outbox';
 import { getSyncState, updateCursor, updateLastSyncedAt } from '../../database/syncState';
 import type { Platform } from '../../platform';
 import { getFailureCode } from '../failureCode';
 import type { LocalStore } from '../localStore';
 import { pullChanges } from './pullChanges';
 import { pushOutbox } from './pushOutbox';
+import { ResendRequiredError } from './resendRequired';
 
 export interface SyncStatus {
   isSyncing: boolean;
@@ -58,15 +60,45 @@ export async function createSyncEngine(
     status.setState({ isSyncing: false, lastSyncedAt, error: null });
   }
 
-  async function syncOnce(): Promise<void> {
-    status.setState({ isSyncing: true, receivedCaseCount: 0 });
-    try {
-      await pushOutbox(store, api);
-      await pullChanges(store, api, page =>
+  async function pullPages({ isFromZero }: { isFromZero: boolean }): Promise<void> {
+    status.setState({ receivedCaseCount: 0 });
+    await pullChanges(store, api, {
+      isFromZero,
+      onPageApplied: page =>
         status.setState(({ receivedCaseCount }) => ({
           receivedCaseCount: receivedCaseCount + page.changes.cases.length,
         })),
-      );
+    });
+  }
+
+  async function exchangeChanges(): Promise<void> {
+    const { cursor } = await getSyncState(store.database);
+    // Without a cursor the server cannot report a restore. It ignores what it already has.
+    if (cursor === null) {
+      await store.runWrite(requeueAcceptedEntries);
+    }
+    try {
+      await pushOutbox(store, api);
+      await pullPages({ isFromZero: false });
+    } catch (error) {
+      if (!(error instanceof ResendRequiredError) || cursor === null) {
+        throw error;
+      }
+      await updateCursor(store.database, { cursor: null, isPullComplete: false });
+      await exchangeChanges();
+    }
+  }
+
+  async function syncOnce({ isFullSync } = { isFullSync: false }): Promise<void> {
+    if (isStopped) {
+      return;
+    }
+    status.setState({ isSyncing: true, receivedCaseCount: 0 });
+    try {
+      await exchangeChanges();
+      if (isFullSync) {
+        await pullPages({ isFromZero: true });
+      }
       await recordSuccess();
     } catch (error) {
       if (getFailureCode(error) === 'unexpected') {
@@ -79,9 +111,7 @@ export async function createSyncEngine(
   function runSync(): Promise<void> {
     queuedRun ??= runLock.runExclusive(async () => {
       queuedRun = null;
-      if (!isStopped) {
-        await syncOnce();
-      }
+      await syncOnce();
     });
     return queuedRun;
   }
@@ -89,12 +119,7 @@ export async function createSyncEngine(
   return {
     status,
     runSync,
-    async runFullSync() {
-      await runLock.runExclusive(() =>
-        updateCursor(store.database, { cursor: null, isPullComplete: false }),
-      );
-      await runSync();
-    },
+    runFullSync: () => runLock.runExclusive(() => syncOnce({ isFullSync: true })),
     async stop() {
       isStopped = true;
       await runLock.waitForUnlock();
