@@ -1,5 +1,12 @@
-import { auditQuerySchema, recordExportSchema, type AuditPage } from '@jurat/domain/api/audit';
+import {
+  AUDIT_ACTION_PREFIXES,
+  auditQuerySchema,
+  recordExportSchema,
+  type AuditPage,
+  type AuditQuery,
+} from '@jurat/domain/api/audit';
 import { CatalogueError } from '@jurat/domain/errors';
+import type { AuditEvent } from '@jurat/domain/model/audit';
 import { findById } from '@jurat/domain/model/rowSet';
 import { capTimestamp } from '@jurat/domain/mutations/timestamps';
 import { Router } from 'express';
@@ -25,19 +32,32 @@ function hasLostCase({ fakeFirm, actor }: FakeMembership, caseId: string): boole
   return !isVisible;
 }
 
+function matchesQuery(event: AuditEvent, query: AuditQuery): boolean {
+  const { cursor, caseId, actorId, category, from, to } = query;
+  return (
+    (!cursor || event.eventIndex < cursor) &&
+    (!caseId || event.caseId === caseId) &&
+    (!actorId || event.actorId === actorId) &&
+    (!category ||
+      AUDIT_ACTION_PREFIXES[category].some(prefix => event.action.startsWith(prefix))) &&
+    (!from || event.at >= from) &&
+    (!to || event.at <= to)
+  );
+}
+
 export function createAuditRoutes(state: FakeState): Router {
   const router = Router();
 
   router.get('/audit', (request, response) => {
     const membership = requireMembership(state, request);
-    const { caseId, cursor = Infinity } = parseInput(auditQuerySchema, request.query);
-    if (caseId) {
-      assertCaseVisible(membership, caseId);
+    const query = parseInput(auditQuerySchema, request.query);
+    if (query.caseId) {
+      assertCaseVisible(membership, query.caseId);
     } else {
       assertAdmin(membership.actor);
     }
-    const matchingEvents = membership.fakeFirm.auditEvents.filter(
-      event => event.eventIndex < cursor && (!caseId || event.caseId === caseId),
+    const matchingEvents = membership.fakeFirm.auditEvents.filter(event =>
+      matchesQuery(event, query),
     );
     const pageSize = Math.min(state.pullPageSize, MAX_AUDIT_PAGE_SIZE);
     const auditEvents = matchingEvents.reverse().slice(0, pageSize);

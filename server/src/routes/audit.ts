@@ -10,8 +10,8 @@ export function createAuditRouter(dependencies: AppDependencies): Router {
 
   router.get('/audit', async (request, response) => {
     const member = getMember(request);
-    const { caseId, cursor } = parseInput(auditQuerySchema, request.query);
-    response.json(await readAuditPage(dependencies, member, { caseId, beforeIndex: cursor }));
+    const { cursor, ...filter } = parseInput(auditQuerySchema, request.query);
+    response.json(await readAuditPage(dependencies, member, { ...filter, beforeIndex: cursor }));
   });
 
   router.post('/audit', async (request, response) => {

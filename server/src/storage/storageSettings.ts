@@ -38,16 +38,26 @@ function readS3Settings(settings: StorageSettings): S3Settings | null {
   return null;
 }
 
-/** Builds the storage that `settings` describe, and prepares its temporary directory. */
-export async function initializeMediaStorage(settings: StorageSettings): Promise<MediaStorage> {
-  const mediaDirectory = settings.MEDIA_DIRECTORY;
-  if (!mediaDirectory) {
+function readMediaDirectory(settings: StorageSettings): string {
+  if (!settings.MEDIA_DIRECTORY) {
     throw new Error('MEDIA_DIRECTORY is required');
   }
+  return settings.MEDIA_DIRECTORY;
+}
+
+/** Builds the storage that `settings` describe, without writing to it. */
+export function createMediaStorage(settings: StorageSettings): MediaStorage {
+  const mediaDirectory = readMediaDirectory(settings);
   const s3Settings = readS3Settings(settings);
-  const storage = s3Settings
+  return s3Settings
     ? createS3Storage(s3Settings, mediaDirectory)
     : createDirectoryStorage(mediaDirectory);
+}
+
+/** Builds the storage, and prepares its temporary directory for uploads. */
+export async function initializeMediaStorage(settings: StorageSettings): Promise<MediaStorage> {
+  const mediaDirectory = readMediaDirectory(settings);
+  const storage = createMediaStorage(settings);
   try {
     await removeAbandonedFiles(storage);
     await access(mediaDirectory, constants.W_OK);

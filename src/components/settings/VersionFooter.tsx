@@ -6,7 +6,7 @@ import { AppText } from '../common';
 
 export function VersionFooter() {
   const { t } = useTranslation('settings');
-  const [, address] = useSession().account.serverUrl.split('://');
+  const [, address = ''] = useSession().account.serverUrl.split('://');
   return (
     <View>
       <AppText variant="secondary" tone="muted" align="center">
