@@ -1,32 +1,38 @@
-/** Letters that Unicode does not decompose, and typographic marks, as people type them. */
-const PLAIN_SPELLINGS: Record<string, string> = {
-  æ: 'ae',
-  œ: 'oe',
-  ß: 'ss',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-  '‘': "'",
-  '’': "'",
-  '‐': '-',
-  '–': '-',
-  '—': '-',
-};
+import { foldText } from '@jurat/domain/text/foldText';
 
-const FOLDED_CHARACTERS = new RegExp(
-  `[\\u0300-\\u036f${Object.keys(PLAIN_SPELLINGS).join('')}]`,
-  'g',
-);
+const DIGIT_SEPARATORS = /(\d)[\s.()-]+(?=\d)/g;
+const PHONE_NUMBER = /(?:\+|\b0)[\d\s.()-]{7,}\d/g;
+const WORD_SEPARATORS = /[\s.,;:!?()"«»“”-]+/;
+
+/** The digits that the national and international forms of a phone number have in common. */
+const PHONE_SUFFIX_LENGTH = 9;
+
+function normaliseField(text: string): string {
+  return foldText(text)
+    .replace(/[‘’]/g, "'")
+    .replace(/[‐–—]/g, '-')
+    .replace(DIGIT_SEPARATORS, '$1');
+}
 
 /**
- * Removes letter case and accents. The `search_text` columns and search queries both go through
- * it, since the phone's SQLite has neither FTS5 nor Unicode case folding.
+ * Removes letter case, accents and the spacing inside numbers, for a `search_text` column. The
+ * phone's SQLite has neither FTS5 nor Unicode case folding.
  */
-export function normaliseSearchText(...texts: (string | null)[]): string {
-  return texts
-    .join(' ')
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(FOLDED_CHARACTERS, character => PLAIN_SPELLINGS[character] ?? '');
+export function normaliseSearchText(...fields: (string | null)[]): string {
+  return fields.map(field => normaliseField(field ?? '')).join(' ');
+}
+
+/** Returns the substrings that a case's `search_text` columns must hold to match `query`. */
+export function parseSearchTerms(query: string): string[] {
+  const words = query
+    .replace(PHONE_NUMBER, phoneNumber => {
+      const digits = phoneNumber.replace(/\D/g, '');
+      return digits.length > PHONE_SUFFIX_LENGTH
+        ? ` ${digits.slice(-PHONE_SUFFIX_LENGTH)}`
+        : phoneNumber;
+    })
+    .split(/\s+/)
+    .flatMap(word => normaliseField(word).split(WORD_SEPARATORS));
+  // The longest term is usually the rarest, so testing it first rejects most cases at once.
+  return [...new Set(words)].filter(Boolean).sort((left, right) => right.length - left.length);
 }

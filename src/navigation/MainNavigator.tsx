@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { CaseDetailScreen } from '../screens/CaseDetailScreen';
+import { CaseFormScreen } from '../screens/CaseFormScreen';
 import { SyncQueueScreen } from '../screens/SyncQueueScreen';
 import type { MainStackParams } from '../types/navigation';
 import { TabNavigator } from './TabNavigator';
@@ -19,7 +20,7 @@ export function MainNavigator() {
       />
       <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
       <Stack.Group screenOptions={taskOptions}>
-        <></>
+        <Stack.Screen name="CaseForm" component={CaseFormScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -1,30 +1,14 @@
-import { isCaseOpen } from '@jurat/domain/cases/transitions';
 import { findById } from '@jurat/domain/model/rowSet';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useFirmContext } from '../../context/SessionContext';
 import type { CaseSummary } from '../../database/caseSummaries';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useMemberName } from '../../hooks/useMemberName';
-import { useToday } from '../../hooks/useToday';
 import { AppText, Avatar, Chip } from '../common';
 import { CaseSyncIndicator } from './CaseSyncIndicator';
+import { DueDate } from './DueDate';
 import { StatusChip } from './StatusChip';
-
-function DueDate({ summary }: { summary: CaseSummary }) {
-  const { t } = useTranslation('formats');
-  const { formatDueDate, formatShortDate } = useFormatters();
-  const today = useToday();
-  const { dueDate } = summary;
-  const isOpen = isCaseOpen(summary);
-  const isOverdue = isOpen && dueDate < today;
-  return (
-    <AppText variant={isOverdue ? 'label' : 'secondary'} tone={isOverdue ? 'red' : 'muted'}>
-      {isOpen ? formatDueDate(dueDate) : t('dueOn', { date: formatShortDate(dueDate) })}
-    </AppText>
-  );
-}
 
 function Assignee({ assigneeId }: { assigneeId: string | null }) {
   const { t } = useTranslation();
@@ -47,7 +31,7 @@ export function CaseCardFooter({ summary }: { summary: CaseSummary }) {
     <View style={styles.row}>
       <StatusChip status={summary.status} />
       {summary.withdrawnAt === null ? (
-        <DueDate summary={summary} />
+        <DueDate caseRow={summary} />
       ) : (
         <Chip icon="cancel" label={t('card.withdrawn')} />
       )}

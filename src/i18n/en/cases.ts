@@ -25,7 +25,6 @@ export const cases = {
     overdue: 'Overdue',
     unassigned: 'Unassigned',
     review: 'In review',
-    countOverLimit: '{{limit, number}}+',
   },
   sort: {
     title: 'Sort by',
@@ -78,8 +77,6 @@ export const cases = {
     clientName: 'Client name',
     address: 'Address',
     dueDate: 'Due date',
-    dueDatePlaceholder: 'Choose',
-    inOneWeek: 'In a week',
     description: 'Description',
     descriptionPlaceholder: 'What is the officer asked to do?',
     submit: 'Save case',

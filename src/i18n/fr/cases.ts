@@ -28,7 +28,6 @@ export const cases: Translation<typeof en.cases> = {
     overdue: 'En retard',
     unassigned: 'Non attribués',
     review: 'À relire',
-    countOverLimit: '{{limit, number}}+',
   },
   sort: {
     title: 'Trier par',
@@ -82,8 +81,6 @@ export const cases: Translation<typeof en.cases> = {
     clientName: 'Nom du client',
     address: 'Adresse',
     dueDate: 'Échéance',
-    dueDatePlaceholder: 'Choisir',
-    inOneWeek: 'Dans une semaine',
     description: 'Description',
     descriptionPlaceholder: 'Quelle est la mission du commissaire\u00A0?',
     submit: 'Enregistrer le dossier',

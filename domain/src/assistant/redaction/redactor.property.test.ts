@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { foldText } from '../foldText';
+import { foldText } from '../../text/foldText';
 import { restorePlaceholders } from './placeholders';
 import { createRedactor } from './redactor';
 

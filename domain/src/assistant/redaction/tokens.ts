@@ -1,5 +1,5 @@
 import type { TextRange } from '../../reports/textAlignment';
-import { foldText } from '../foldText';
+import { foldText } from '../../text/foldText';
 import { ABBREVIATIONS } from './vocabulary';
 
 export interface Token extends TextRange {

@@ -1,0 +1,66 @@
+import type { SqlExecutor } from '../platform/sqlite';
+import type { CaseSummary } from './caseSummaries';
+import { normaliseSearchText } from './searchText';
+
+/**
+ * A condition on `cases`, with a JSON array of search terms as its parameter: no term is missing
+ * from the case, its notes, its photos and its parties at once.
+ */
+export const MATCHES_SEARCH_TERMS_SQL = `
+  NOT EXISTS (
+    SELECT 1 FROM json_each(?) AS term
+    WHERE NOT instr(cases.search_text, term.value)
+      AND NOT EXISTS (
+        SELECT 1 FROM notes
+        WHERE case_id = cases.id AND instr(search_text, term.value) AND retracted_at IS NULL
+      )
+      AND NOT EXISTS (
+        SELECT 1 FROM photos
+        WHERE case_id = cases.id AND instr(search_text, term.value) AND deleted_at IS NULL
+      )
+      AND NOT EXISTS (
+        SELECT 1 FROM case_parties
+        WHERE case_id = cases.id AND instr(search_text, term.value) AND deleted_at IS NULL
+      )
+  )`;
+
+export interface SearchMatch {
+  source: 'address' | 'party' | 'photo' | 'note';
+  text: string;
+  /** The search term that `text` explains. */
+  term: string;
+}
+
+/** Returns where the case holds the first of `searchTerms` that its card does not display. */
+export async function findSearchMatch(
+  database: SqlExecutor,
+  { id, reference, title, clientName, address }: CaseSummary,
+  searchTerms: string[],
+): Promise<SearchMatch | null> {
+  const displayedText = normaliseSearchText(reference, title, clientName);
+  const term = searchTerms.find(searchTerm => !displayedText.includes(searchTerm));
+  if (term === undefined) {
+    return null;
+  }
+  if (normaliseSearchText(address).includes(term)) {
+    return { source: 'address', text: address, term };
+  }
+  const [match] = await database.execute<Omit<SearchMatch, 'term'>>(
+    `SELECT source, text
+     FROM (
+       SELECT 'party' AS source, case_id, search_text,
+              concat_ws(' · ', name, nullif(phone, ''), nullif(address, '')) AS text
+       FROM case_parties WHERE deleted_at IS NULL
+       UNION ALL
+       SELECT 'photo', case_id, search_text,
+              concat_ws(' · ', nullif(area_label, ''), nullif(caption, ''))
+       FROM photos WHERE deleted_at IS NULL
+       UNION ALL
+       SELECT 'note', case_id, search_text, text FROM notes WHERE retracted_at IS NULL
+     )
+     WHERE case_id = ? AND instr(search_text, ?)
+     LIMIT 1`,
+    [id, term],
+  );
+  return match ? { ...match, term } : null;
+}
