@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import { readConfiguration } from '../server/src/configuration';
+import { startMaintenance } from '../server/src/maintenance';
 import { prepareDevDatabase } from './database';
 import { seedDemoFirm } from './demo/seedDemoFirm';
 import { createDevApp, createDevDependencies } from './devApp';
@@ -26,5 +27,6 @@ export async function startDevApi(): Promise<string> {
 
   const server = createDevApp(dependencies).listen(configuration.PORT);
   await once(server, 'listening');
+  server.on('close', startMaintenance(dependencies));
   return `http://localhost:${(server.address() as AddressInfo).port}`;
 }

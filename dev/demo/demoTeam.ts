@@ -2,6 +2,7 @@ import type { Member } from '@jurat/domain/model/firm';
 import type { AppDependencies } from '../../server/src/dependencies';
 import { signUp } from '../../server/src/services/accounts';
 import { createFirm, joinFirm } from '../../server/src/services/firms';
+import { changeFirmDetails } from '../../server/src/services/firmSettings';
 import { changeMemberAccess } from '../../server/src/services/members';
 import {
   authenticateAccessToken,
@@ -29,11 +30,11 @@ export async function createDemoTeam(
     language: 'en',
     timeZone: DEMO_TIME_ZONE,
   });
-  // No phone has pulled the firm yet, so this needs no new change sequence number.
-  await dependencies.pool.query(
-    'UPDATE firms SET address = $2, phone = $3, email = $4 WHERE id = $1',
-    [firm.id, '21 Exchange Chambers, Bristol BS1 1ZZ', '0117 496 0120', 'office@example.org'],
-  );
+  await changeFirmDetails(dependencies, admin, {
+    address: '21 Exchange Chambers, Bristol BS1 1ZZ',
+    phone: '0117 496 0120',
+    email: 'office@example.org',
+  });
 
   const membersByAccount = new Map([[AMARA, admin]]);
   for (const account of DEMO_ACCOUNTS.filter(candidate => candidate !== AMARA)) {

@@ -12,6 +12,12 @@ export const ERROR_CATALOGUE = {
   invalid_credentials: { status: 401, message: 'The e-mail address or password is incorrect.' },
   unauthenticated: { status: 401, message: 'Your session has expired. Sign in again.' },
   device_revoked: { status: 401, message: 'This phone was signed out from another device.' },
+  account_deleted: { status: 401, message: 'Your account has been deleted.' },
+  incorrect_password: { status: 422, message: 'This password is incorrect.' },
+  invalid_reset_code: {
+    status: 422,
+    message: 'This code has expired, has been used, or is not for this e-mail address.',
+  },
   email_taken: { status: 409, message: 'An account with this e-mail address already exists.' },
 
   // Firms
@@ -23,6 +29,7 @@ export const ERROR_CATALOGUE = {
   },
   invalid_invite_code: { status: 422, message: 'No firm has this invite code.' },
   member_deactivated: { status: 403, message: 'An admin has ended your access to this firm.' },
+  member_inactive: { status: 422, message: 'This member is deactivated. Reactivate them first.' },
   role_forbidden: { status: 403, message: 'Your role does not allow this.' },
   last_admin: { status: 422, message: 'A firm needs an admin. Appoint another one first.' },
 

@@ -2,6 +2,8 @@ CREATE TABLE users (
   id uuid PRIMARY KEY,
   email text NOT NULL UNIQUE,
   password_hash text NOT NULL,
+  -- Incremented by each password change or reset.
+  password_version integer NOT NULL,
   display_name text NOT NULL,
   created_at timestamptz NOT NULL
 );
@@ -11,6 +13,8 @@ CREATE TABLE sessions (
   id uuid PRIMARY KEY,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   device_name text NOT NULL,
+  -- The session authenticates only while this equals the user's.
+  password_version integer NOT NULL,
   created_at timestamptz NOT NULL,
   last_seen_at timestamptz NOT NULL,
   revoked_at timestamptz
@@ -26,6 +30,27 @@ CREATE TABLE session_tokens (
   issued_at timestamptz NOT NULL
 );
 CREATE INDEX ON session_tokens (session_id);
+
+-- Token hashes that belong to nobody and grant nothing. They let the phone of a deleted user learn
+-- that it must delete the firm's data.
+CREATE TABLE token_tombstones (token_hash text PRIMARY KEY);
+
+CREATE TABLE password_reset_codes (
+  user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+  code_hash text NOT NULL,
+  -- NULL when the server's operator issued the code.
+  issuer_user_id uuid REFERENCES users ON DELETE CASCADE,
+  expires_at timestamptz NOT NULL
+);
+
+CREATE TABLE deletion_requests (
+  id uuid PRIMARY KEY,
+  -- No foreign key: the row outlives the user, as the record that the request was honoured.
+  user_id uuid NOT NULL UNIQUE,
+  requested_at timestamptz NOT NULL,
+  deadline_at timestamptz NOT NULL,
+  state text NOT NULL CHECK (state IN ('open', 'done'))
+);
 
 CREATE TABLE firms (
   id uuid PRIMARY KEY,

@@ -8,6 +8,7 @@ import { migrateDatabase } from './database/migrate';
 import { createPool } from './database/pool';
 import type { AppDependencies } from './dependencies';
 import { createLogger } from './logger';
+import { startMaintenance } from './maintenance';
 import { DEFAULT_RATE_LIMITS } from './services/rateLimiter';
 import { initializeMediaStorage } from './storage/storageSettings';
 
@@ -32,5 +33,6 @@ export async function startServer(dependencies: AppDependencies, port: number): 
   const server = createApp(dependencies).listen(port);
   await once(server, 'listening');
   dependencies.logger.info({ address: server.address() }, 'Server listening');
+  server.on('close', startMaintenance(dependencies));
   return server;
 }

@@ -13,6 +13,7 @@ export const VALIDATION_MESSAGES = {
   invalidEmail: 'Enter an e-mail address such as name@example.org.',
   passwordTooShort: 'Use at least 10 characters.',
   inviteCodeLength: 'An invite code has 8 letters and digits.',
+  resetCodeLength: 'A reset code has 12 letters and digits.',
   invalidTimeZone: 'Choose a time zone.',
   invalidCurrency: 'Choose a currency.',
   invalidQuantity: 'Enter a whole number from 1 to 99,999.',

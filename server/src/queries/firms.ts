@@ -65,6 +65,21 @@ export async function insertFirm(database: Queryable, firm: Firm): Promise<void>
   );
 }
 
+export async function updateFirm(
+  database: Queryable,
+  firm: Firm,
+  changeSeq: number,
+): Promise<void> {
+  const { id, name, address, phone, email, language, timeZone, currency, inviteCode } = firm;
+  await database.query(
+    `UPDATE firms
+     SET name = $2, address = $3, phone = $4, email = $5, language = $6, time_zone = $7,
+         currency = $8, invite_code = $9, change_seq = $10
+     WHERE id = $1`,
+    [id, name, address, phone, email, language, timeZone, currency, inviteCode, changeSeq],
+  );
+}
+
 /** Reserves `count` consecutive change sequence numbers and returns the first. */
 export async function reserveChangeSeqs(
   database: Queryable,

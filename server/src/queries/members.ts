@@ -1,3 +1,4 @@
+import type { MemberStatus } from '@jurat/domain/api/account';
 import type { Member } from '@jurat/domain/model/firm';
 import type { Queryable } from '../database/pool';
 
@@ -23,6 +24,35 @@ export async function listMembers(database: Queryable, firmId: string): Promise<
     [firmId],
   );
   return rows;
+}
+
+/** Omits deleted members. */
+export async function listMemberStatuses(
+  database: Queryable,
+  firmId: string,
+): Promise<MemberStatus[]> {
+  const { rows } = await database.query<MemberStatus>(
+    `SELECT members.id, email, last_synced_at AS "lastSyncedAt", deadline_at AS "deletionDeadlineAt"
+     FROM members
+     JOIN users ON users.id = members.user_id
+     LEFT JOIN deletion_requests USING (user_id)
+     WHERE firm_id = $1
+     ORDER BY deadline_at, users.created_at`,
+    [firmId],
+  );
+  return rows;
+}
+
+/** Whether the firm has an active admin who has not requested deletion. */
+export async function hasRemainingAdmin(database: Queryable, firmId: string): Promise<boolean> {
+  const { rowCount } = await database.query(
+    `SELECT 1 FROM members
+     LEFT JOIN deletion_requests USING (user_id)
+     WHERE firm_id = $1 AND role = 'admin' AND active AND deletion_requests.id IS NULL
+     LIMIT 1`,
+    [firmId],
+  );
+  return rowCount === 1;
 }
 
 export async function findMemberSyncState(
@@ -87,7 +117,7 @@ export async function incrementScopeEpoch(database: Queryable, member: Member): 
 export async function updateLastSyncedAt(
   database: Queryable,
   member: Member,
-  lastSyncedAt: string,
+  lastSyncedAt: string | null,
 ): Promise<void> {
   await database.query('UPDATE members SET last_synced_at = $3 WHERE firm_id = $1 AND id = $2', [
     member.firmId,

@@ -1,8 +1,14 @@
-import { loginSchema, refreshSchema, signUpSchema } from '@jurat/domain/api/account';
+import {
+  loginSchema,
+  refreshSchema,
+  resetPasswordSchema,
+  signUpSchema,
+} from '@jurat/domain/api/account';
 import { json, Router } from 'express';
 import type { AppDependencies } from '../dependencies';
 import { getBearerToken } from '../middleware/authentication';
 import { logIn, signUp } from '../services/accounts';
+import { resetPassword } from '../services/passwordReset';
 import { createRateLimiter } from '../services/rateLimiter';
 import { endSession, refreshSession } from '../services/sessions';
 import { parseInput } from './parseInput';
@@ -13,6 +19,8 @@ export function createAuthRouter(dependencies: AppDependencies): Router {
   const signUpLimiter = createRateLimiter(dependencies, 'signUpsPerIp');
   const accountLimiter = createRateLimiter(dependencies, 'failedLoginsPerAccountAndIp');
   const ipLimiter = createRateLimiter(dependencies, 'failedLoginsPerIp');
+  const resetAccountLimiter = createRateLimiter(dependencies, 'failedResetsPerAccountAndIp');
+  const resetIpLimiter = createRateLimiter(dependencies, 'failedResetsPerIp');
   const router = Router();
   router.use('/auth', json({ limit: MAX_BODY_BYTES }));
 
@@ -27,6 +35,14 @@ export function createAuthRouter(dependencies: AppDependencies): Router {
     // The account's limit comes first, so that one person cannot use up their office's attempts.
     const tokens = await accountLimiter.limitFailures([input.email, request.ip], () =>
       ipLimiter.limitFailures([request.ip], () => logIn(dependencies, input)),
+    );
+    response.json(tokens);
+  });
+
+  router.post('/auth/password-reset', async (request, response) => {
+    const input = parseInput(resetPasswordSchema, request.body);
+    const tokens = await resetAccountLimiter.limitFailures([input.email, request.ip], () =>
+      resetIpLimiter.limitFailures([request.ip], () => resetPassword(dependencies, input)),
     );
     response.json(tokens);
   });

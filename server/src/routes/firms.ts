@@ -1,8 +1,9 @@
-import { createFirmSchema, joinFirmSchema } from '@jurat/domain/api/account';
+import { createFirmSchema, joinFirmSchema, updateFirmSchema } from '@jurat/domain/api/account';
 import { Router } from 'express';
 import type { AppDependencies } from '../dependencies';
-import { getCaller } from '../middleware/authentication';
+import { getCaller, getMember } from '../middleware/authentication';
 import { createFirm, joinFirm } from '../services/firms';
+import { changeFirmDetails, renewInviteCode } from '../services/firmSettings';
 import { createRateLimiter } from '../services/rateLimiter';
 import { parseInput } from './parseInput';
 
@@ -23,6 +24,16 @@ export function createFirmsRouter(dependencies: AppDependencies): Router {
       ipLimiter.limitFailures([request.ip], () => joinFirm(dependencies, caller, inviteCode)),
     );
     response.json(membership);
+  });
+
+  router.patch('/firm', async (request, response) => {
+    const requester = getMember(request);
+    const changes = parseInput(updateFirmSchema, request.body);
+    response.json({ firm: await changeFirmDetails(dependencies, requester, changes) });
+  });
+
+  router.post('/firm/invite-code', async (request, response) => {
+    response.json({ firm: await renewInviteCode(dependencies, getMember(request)) });
   });
 
   return router;

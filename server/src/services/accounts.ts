@@ -5,12 +5,16 @@ import type {
   Tokens,
 } from '@jurat/domain/api/account';
 import { CatalogueError } from '@jurat/domain/errors';
+import type { Member } from '@jurat/domain/model/firm';
 import { hash as hashPassword, verify as verifyPassword } from '@node-rs/argon2';
 import { randomUUID } from 'node:crypto';
 import type { ServiceDependencies } from '../dependencies';
 import { getFirm } from '../queries/firms';
-import { findUserByEmail, insertUser } from '../queries/users';
+import { findUserByEmail, insertUser, updateDisplayName } from '../queries/users';
+import { appendAuditEntry } from './auditChain';
 import { redactFirm } from './authorization';
+import { runMemberTransaction } from './firmTransaction';
+import { saveMember } from './members';
 import { startSession, type Caller } from './sessions';
 
 export async function signUp(
@@ -21,13 +25,14 @@ export async function signUp(
     id: randomUUID(),
     email,
     passwordHash: await hashPassword(password),
+    passwordVersion: 1,
     displayName,
     createdAt: dependencies.getCurrentTime().toISOString(),
   };
   if (!(await insertUser(dependencies.pool, user))) {
     throw new CatalogueError('email_taken');
   }
-  return startSession(dependencies, user.id, deviceName);
+  return startSession(dependencies, user, deviceName);
 }
 
 export async function logIn(
@@ -43,7 +48,7 @@ export async function logIn(
   if (!(await verifyPassword(user.passwordHash, password))) {
     throw new CatalogueError('invalid_credentials');
   }
-  return startSession(dependencies, user.id, deviceName);
+  return startSession(dependencies, user, deviceName);
 }
 
 export async function getAccount(
@@ -55,4 +60,21 @@ export async function getAccount(
   }
   const { member } = syncState;
   return { firm: redactFirm(await getFirm(pool, member.firmId), member), member };
+}
+
+export function renameMember(
+  dependencies: ServiceDependencies,
+  requester: Member,
+  displayName: string,
+): Promise<Member> {
+  return runMemberTransaction(dependencies, requester, async transaction => {
+    const { client, actor } = transaction;
+    const renamedMember = { ...actor, displayName };
+    if (displayName !== actor.displayName) {
+      await updateDisplayName(client, actor.userId, displayName);
+      await saveMember(transaction, renamedMember);
+      await appendAuditEntry(transaction, actor.id, { action: 'member.renamed' });
+    }
+    return renamedMember;
+  });
 }

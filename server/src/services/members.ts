@@ -6,17 +6,39 @@ import { findById } from '@jurat/domain/model/rowSet';
 import type { ServiceDependencies } from '../dependencies';
 import { listCaseAccessFields } from '../queries/cases';
 import { reserveChangeSeqs } from '../queries/firms';
-import { incrementScopeEpoch, updateMember } from '../queries/members';
+import { hasRemainingAdmin, incrementScopeEpoch, updateMember } from '../queries/members';
+import { deleteResetCodes } from '../queries/passwordResetCodes';
 import { appendAuditEntry } from './auditChain';
 import { requireAdmin } from './authorization';
 import { saveCaseRemovals } from './caseRemovals';
-import { runMemberTransaction, type MemberTransaction } from './firmTransaction';
+import {
+  runMemberTransaction,
+  type FirmTransaction,
+  type MemberTransaction,
+} from './firmTransaction';
 
-function requireRemainingAdmin(members: Member[], updatedMember: Member): void {
-  const otherMembers = members.filter(member => member.id !== updatedMember.id);
-  if (![updatedMember, ...otherMembers].some(({ role, active }) => role === 'admin' && active)) {
+/** Call this after a write: the error rolls it back. */
+export async function requireRemainingAdmin({ client, firm }: FirmTransaction): Promise<void> {
+  if (!(await hasRemainingAdmin(client, firm.id))) {
     throw new CatalogueError('last_admin');
   }
+}
+
+/** Throws `not_found` for an unknown or deleted member. */
+export function getExistingMember(
+  members: Member[],
+  memberId: string,
+): Member & { userId: string } {
+  const member = findById(members, memberId);
+  if (!member?.userId) {
+    throw new CatalogueError('not_found');
+  }
+  return { ...member, userId: member.userId };
+}
+
+/** Writes `member` so that every device receives it in its next pull. */
+export async function saveMember({ client, firm }: FirmTransaction, member: Member): Promise<void> {
+  await updateMember(client, member, await reserveChangeSeqs(client, firm.id, 1));
 }
 
 /** `member` is the row before the change. */
@@ -47,17 +69,18 @@ export function changeMemberAccess(
   changes: UpdateMemberRequest,
 ): Promise<Member> {
   return runMemberTransaction(dependencies, requester, async transaction => {
-    const { client, firm, actor, members } = transaction;
+    const { client, actor, members } = transaction;
     requireAdmin(actor);
-    const member = findById(members, memberId);
-    if (!member || member.deletedAt !== null) {
-      throw new CatalogueError('not_found');
-    }
+    const member = getExistingMember(members, memberId);
     const { role = member.role, active = member.active } = changes;
     const updatedMember = { ...member, role, active };
-    requireRemainingAdmin(members, updatedMember);
+    await saveMember(transaction, updatedMember);
+    await requireRemainingAdmin(transaction);
 
-    await updateMember(client, updatedMember, await reserveChangeSeqs(client, firm.id, 1));
+    // A former admin could otherwise use a code that they issued to enter a colleague's account.
+    if (!active || (member.role === 'admin' && role !== 'admin')) {
+      await deleteResetCodes(client, member.userId);
+    }
     if (role !== member.role) {
       await recordRoleChange(transaction, member, role);
     }

@@ -106,7 +106,7 @@ describe('sign-in', () => {
 
     const { rows } = await server.pool.query('SELECT key FROM rate_limits');
 
-    expect(rows).toEqual(Array(2).fill({ key: expect.stringMatching(/^\w+:[0-9a-f]{64}$/) }));
+    expect(rows).toEqual(Array(2).fill({ key: expect.stringMatching(/^\w+(:[0-9a-f]{64})+$/) }));
   });
 });
 

@@ -1,6 +1,8 @@
 import { CatalogueError } from '@jurat/domain/errors';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Queryable } from '../database/pool';
+import { deleteRateLimits } from '../queries/rateLimits';
 import { computeSha256 } from '../sha256';
 
 /** The limits per IP address allow for a whole office behind one. */
@@ -10,6 +12,10 @@ export const DEFAULT_RATE_LIMITS = {
   failedLoginsPerIp: { maxAttemptCount: 200, windowSeconds: 15 * 60 },
   failedJoinsPerAccount: { maxAttemptCount: 10, windowSeconds: 15 * 60 },
   failedJoinsPerIp: { maxAttemptCount: 200, windowSeconds: 15 * 60 },
+  failedPasswordChecksPerAccount: { maxAttemptCount: 10, windowSeconds: 15 * 60 },
+  failedResetsPerAccountAndIp: { maxAttemptCount: 10, windowSeconds: 15 * 60 },
+  failedResetsPerIp: { maxAttemptCount: 50, windowSeconds: 15 * 60 },
+  resetCodesPerMember: { maxAttemptCount: 20, windowSeconds: 60 * 60 },
   assistantRequestsPerMember: { maxAttemptCount: 30, windowSeconds: 10 * 60 },
   reportPdfsPerMember: { maxAttemptCount: 200, windowSeconds: 15 * 60 },
 };
@@ -29,8 +35,17 @@ export class RateLimitError extends CatalogueError {
 }
 
 /** Keeps e-mail and IP addresses out of the table. */
+function hashKeyParts(keyParts: KeyParts): string[] {
+  return keyParts.map(keyPart => computeSha256(keyPart ?? ''));
+}
+
 function hashKey(keyParts: KeyParts): string {
-  return computeSha256(JSON.stringify(keyParts));
+  return hashKeyParts(keyParts).join(':');
+}
+
+/** Deletes the counts, under every limit, whose key has any one of `keyParts`. */
+export function clearRateLimits(database: Queryable, keyParts: KeyParts): Promise<void> {
+  return deleteRateLimits(database, hashKeyParts(keyParts));
 }
 
 /** Counts attempts in PostgreSQL, so that every instance of the server shares the limit. */

@@ -14,6 +14,8 @@ import {
   type TokenSession,
 } from '../queries/sessions';
 import { deleteSupersededTokenPairs, insertTokenPair } from '../queries/sessionTokens';
+import { hasTokenTombstone } from '../queries/tokenTombstones';
+import type { User } from '../queries/users';
 import { computeSha256 } from '../sha256';
 import { isActivityTimestampStale } from './activityTimestamp';
 
@@ -47,22 +49,25 @@ async function issueTokens(
   return { accessToken, refreshToken };
 }
 
+async function createUnknownTokenError(database: Queryable, tokenHash: string): Promise<Error> {
+  const isAccountDeleted = await hasTokenTombstone(database, tokenHash);
+  return new CatalogueError(isAccountDeleted ? 'account_deleted' : 'unauthenticated');
+}
+
 /** Expiry is checked last: a phone must learn that its access ended, however old its token is. */
 async function verifySession(
   database: Queryable,
-  session: TokenSession | undefined,
+  session: TokenSession,
   tokenLifetimeMs: number,
   currentTime: Date,
 ): Promise<Caller> {
-  if (!session) {
-    throw new CatalogueError('unauthenticated');
-  }
   if (session.revokedAt !== null) {
     throw new CatalogueError('device_revoked');
   }
   const syncState = await findMemberSyncState(database, session.userId);
   rejectDeactivatedMember(syncState);
-  if (currentTime.getTime() - Date.parse(session.tokenIssuedAt) >= tokenLifetimeMs) {
+  const tokenAgeMs = currentTime.getTime() - Date.parse(session.tokenIssuedAt);
+  if (session.hasPasswordChanged || tokenAgeMs >= tokenLifetimeMs) {
     throw new CatalogueError('unauthenticated');
   }
   if (isActivityTimestampStale(session.lastSeenAt, currentTime)) {
@@ -77,16 +82,23 @@ function rejectDeactivatedMember(syncState: MemberSyncState | undefined): void {
   }
 }
 
+/** `passwordVersion` is the one that was verified, so a concurrent change ends this session too. */
 export function startSession(
   { pool, getCurrentTime }: ServiceDependencies,
-  userId: string,
+  { id: userId, passwordVersion }: Pick<User, 'id' | 'passwordVersion'>,
   deviceName = '',
 ): Promise<Tokens> {
   return runTransaction(pool, async client => {
     rejectDeactivatedMember(await findMemberSyncState(client, userId));
     const sessionId = randomUUID();
     const issuedAt = getCurrentTime().toISOString();
-    await insertSession(client, { id: sessionId, userId, deviceName, createdAt: issuedAt });
+    await insertSession(client, {
+      id: sessionId,
+      userId,
+      deviceName,
+      passwordVersion,
+      createdAt: issuedAt,
+    });
     return issueTokens(client, { sessionId, previousRefreshTokenHash: null, issuedAt });
   });
 }
@@ -95,7 +107,11 @@ export async function authenticateAccessToken(
   { pool, getCurrentTime }: ServiceDependencies,
   accessToken: string,
 ): Promise<Caller> {
-  const session = await findSessionByAccessToken(pool, computeSha256(accessToken));
+  const accessTokenHash = computeSha256(accessToken);
+  const session = await findSessionByAccessToken(pool, accessTokenHash);
+  if (!session) {
+    throw await createUnknownTokenError(pool, accessTokenHash);
+  }
   return verifySession(pool, session, ACCESS_TOKEN_LIFETIME_MS, getCurrentTime());
 }
 
@@ -108,6 +124,9 @@ export function refreshSession(
   return runTransaction(pool, async client => {
     const currentTime = getCurrentTime();
     const session = await lockSessionByRefreshToken(client, refreshTokenHash);
+    if (!session) {
+      throw await createUnknownTokenError(client, refreshTokenHash);
+    }
     const { sessionId } = await verifySession(
       client,
       session,

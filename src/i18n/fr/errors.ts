@@ -12,6 +12,9 @@ export const errors: Translation<typeof en.errors> = {
   invalid_credentials: 'L’adresse e-mail ou le mot de passe est incorrect.',
   unauthenticated: 'Votre session a expiré. Reconnectez-vous.',
   device_revoked: 'Ce téléphone a été déconnecté depuis un autre appareil.',
+  account_deleted: 'Votre compte a été supprimé.',
+  incorrect_password: 'Ce mot de passe est incorrect.',
+  invalid_reset_code: 'Ce code a expiré, a déjà servi ou ne correspond pas à cette adresse e-mail.',
   email_taken: 'Un compte existe déjà avec cette adresse e-mail.',
 
   firm_required: 'Créez ou rejoignez d’abord une étude.',
@@ -20,6 +23,7 @@ export const errors: Translation<typeof en.errors> = {
     'Ce serveur n’accepte plus de nouvelle étude. Demandez un code d’invitation à votre admin.',
   invalid_invite_code: 'Aucune étude n’a ce code d’invitation.',
   member_deactivated: 'Un admin a mis fin à votre accès à cette étude.',
+  member_inactive: 'Ce membre est désactivé. Réactivez-le d’abord.',
   role_forbidden: 'Votre rôle ne le permet pas.',
   last_admin: 'Une étude doit avoir un admin. Nommez-en d’abord un autre.',
 

@@ -13,6 +13,7 @@ export const validation: Translation<typeof en.validation> = {
   invalidEmail: 'Saisissez une adresse e-mail comme nom@example.org.',
   passwordTooShort: 'Saisissez au moins 10 caractères.',
   inviteCodeLength: 'Un code d’invitation compte 8 lettres et chiffres.',
+  resetCodeLength: 'Un code de réinitialisation compte 12 lettres et chiffres.',
   invalidTimeZone: 'Choisissez un fuseau horaire.',
   invalidCurrency: 'Choisissez une devise.',
   invalidQuantity: 'Saisissez un nombre entier de 1 à 99\u00A0999.',
