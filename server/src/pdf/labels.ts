@@ -74,7 +74,6 @@ const englishLabels = {
   imported: (dateAndTime: string) => `Imported on ${dateAndTime}`,
   unknownCaptureTime: 'Time of capture not recorded',
   noLocation: 'No location',
-  originalHash: 'SHA-256 of the original',
   notUploaded: 'This photo has not been uploaded yet.',
 };
 
@@ -155,7 +154,6 @@ const frenchLabels: PdfLabels = {
   imported: dateAndTime => `Importée le ${dateAndTime}`,
   unknownCaptureTime: 'Date de prise de vue non enregistrée',
   noLocation: 'Sans localisation',
-  originalHash: 'SHA-256 de l’original',
   notUploaded: 'Cette photo n’a pas encore été envoyée.',
 };
 

@@ -1,4 +1,4 @@
-import { buffer } from 'node:stream/consumers';
+import { Readable } from 'node:stream';
 import type { SnapshotPhoto } from '@jurat/domain/reports/reportSnapshot';
 import sharp from 'sharp';
 import { computeSha256 } from '../sha256';
@@ -15,21 +15,21 @@ export type PhotoImages = Map<string, PhotoImage>;
 
 /** At least 240 dpi at the printed size. */
 export const IMAGE_LONG_EDGE_PX = 1024;
-export const JPEG_QUALITIES = [80, 60, 45, 30] as const;
+export const JPEG_QUALITIES = [75, 60, 45, 30, 15] as const;
 
 /** The images share this budget, so that a report with 150 photos can be sent by e-mail. */
 const TOTAL_IMAGE_BYTES = 18_750_000;
 const MIN_IMAGE_BYTES = TOTAL_IMAGE_BYTES / 150;
 
 /** Half of libuv's default thread pool, which other requests need for files and passwords. */
-export const BATCH_SIZE = 2;
+export const RESIZE_CONCURRENCY = 2;
 
 async function readVerifiedPhoto(storage: MediaStorage, firmId: string, photo: SnapshotPhoto) {
   const file = await storage.openFile(getMediaKey(firmId, photo.sha256));
   if (!file) {
     throw new Error(`Media storage has no file for uploaded photo ${photo.id}`);
   }
-  const bytes = await buffer(file.stream);
+  const bytes = Buffer.concat(await file.stream.toArray());
   const sha256 = computeSha256(bytes);
   if (sha256 !== photo.sha256) {
     throw new Error(
@@ -66,12 +66,17 @@ export async function loadPhotoImages(
 ): Promise<PhotoImages> {
   const maxBytes = Math.max(MIN_IMAGE_BYTES, TOTAL_IMAGE_BYTES / photos.length);
   const images: PhotoImages = new Map();
-  const loadImage = async (photo: SnapshotPhoto) => {
-    const original = await readVerifiedPhoto(storage, firmId, photo);
-    images.set(photo.id, await resizePhoto(original, maxBytes));
-  };
-  for (let start = 0; start < photos.length; start += BATCH_SIZE) {
-    await Promise.all(photos.slice(start, start + BATCH_SIZE).map(loadImage));
-  }
+  // The next file is read while the previous ones are being resized.
+  await Readable.from(photos)
+    .map(async photo => ({
+      id: photo.id,
+      original: await readVerifiedPhoto(storage, firmId, photo),
+    }))
+    .forEach(
+      async ({ id, original }) => {
+        images.set(id, await resizePhoto(original, maxBytes));
+      },
+      { concurrency: RESIZE_CONCURRENCY },
+    );
   return images;
 }

@@ -34,7 +34,6 @@ function buildCaption(context: RenderContext, photo: SnapshotPhoto): Cell {
     strong: formatPhotoCitation([photo.photoNumber], context.snapshot.letterhead.language),
     text: photo.caption,
     detail: `${formatPhotoTime(context, photo)}\n${formatCoordinates(context, photo)}`,
-    hash: `${context.labels.originalHash}\n${photo.sha256.slice(0, 32)}\n${photo.sha256.slice(32)}`,
   };
 }
 
