@@ -1,6 +1,5 @@
 import type { DocumentMimeType, MediaKind } from '@jurat/domain/model/media';
 import type { SqlExecutor, SqlValue } from '../platform/sqlite';
-import type { FailureCode } from '../services/failureCode';
 import type { QueueState } from './queuedItems';
 
 /** A file that the server has not confirmed. `id` is that of its photo or document. */
@@ -18,7 +17,8 @@ export interface NewUpload {
 interface UploadProgress {
   state: QueueState;
   attemptCount: number;
-  errorCode: FailureCode | null;
+  /** The `FailureCode` of the last attempt. */
+  errorCode: string | null;
 }
 
 export interface Upload extends NewUpload, UploadProgress {

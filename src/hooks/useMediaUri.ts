@@ -35,7 +35,9 @@ export function useMediaUri(media: MediaFile, variant: MediaVariant) {
   const uri = data ?? null;
   const statusWithoutUri = error ? getFailureStatus(media, error) : 'loading';
   const status: MediaUriStatus = uri ? 'ready' : statusWithoutUri;
-  const retry = () => void refetch();
+  const retry = () => {
+    refetch();
+  };
 
   const retryIfReconnected = useEffectEvent(() => {
     if (status === 'offline' && !syncEngine.status.getState().error) {

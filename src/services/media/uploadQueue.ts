@@ -41,7 +41,7 @@ interface Backoff {
   timer: ReturnType<typeof setTimeout> | undefined;
 }
 
-function isNetworkFailure(errorCode: FailureCode | null): boolean {
+function isNetworkFailure(errorCode: string | null): boolean {
   return errorCode === 'network_unreachable' || errorCode === 'request_timeout';
 }
 
