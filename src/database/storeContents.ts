@@ -11,6 +11,7 @@ const DOWNLOADED_TABLES = [
   ...CHILD_TABLES,
   'stale_rows',
   'opened_assignments',
+  'audit_events',
   'cached_files',
 ];
 

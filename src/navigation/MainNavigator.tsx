@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { CaseDetailScreen } from '../screens/CaseDetailScreen';
 import { CaseFormScreen } from '../screens/CaseFormScreen';
+import { NoteEditorScreen } from '../screens/NoteEditorScreen';
 import { SyncQueueScreen } from '../screens/SyncQueueScreen';
 import type { MainStackParams } from '../types/navigation';
 import { TabNavigator } from './TabNavigator';
@@ -20,6 +21,7 @@ export function MainNavigator() {
       />
       <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
       <Stack.Group screenOptions={taskOptions}>
+        <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
         <Stack.Screen name="CaseForm" component={CaseFormScreen} />
       </Stack.Group>
     </Stack.Navigator>

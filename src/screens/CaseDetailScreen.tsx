@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { CaseMenu } from '../components/caseDetail/CaseMenu';
 import { CaseSectionList } from '../components/caseDetail/CaseSectionList';
 import { CASE_SECTIONS } from '../components/caseDetail/caseSections';
 import { CaseUnavailable } from '../components/caseDetail/CaseUnavailable';
 import { BottomBar, Screen, ScrollScreen, SkeletonRows, StackHeader } from '../components/common';
+import { useCaseHistory } from '../hooks/useCaseHistory';
 import { useCaseRows, useQueueStates } from '../hooks/useCaseRows';
-import { useLocalQuery } from '../hooks/useLocalQuery';
-import { findNoteDraft } from '../services/noteDrafts';
+import { useMarkCaseOpened } from '../hooks/useMarkCaseOpened';
+import { useNoteDraft } from '../hooks/useNoteDraft';
 import type { MainScreenProps } from '../types/navigation';
 
 export function CaseDetailScreen({ navigation, route }: MainScreenProps<'CaseDetail'>) {
@@ -13,9 +15,9 @@ export function CaseDetailScreen({ navigation, route }: MainScreenProps<'CaseDet
   const { caseId, section: sectionName = 'photos' } = route.params;
   const rows = useCaseRows(caseId);
   const queueStates = useQueueStates(caseId);
-  const noteDraft = useLocalQuery(['noteDraft', caseId], database =>
-    findNoteDraft(database, caseId),
-  );
+  const noteDraft = useNoteDraft(caseId);
+  const history = useCaseHistory(caseId, sectionName === 'history');
+  useMarkCaseOpened(caseId);
   const caseRow = rows?.cases[0];
 
   if (!rows || !queueStates) {
@@ -38,6 +40,7 @@ export function CaseDetailScreen({ navigation, route }: MainScreenProps<'CaseDet
         <StackHeader
           title={caseRow.reference ?? t('common:pendingReference')}
           onBack={navigation.goBack}
+          right={isEditable && <CaseMenu caseRow={caseRow} />}
         />
       }
       footer={

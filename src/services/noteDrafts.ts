@@ -9,7 +9,7 @@ export function findNoteDraft(database: SqlExecutor, caseId: string): Promise<No
   return findTextDraft(database, { caseId, kind: 'note' });
 }
 
-export function deleteNoteDraft(database: SqlExecutor, caseId: string): Promise<void> {
+function deleteNoteDraft(database: SqlExecutor, caseId: string): Promise<void> {
   return deleteTextDraft(database, { caseId, kind: 'note' });
 }
 

@@ -2,6 +2,7 @@ import type { Case } from '@jurat/domain/model/case';
 import type { RowSet } from '@jurat/domain/model/rowSet';
 import type { ComponentType, ReactElement } from 'react';
 import type { QueueState } from '../../database/queuedItems';
+import type { CaseHistory } from '../../hooks/useCaseHistory';
 import type { NoteDraft } from '../../services/noteDrafts';
 
 export interface CaseContents {
@@ -9,6 +10,8 @@ export interface CaseContents {
   rows: RowSet;
   queueStates: Record<string, QueueState>;
   noteDraft?: NoteDraft | null;
+  /** Read only while the History section is selected. */
+  history?: CaseHistory;
 }
 
 export interface CaseSectionItem {

@@ -1,4 +1,5 @@
 import type { CaseSectionName } from '../../types/navigation';
+import { historySection } from '../history/historySection';
 import { notesSection } from '../notes/notesSection';
 import type { CaseSection } from './caseSection';
 
@@ -13,4 +14,5 @@ export const CASE_SECTION_NAMES: CaseSectionName[] = [
 
 export const CASE_SECTIONS: Partial<Record<CaseSectionName, CaseSection>> = {
   notes: notesSection,
+  history: historySection,
 };

@@ -1,3 +1,4 @@
+import { removeUnsupportedCharacters } from '@jurat/domain/validation/text';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './TextField';
 import { useValidationMessage } from './useValidationMessage';
@@ -22,7 +23,7 @@ export function FormTextField<Values extends FieldValues, Output>({
     <TextField
       ref={field.ref}
       value={field.value ?? ''}
-      onChangeText={field.onChange}
+      onChangeText={text => field.onChange(removeUnsupportedCharacters(text))}
       onBlur={field.onBlur}
       error={error}
       {...textFieldProps}

@@ -1,3 +1,4 @@
+import { countCharacters } from '@jurat/domain/validation/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -46,7 +47,7 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
   const frameStyle = useInputFrameStyle({ isFocused, hasError: Boolean(error) });
   const counter = characterLimit !== undefined && (
-    <CharacterCounter length={inputProps.value?.length ?? 0} limit={characterLimit} />
+    <CharacterCounter length={countCharacters(inputProps.value ?? '')} limit={characterLimit} />
   );
 
   return (

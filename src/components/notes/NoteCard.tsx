@@ -10,6 +10,7 @@ import type { QueueState } from '../../database/queuedItems';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMemberName } from '../../hooks/useMemberName';
 import { Avatar, Card, Chip, CollapsibleText, RowText } from '../common';
+import { QueueStateChip } from '../sync/QueueStateChip';
 import { NoteMenu } from './NoteMenu';
 
 interface NoteCardProps {
@@ -27,6 +28,7 @@ export function NoteCard({ note, queueState, isReadOnly }: NoteCardProps) {
   const isRetracted = note.retractedAt !== null;
   const canRetract = !isReadOnly && !isRetracted && canRetractRecord(actor, note);
   const hasChips = note.siteObservation || isRetracted || queueState !== undefined;
+  const openQueue = () => navigation.navigate('SyncQueue', { caseId: note.caseId });
 
   return (
     <Card style={styles.card}>
@@ -48,19 +50,10 @@ export function NoteCard({ note, queueState, isReadOnly }: NoteCardProps) {
           {note.siteObservation && (
             <Chip colorVariant="teal" icon="eye-outline" label={t('siteObservation')} />
           )}
-          {queueState === 'pending' && (
-            <Chip
-              colorVariant="amber"
-              icon="cloud-upload-outline"
-              label={t('queueState.pending')}
-            />
-          )}
-          {queueState === 'failed' && (
-            <Chip
-              colorVariant="red"
-              icon="cloud-alert-outline"
-              label={t('queueState.failed')}
-              onPress={() => navigation.navigate('SyncQueue', { caseId: note.caseId })}
+          {queueState && (
+            <QueueStateChip
+              state={queueState}
+              onPress={queueState === 'failed' ? openQueue : undefined}
             />
           )}
         </View>

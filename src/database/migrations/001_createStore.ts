@@ -229,6 +229,12 @@ const LOCAL_TABLES = [
     )
     UNION ALL
     SELECT case_id, kind, TRUE FROM orphaned_drafts`,
+  `CREATE TABLE audit_events (
+    case_id TEXT NOT NULL,
+    event_index INTEGER NOT NULL,
+    event_json TEXT NOT NULL,
+    PRIMARY KEY (case_id, event_index)
+  )`,
   `CREATE TABLE cached_files (
     file_name TEXT PRIMARY KEY,
     case_id TEXT NOT NULL,

@@ -5,6 +5,7 @@ export { cases } from './cases';
 export { common } from './common';
 export { errors } from './errors';
 export { formats } from './formats';
+export { history } from './history';
 export { media } from './media';
 export { navigation } from './navigation';
 export { notes } from './notes';

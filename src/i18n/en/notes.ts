@@ -3,7 +3,6 @@ export const notes = {
   siteObservation: 'Site observation',
   retracted: 'Entered in error',
   actions: 'Note actions',
-  queueState: { pending: 'Pending', failed: 'Failed' },
   empty: {
     title: 'No notes yet',
     message: 'Write down what you see and hear. Notes are the material for the report.',

@@ -6,7 +6,6 @@ export const notes: Translation<typeof en.notes> = {
   siteObservation: 'Constatation sur place',
   retracted: 'Saisie par erreur',
   actions: 'Actions sur la note',
-  queueState: { pending: 'En attente', failed: 'Échec' },
   empty: {
     title: 'Pas encore de note',
     message: 'Notez ce que vous voyez et entendez. Les notes servent à rédiger le rapport.',

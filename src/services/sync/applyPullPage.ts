@@ -7,6 +7,7 @@ import {
   type RowSet,
 } from '@jurat/domain/model/rowSet';
 import { subDays } from 'date-fns/subDays';
+import { deleteOrphanedAuditEvents } from '../../database/auditEvents';
 import { upsertFirms } from '../../database/firms';
 import { upsertMembers } from '../../database/members';
 import { deleteOrphanedAssignments } from '../../database/openedAssignments';
@@ -102,5 +103,6 @@ export async function applyPullPage(
   if (!page.hasMore) {
     await completePull(transaction, memberId);
   }
+  await deleteOrphanedAuditEvents(transaction);
   await updateCursor(transaction, { cursor: page.cursor, isPullComplete: !page.hasMore });
 }
