@@ -1,5 +1,7 @@
 import type { CaseSectionName } from '../../types/navigation';
 import { historySection } from '../history/historySection';
+import { documentsSection } from '../media/documents/documentsSection';
+import { photosSection } from '../media/photos/photosSection';
 import { notesSection } from '../notes/notesSection';
 import type { CaseSection } from './caseSection';
 
@@ -13,6 +15,8 @@ export const CASE_SECTION_NAMES: CaseSectionName[] = [
 ];
 
 export const CASE_SECTIONS: Partial<Record<CaseSectionName, CaseSection>> = {
+  photos: photosSection,
+  documents: documentsSection,
   notes: notesSection,
   history: historySection,
 };

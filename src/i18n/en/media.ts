@@ -69,10 +69,6 @@ export const media = {
     document: 'It is removed from the case for everyone. This cannot be undone.',
     done: { photo: 'Photo deleted', document: 'Document deleted' },
   },
-  discard: {
-    title: 'Discard your changes?',
-    message: 'What you typed has not been saved.',
-  },
   documents: {
     add: 'Add document',
     added: 'Document added',

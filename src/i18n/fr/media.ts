@@ -75,10 +75,6 @@ export const media: Translation<typeof en.media> = {
     document: 'Il sera retiré du dossier pour tous. Cette action est définitive.',
     done: { photo: 'Photo supprimée', document: 'Document supprimé' },
   },
-  discard: {
-    title: 'Abandonner les modifications\u00A0?',
-    message: 'Votre saisie n’a pas été enregistrée.',
-  },
   documents: {
     add: 'Ajouter un document',
     added: 'Document ajouté',

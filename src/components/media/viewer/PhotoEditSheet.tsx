@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Photo } from '@jurat/domain/model/media';
+import type { RowSet } from '@jurat/domain/model/rowSet';
+import { photoFieldsSchema } from '@jurat/domain/mutations/schemas';
+import { MAX_SHORT_TEXT_LENGTH } from '@jurat/domain/validation/limits';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../../context/SessionContext';
+import { useAction } from '../../../hooks/useAction';
+import { FormTextField, PillRow } from '../../common';
+import { AreaPills, useAreaSuggestions } from '../AreaPills';
+import { FormSheet } from '../FormSheet';
+
+interface PhotoEditSheetProps {
+  photo: Photo;
+  rows: RowSet;
+  onClose: () => void;
+}
+
+export function PhotoEditSheet({ photo, rows, onClose }: PhotoEditSheetProps) {
+  const { t } = useTranslation(['media', 'common']);
+  const { writer } = useSession();
+  const areas = useAreaSuggestions(rows.photos);
+  const hasAreas =
+    rows.cases[0]?.type === 'finding' || rows.photos.some(row => row.areaLabel !== '');
+  const { control, formState, handleSubmit, setValue, watch } = useForm({
+    resolver: zodResolver(photoFieldsSchema),
+    defaultValues: { caption: photo.caption, areaLabel: photo.areaLabel },
+  });
+  const { dirtyFields, isDirty } = formState;
+
+  const updatePhoto = useAction(
+    // Only the edited fields, so that a colleague's change to the other one is not undone.
+    ({ caption, areaLabel }: Pick<Photo, 'caption' | 'areaLabel'>) =>
+      writer.commitMutation('photo.update', {
+        id: photo.id,
+        caseId: photo.caseId,
+        ...(dirtyFields.caption && { caption }),
+        ...(dirtyFields.areaLabel && { areaLabel }),
+      }),
+    { onSuccess: onClose },
+  );
+
+  return (
+    <FormSheet
+      title={t('viewer.editTitle', { photoNumber: photo.photoNumber })}
+      submitLabel={t('common:actions.save')}
+      hasChanges={isDirty}
+      isSubmitting={updatePhoto.isPending}
+      onSubmit={handleSubmit(values => updatePhoto.mutate(values))}
+      onCancel={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="caption"
+        label={t('viewer.caption')}
+        multiline
+        autoFocus={photo.caption === ''}
+        characterLimit={MAX_SHORT_TEXT_LENGTH}
+      />
+      {hasAreas && (
+        <>
+          <FormTextField
+            control={control}
+            name="areaLabel"
+            label={t('area.label')}
+            returnKeyType="done"
+          />
+          <PillRow>
+            <AreaPills
+              areas={areas}
+              value={watch('areaLabel')}
+              onChange={areaLabel => setValue('areaLabel', areaLabel, { shouldDirty: true })}
+            />
+          </PillRow>
+        </>
+      )}
+    </FormSheet>
+  );
+}
