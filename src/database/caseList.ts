@@ -21,11 +21,11 @@ export interface CaseFilter {
   searchTerms: string[];
 }
 
-const ORDER_BY_SQL: Record<CaseSort, string> = {
-  dueDate: 'due_date, id',
-  newest: 'created_at DESC, id DESC',
-  oldest: 'created_at, id',
-  updated: 'updated_at DESC, id DESC',
+const SORT_ORDERS: Record<CaseSort, { column: string; direction: 'ASC' | 'DESC' }> = {
+  dueDate: { column: 'due_date', direction: 'ASC' },
+  newest: { column: 'created_at', direction: 'DESC' },
+  oldest: { column: 'created_at', direction: 'ASC' },
+  updated: { column: 'updated_at', direction: 'DESC' },
 };
 
 function expandStatusFilter(status: StatusFilter): readonly ListStatus[] {
@@ -35,26 +35,33 @@ function expandStatusFilter(status: StatusFilter): readonly ListStatus[] {
   return status === 'open' ? OPEN_CASE_STATUSES : [status];
 }
 
-function buildWhereClause({ status, assigneeId, overdueOn, searchTerms }: CaseFilter) {
-  const listStatuses = expandStatusFilter(status).filter(
-    listStatus => overdueOn === undefined || expandStatusFilter('open').includes(listStatus),
-  );
-  // Even "all" names its statuses, because the sort column follows `list_status` in each index.
-  const conditions = [`list_status IN (${listStatuses.map(() => '?').join(', ')})`];
-  const parameters: SqlValue[] = [...listStatuses];
-  if (assigneeId !== undefined) {
+/**
+ * Selects `columns` of the cases that `filter` keeps, with one SELECT per status. Each reads an
+ * index that is already in order, so SQLite merges them and stops at the LIMIT without sorting.
+ */
+function buildCaseQuery(columns: string, filter: CaseFilter) {
+  const conditions = ['list_status = ?'];
+  const values: SqlValue[] = [];
+  if (filter.assigneeId !== undefined) {
     conditions.push('assignee_id IS ?');
-    parameters.push(assigneeId);
+    values.push(filter.assigneeId);
   }
-  if (overdueOn !== undefined) {
-    conditions.push('due_date < ?');
-    parameters.push(overdueOn);
+  if (filter.overdueOn !== undefined) {
+    // Without `likely`, SQLite leaves the index of the sort column for that of `due_date`.
+    conditions.push('likely(due_date < ?)');
+    conditions.push("list_status NOT IN ('closed', 'archived', 'withdrawn')");
+    values.push(filter.overdueOn);
   }
-  if (searchTerms.length > 0) {
+  if (filter.searchTerms.length > 0) {
     conditions.push(MATCHES_SEARCH_TERMS_SQL);
-    parameters.push(JSON.stringify(searchTerms));
+    values.push(JSON.stringify(filter.searchTerms));
   }
-  return { whereSql: conditions.join(' AND '), parameters };
+  const selectSql = `SELECT ${columns} FROM cases WHERE ${conditions.join(' AND ')}`;
+  const listStatuses = expandStatusFilter(filter.status);
+  return {
+    sql: listStatuses.map(() => selectSql).join(' UNION ALL '),
+    parameters: listStatuses.flatMap(listStatus => [listStatus, ...values]),
+  };
 }
 
 export async function listCaseIds(
@@ -63,23 +70,24 @@ export async function listCaseIds(
   sort: CaseSort,
   limit: number,
 ): Promise<string[]> {
-  const { whereSql, parameters } = buildWhereClause(filter);
+  const { column, direction } = SORT_ORDERS[sort];
+  const { sql, parameters } = buildCaseQuery(`id, ${column}`, filter);
   const rows = await database.execute<{ id: string }>(
-    `SELECT id FROM cases WHERE ${whereSql} ORDER BY ${ORDER_BY_SQL[sort]} LIMIT ?`,
+    `${sql} ORDER BY ${column} ${direction}, id ${direction} LIMIT ?`,
     [...parameters, limit],
   );
   return rows.map(row => row.id);
 }
 
-/** Stops counting at `limit`, if there is one. */
+/** Stops counting at `limit`; -1 is SQLite's "no limit". */
 export async function countCases(
   database: SqlExecutor,
   filter: CaseFilter,
   limit = -1,
 ): Promise<number> {
-  const { whereSql, parameters } = buildWhereClause(filter);
+  const { sql, parameters } = buildCaseQuery('1', filter);
   const [row] = await database.execute<{ caseCount: number }>(
-    `SELECT count(*) AS caseCount FROM (SELECT 1 FROM cases WHERE ${whereSql} LIMIT ?)`,
+    `SELECT count(*) AS caseCount FROM (${sql} LIMIT ?)`,
     [...parameters, limit],
   );
   return row?.caseCount ?? 0;

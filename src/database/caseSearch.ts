@@ -2,26 +2,12 @@ import type { SqlExecutor } from '../platform/sqlite';
 import type { CaseSummary } from './caseSummaries';
 import { normaliseSearchText } from './searchText';
 
-/**
- * A condition on `cases`, with a JSON array of search terms as its parameter: no term is missing
- * from the case, its notes, its photos and its parties at once.
- */
+/** A condition on `cases`, with a JSON array of search terms as its parameter: none is missing. */
 export const MATCHES_SEARCH_TERMS_SQL = `
-  NOT EXISTS (
-    SELECT 1 FROM json_each(?) AS term
-    WHERE NOT instr(cases.search_text, term.value)
-      AND NOT EXISTS (
-        SELECT 1 FROM notes
-        WHERE case_id = cases.id AND instr(search_text, term.value) AND retracted_at IS NULL
-      )
-      AND NOT EXISTS (
-        SELECT 1 FROM photos
-        WHERE case_id = cases.id AND instr(search_text, term.value) AND deleted_at IS NULL
-      )
-      AND NOT EXISTS (
-        SELECT 1 FROM case_parties
-        WHERE case_id = cases.id AND instr(search_text, term.value) AND deleted_at IS NULL
-      )
+  EXISTS (
+    SELECT 1 FROM search_documents
+    WHERE case_id = cases.id
+      AND NOT EXISTS (SELECT 1 FROM json_each(?) WHERE NOT instr(search_text, value))
   )`;
 
 export interface SearchMatch {

@@ -7,6 +7,7 @@ import { listInventoryItems, upsertInventoryItems } from './inventoryItems';
 import { listNotes, upsertNotes } from './notes';
 import { listPhotos, upsertPhotos } from './photos';
 import { listReports, upsertReports } from './reports';
+import { updateSearchDocuments } from './searchDocuments';
 import { listVisits, upsertVisits } from './visits';
 
 /** The tables of a `RowSet` other than `cases`. Each has the columns `id` and `case_id`. */
@@ -43,6 +44,10 @@ export async function upsertRowSet(database: SqlExecutor, rows: RowSet): Promise
   await upsertCaseParties(database, rows.caseParties);
   await upsertVisits(database, rows.visits);
   await upsertInventoryItems(database, rows.inventoryItems);
+  await updateSearchDocuments(database, [
+    ...rows.cases.map(row => row.id),
+    ...[...rows.notes, ...rows.photos, ...rows.caseParties].map(row => row.caseId),
+  ]);
 }
 
 export async function deleteRowSet(database: SqlExecutor, caseIds: string[]): Promise<void> {
@@ -51,7 +56,7 @@ export async function deleteRowSet(database: SqlExecutor, caseIds: string[]): Pr
     'DELETE FROM cases WHERE id IN (SELECT value FROM json_each(?))',
     parameters,
   );
-  for (const table of CHILD_TABLES) {
+  for (const table of [...CHILD_TABLES, 'search_documents']) {
     await database.execute(
       `DELETE FROM ${table} WHERE case_id IN (SELECT value FROM json_each(?))`,
       parameters,

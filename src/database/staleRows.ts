@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '../platform/sqlite';
 import { CHILD_TABLES } from './rowSets';
+import { rebuildSearchDocuments } from './searchDocuments';
 
 // During a pull from zero, `stale_rows` lists the local rows that no page has brought yet.
 
@@ -38,4 +39,5 @@ export async function deleteStaleRows(database: SqlExecutor): Promise<void> {
     await database.execute(`DELETE FROM ${table} WHERE id IN (SELECT id FROM stale_rows)`);
   }
   await database.execute('DELETE FROM stale_rows');
+  await rebuildSearchDocuments(database);
 }

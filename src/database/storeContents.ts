@@ -9,6 +9,7 @@ const DOWNLOADED_TABLES = [
   'members',
   'cases',
   ...CHILD_TABLES,
+  'search_documents',
   'stale_rows',
   'opened_assignments',
   'audit_events',

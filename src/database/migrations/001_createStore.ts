@@ -160,15 +160,16 @@ const SYNCED_TABLES = [
   )`,
 ];
 
-// Each sort column has an index with and without the assignee. For `list_status IN (…)` with a
-// LIMIT, SQLite reads only the first rows of each status, whatever the size of the table.
+// Each sort column has an index with and without the assignee. All hold `due_date`, so that the
+// overdue filter reads no table row.
 const CASE_LIST_INDEXES = [
   'CREATE INDEX case_list_by_due_date ON cases (list_status, due_date, id)',
-  'CREATE INDEX case_list_by_creation ON cases (list_status, created_at, id)',
-  'CREATE INDEX case_list_by_update ON cases (list_status, updated_at, id)',
-  'CREATE INDEX assignee_cases_by_due_date ON cases (assignee_id, list_status, due_date, id)',
-  'CREATE INDEX assignee_cases_by_creation ON cases (assignee_id, list_status, created_at, id)',
-  'CREATE INDEX assignee_cases_by_update ON cases (assignee_id, list_status, updated_at, id)',
+  'CREATE INDEX case_list_by_creation ON cases (list_status, created_at, id, due_date)',
+  'CREATE INDEX case_list_by_update ON cases (list_status, updated_at, id, due_date)',
+  'CREATE INDEX assigned_by_due_date ON cases (assignee_id, list_status, due_date, id)',
+  'CREATE INDEX assigned_by_creation ON cases (assignee_id, list_status, created_at, id, due_date)',
+  'CREATE INDEX assigned_by_update ON cases (assignee_id, list_status, updated_at, id, due_date)',
+  'CREATE TABLE search_documents (case_id TEXT PRIMARY KEY, search_text TEXT NOT NULL)',
 ];
 
 const SYNC_BOOKKEEPING = [
