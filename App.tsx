@@ -7,6 +7,8 @@ import { ToastHost } from './src/components/common';
 import { AppearanceProvider } from './src/context/AppearanceProvider';
 import { createQueryClient } from './src/context/queryClient';
 import { RuntimeContext } from './src/context/RuntimeContext';
+import { AppLockGate } from './src/navigation/AppLockGate';
+import { RecoveryBoundary } from './src/navigation/RecoveryBoundary';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { Runtime } from './src/services/runtime';
 
@@ -19,8 +21,12 @@ export function App({ runtime }: { runtime: Runtime }) {
           <KeyboardProvider>
             <QueryClientProvider client={queryClient}>
               <AppearanceProvider>
-                <RootNavigator />
-                <ToastHost />
+                <AppLockGate>
+                  <RecoveryBoundary>
+                    <RootNavigator />
+                  </RecoveryBoundary>
+                  <ToastHost />
+                </AppLockGate>
               </AppearanceProvider>
             </QueryClientProvider>
           </KeyboardProvider>

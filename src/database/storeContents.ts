@@ -32,7 +32,10 @@ export interface UnsyncedWorkCounts extends QueueCounts {
 }
 
 export async function countUnsyncedWork(database: SqlExecutor): Promise<UnsyncedWorkCounts> {
-  const drafts = await database.execute('SELECT 1 FROM text_drafts');
+  // An orphaned draft already counts as a failed item.
+  const drafts = await database.execute(
+    'SELECT case_id, kind FROM text_drafts EXCEPT SELECT case_id, kind FROM orphaned_drafts',
+  );
   return { ...(await countQueuedItems(database)), draftCount: drafts.length };
 }
 

@@ -57,11 +57,16 @@ export interface Sharing {
   openDirections(address: string): Promise<boolean>;
 }
 
+export interface AuthenticationPrompt {
+  title: string;
+  cancelLabel: string;
+}
+
 export interface DeviceAuthentication {
   /** Whether the phone has a passcode or biometrics set up. */
   isAvailable(): Promise<boolean>;
   /** Resolves `false` when the user cancels or fails the prompt. */
-  authenticateUser(prompt: { title: string; cancelLabel: string }): Promise<boolean>;
+  authenticateUser(prompt: AuthenticationPrompt): Promise<boolean>;
 }
 
 export interface CrashReporter {

@@ -7,6 +7,14 @@ import { deleteSyncedRows, hasUnsyncedWork } from '../database/storeContents';
 import type { Platform } from '../platform';
 import type { SqlExecutor, SqliteConnection } from '../platform/sqlite';
 import type { Unsubscribe } from '../platform/subscription';
+import {
+  deleteSalvagedDatabases,
+  quarantineDatabase,
+  salvageQuarantinedWork,
+} from './recovery/quarantine';
+
+/** The part of a store's directory for files that the server has not confirmed. */
+export const UPLOAD_DIRECTORY = 'uploads';
 
 /** A phone has one store per member and server. */
 export interface StoreOwner {
@@ -26,15 +34,35 @@ export interface LocalStore {
   subscribe(listener: () => void): Unsubscribe;
 }
 
-function getStoreLocation({ files }: Platform, { serverUrl, memberId }: StoreOwner) {
+export interface StoreLocation extends Pick<LocalStore, 'directory' | 'cacheDirectory'> {
+  fileName: string;
+}
+
+/** Whether all of a damaged database's unsynced work could be read. */
+export type StoreRepair = 'complete' | 'partial';
+
+function getStoreLocation({ files }: Platform, { serverUrl, memberId }: StoreOwner): StoreLocation {
   const storeName = encodeURIComponent(`${memberId}@${serverUrl}`).replaceAll('%', '_');
   const directory = `${files.dataDirectory}/stores/${storeName}`;
   return { fileName: `${storeName}.sqlite`, directory, cacheDirectory: `${directory}/cache` };
 }
 
+/** Also completes a rebuild that was interrupted. */
+async function openStoreDatabase(platform: Platform, location: StoreLocation) {
+  const database = await openDatabase(platform.sqlite, location.fileName, STORE_MIGRATIONS);
+  try {
+    const isSalvageComplete = await salvageQuarantinedWork(platform, location, database);
+    return { database, isSalvageComplete };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
+
 export async function openLocalStore(platform: Platform, owner: StoreOwner): Promise<LocalStore> {
-  const { fileName, directory, cacheDirectory } = getStoreLocation(platform, owner);
-  const database = await openDatabase(platform.sqlite, fileName, STORE_MIGRATIONS);
+  const location = getStoreLocation(platform, owner);
+  const { directory, cacheDirectory } = location;
+  const { database } = await openStoreDatabase(platform, location);
   const listeners = new Set<() => void>();
   return {
     memberId: owner.memberId,
@@ -75,14 +103,18 @@ export async function releaseLocalStore(
   owner: StoreOwner,
   { deletesSyncedData }: { deletesSyncedData: boolean },
 ): Promise<void> {
-  const { fileName, directory, cacheDirectory } = getStoreLocation(platform, owner);
+  const location = getStoreLocation(platform, owner);
+  const { fileName, directory, cacheDirectory } = location;
   if (deletesSyncedData) {
     await platform.files.deletePath(cacheDirectory);
   }
-  const database = await openDatabase(platform.sqlite, fileName, STORE_MIGRATIONS);
+  // After a rebuild, a file that waits to be uploaded has no row until a session opens.
+  const uploadFileNames = await platform.files.listDirectory(`${directory}/${UPLOAD_DIRECTORY}`);
+  const { database } = await openStoreDatabase(platform, location);
   try {
-    if (await hasUnsyncedWork(database)) {
+    if (uploadFileNames.length > 0 || (await hasUnsyncedWork(database))) {
       if (deletesSyncedData) {
+        await deleteSalvagedDatabases(platform, location);
         await database.runTransaction(deleteSyncedRows);
         // Deleted rows stay readable in the file's free pages until it is rewritten.
         await database.execute('VACUUM');
@@ -92,12 +124,19 @@ export async function releaseLocalStore(
   } finally {
     await database.close();
   }
+  await deleteSalvagedDatabases(platform, location);
   await platform.files.deletePath(directory);
   await platform.sqlite.deleteDatabase(fileName);
 }
 
-/** Renames a database that cannot be opened, so that a new one can replace it. */
-export async function quarantineLocalStore(platform: Platform, owner: StoreOwner): Promise<void> {
-  const { fileName } = getStoreLocation(platform, owner);
-  await platform.sqlite.renameDatabase(fileName, `damaged-${Date.now()}-${fileName}`);
+/** Replaces a closed, damaged database with a new one that holds only its unsynced work. */
+export async function rebuildLocalStore(
+  platform: Platform,
+  owner: StoreOwner,
+): Promise<StoreRepair> {
+  const location = getStoreLocation(platform, owner);
+  await quarantineDatabase(platform, location);
+  const { database, isSalvageComplete } = await openStoreDatabase(platform, location);
+  await database.close();
+  return isSalvageComplete ? 'complete' : 'partial';
 }

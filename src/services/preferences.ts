@@ -13,6 +13,7 @@ export interface PreferenceValues {
   serverUrl: string | null;
   language: Language | 'system';
   colorScheme: 'light' | 'dark' | 'system';
+  isAppLockEnabled: boolean;
 }
 
 export interface Preferences {
@@ -28,6 +29,7 @@ export function createPreferences(platform: Platform): Preferences {
     serverUrl: platform.serverPolicy.defaultServerUrl,
     language: 'system',
     colorScheme: 'system',
+    isAppLockEnabled: true,
   }));
   let database: SqliteConnection | null = null;
 

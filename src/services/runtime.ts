@@ -1,5 +1,7 @@
 import type { Platform } from '../platform';
+import { createAppLock, type AppLock } from './appLock';
 import { createPreferences, type Preferences } from './preferences';
+import { createRecovery, type Recovery } from './recovery/recovery';
 import { createSessionManager, type SessionManager } from './session/sessionManager';
 
 /** The app without its screens. The UI and the OS's background task share one instance. */
@@ -7,6 +9,8 @@ export interface Runtime {
   platform: Platform;
   preferences: Preferences;
   sessionManager: SessionManager;
+  appLock: AppLock;
+  recovery: Recovery;
   runBackgroundTask(): Promise<void>;
 }
 
@@ -17,6 +21,8 @@ export function createRuntime(platform: Platform): Runtime {
     platform,
     preferences,
     sessionManager,
+    appLock: createAppLock(platform, preferences, sessionManager.state),
+    recovery: createRecovery(platform, sessionManager),
     async runBackgroundTask() {
       await sessionManager.start();
       const sessionState = sessionManager.state.getState();

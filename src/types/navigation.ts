@@ -33,6 +33,9 @@ export type MainStackParams = {
   Account: undefined;
   Security: undefined;
   DeletionRequest: undefined;
+  Backup: undefined;
+  Recover: undefined;
+  AuditTrail: undefined;
 };
 
 export type AuthScreenProps<Name extends keyof AuthStackParams> = StackScreenProps<

@@ -15,9 +15,11 @@ import type { ApiClient, SessionEndCode } from '../../api/apiClient';
 import { logIn, logOut, signUp } from '../../api/authApi';
 import { createFirm, joinFirm } from '../../api/firmsApi';
 import { createHttpClient, type HttpClient } from '../../api/httpClient';
+import { passesQuickCheck } from '../../database/salvage';
 import type { Platform } from '../../platform';
-import { quarantineLocalStore, releaseLocalStore } from '../localStore';
+import { rebuildLocalStore, releaseLocalStore, type StoreRepair } from '../localStore';
 import type { Preferences } from '../preferences';
+import { clearTemporaryDirectory } from '../temporaryDirectory';
 import { deleteCredentials, loadCredentials, type Credentials } from './credentials';
 import { createServerConnection, type ServerConnection } from './serverConnection';
 import { openSession } from './session';
@@ -32,8 +34,8 @@ export interface SessionManager {
   signUp(request: SignUpRequest): Promise<void>;
   createFirm(request: CreateFirmRequest): Promise<void>;
   joinFirm(request: JoinFirmRequest): Promise<void>;
-  /** Keeps a store that cannot be opened under another name, and starts an empty one. */
-  replaceDamagedStore(): Promise<void>;
+  /** Rebuilds a store that cannot be opened or is corrupt. Resolves `null` for an intact one. */
+  replaceDamagedStore(): Promise<StoreRepair | null>;
   /** Deletes the store only if it holds no unsynced work. */
   signOut(): Promise<void>;
 }
@@ -91,6 +93,7 @@ export function createSessionManager(platform: Platform, preferences: Preference
     if (previousState.status === 'ready') {
       await previousState.session.close();
     }
+    await clearTemporaryDirectory(platform.files).catch(crashReporter.recordError);
     await platform.notifications.cancelAllNotifications().catch(crashReporter.recordError);
   }
 
@@ -123,6 +126,7 @@ export function createSessionManager(platform: Platform, preferences: Preference
   }
 
   async function restoreSession(): Promise<void> {
+    await clearTemporaryDirectory(platform.files).catch(crashReporter.recordError);
     await preferences.loadValues();
     if (!preferences.values.getState().isInstalled) {
       await deleteCredentials(secureStorage);
@@ -193,15 +197,24 @@ export function createSessionManager(platform: Platform, preferences: Preference
     await enterAccount(account);
   }
 
-  async function replaceDamagedStore(): Promise<void> {
+  async function replaceDamagedStore(): Promise<StoreRepair | null> {
     const { api, getCredentials } = getConnection();
     const account = await fetchAccount(api);
-    // The failure may have been temporary, such as a full disk.
-    await enterAccount(account);
-    if (account.member && state.getState().status === 'store_damaged') {
-      await quarantineLocalStore(platform, { ...getCredentials(), memberId: account.member.id });
+    if (state.getState().status === 'store_damaged') {
+      // The failure may have been temporary, such as a full disk.
       await enterAccount(account);
     }
+    const currentState = state.getState();
+    const session = currentState.status === 'ready' ? currentState.session : null;
+    if (!account.member || (session && (await passesQuickCheck(session.store.database)))) {
+      return null;
+    }
+    setState({ status: 'store_damaged' });
+    await session?.close();
+    const owner = { ...getCredentials(), memberId: account.member.id };
+    const repair = await rebuildLocalStore(platform, owner);
+    await enterAccount(account);
+    return repair;
   }
 
   async function signOut(): Promise<void> {

@@ -14,3 +14,8 @@ export type SessionState =
   | { status: 'firm_required'; email: string }
   | { status: 'store_damaged' }
   | { status: 'ready'; session: Session };
+
+/** Whether a member is signed in, with a store that is open or damaged. */
+export function hasLocalStore({ status }: SessionState): boolean {
+  return status === 'ready' || status === 'store_damaged';
+}

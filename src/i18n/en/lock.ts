@@ -1,0 +1,14 @@
+export const lock = {
+  title: 'Jurat is locked',
+  message: 'Use your face, fingerprint or this phone’s passcode to see your cases.',
+  unlock: 'Unlock',
+  unlockPrompt: 'Unlock Jurat',
+  disablePrompt: 'Turn off the app lock',
+  signOutMessage:
+    'You will need your password and a connection to sign in again. Work that was not sent stays on this phone.',
+  setting: {
+    title: 'App lock',
+    hint: 'Locks when Jurat starts and after {{minutes}} minutes away',
+    unavailable: 'Needs a screen lock on this phone and, on Android, version 11 or later',
+  },
+} as const;
