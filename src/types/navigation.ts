@@ -25,7 +25,9 @@ export type MainStackParams = {
   Camera: { caseId: string };
   PhotoViewer: { caseId: string; photoId: string };
   ReportEditor: { caseId: string };
-  ReportView: { caseId: string; reportId: string };
+  ReportView: { caseId: string; reportId: string; offersReview?: boolean };
+  ReportChanges: { caseId: string; reportId: string };
+  ReportConflict: { caseId: string; reportId: string };
   SyncQueue: { caseId?: string };
   Reminders: undefined;
   Team: undefined;

@@ -26,6 +26,8 @@ interface SheetPanelProps extends SheetHeaderProps {
   onClose: () => void;
   /** Stays visible under the scrolling `children`, and above the keyboard. */
   footer?: ReactNode;
+  /** `false` for `children` that hold a virtualised list, which scrolls by itself. */
+  scrollable?: boolean;
   children?: ReactNode;
 }
 
@@ -45,7 +47,13 @@ export function Sheet({ visible, ...panelProps }: SheetProps) {
   );
 }
 
-function SheetPanel({ onClose, footer, children, ...headerProps }: SheetPanelProps) {
+function SheetPanel({
+  onClose,
+  footer,
+  scrollable = true,
+  children,
+  ...headerProps
+}: SheetPanelProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { panGesture, dragStyle } = useSwipeToClose(onClose);
@@ -64,7 +72,11 @@ function SheetPanel({ onClose, footer, children, ...headerProps }: SheetPanelPro
           <SheetHeader {...headerProps} />
         </View>
       </GestureDetector>
-      <OverlayScrollView contentStyle={styles.content}>{children}</OverlayScrollView>
+      {scrollable ? (
+        <OverlayScrollView contentStyle={styles.content}>{children}</OverlayScrollView>
+      ) : (
+        <View style={[styles.content, styles.fixedContent]}>{children}</View>
+      )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Animated.View>
   );
@@ -119,6 +131,7 @@ const styles = StyleSheet.create({
   titles: { flexGrow: 1, flexBasis: 140 },
   subtitle: { marginTop: 2 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  fixedContent: { flexShrink: 1 },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

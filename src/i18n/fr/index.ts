@@ -1,3 +1,4 @@
+export { assistant } from './assistant';
 export { auth } from './auth';
 export { camera } from './camera';
 export { caseDetail } from './caseDetail';
@@ -11,6 +12,7 @@ export { media } from './media';
 export { navigation } from './navigation';
 export { notes } from './notes';
 export { recovery } from './recovery';
+export { reports } from './reports';
 export { settings } from './settings';
 export { sync } from './sync';
 export { validation } from './validation';
