@@ -97,7 +97,7 @@ describeContract(context => {
     const mutation = buildReportSave({ caseId });
 
     expect(await pushMutations(member, [mutation])).toEqual([
-      { id: mutation.id, outcome: 'conflict' },
+      { id: mutation.id, outcome: 'conflict', receivedAt: expect.any(String) },
     ]);
   });
 

@@ -15,10 +15,12 @@ import {
   listUnconfirmedEntries,
   replaceOutboxEntry,
 } from '../../database/outbox';
+import { listReports } from '../../database/reports';
 import { loadRowSet, upsertRowSet } from '../../database/rowSets';
 import { insertServerCopyIfMissing } from '../../database/serverCopies';
 import type { SqlExecutor } from '../../platform/sqlite';
 import { loadTeam, type LocalStore } from '../localStore';
+import { rebuildCases } from './rebuildCases';
 
 export interface QueuedMutation {
   /** For a report mutation, this is the report's new revision. */
@@ -103,6 +105,19 @@ async function coalesceSave(transaction: SqlExecutor, mutation: Mutation) {
   return { sequence: lastEntry.sequence, mutation: { ...mutation, id: lastSave.id, payload } };
 }
 
+async function replaceSave(
+  transaction: SqlExecutor,
+  memberId: string,
+  { sequence, mutation }: { sequence: number; mutation: Mutation },
+): Promise<QueuedMutation> {
+  const caseIds = [getMutationCaseId(mutation)];
+  await replaceOutboxEntry(transaction, sequence, mutation);
+  await rebuildCases(transaction, memberId, caseIds);
+  const caseReports = await listReports(transaction, caseIds);
+  const reports = caseReports.filter(report => report.revision === mutation.id);
+  return { mutationId: mutation.id, changes: mergeRowSets([{ reports }]) };
+}
+
 export function createMutationWriter({
   store,
   createUuid,
@@ -123,17 +138,12 @@ export function createMutationWriter({
       throw new CatalogueError('invalid_request', describeValidationError(parsed.error));
     }
     const coalesced = await coalesceSave(transaction, parsed.data);
-    const mutationId = coalesced?.mutation.id ?? parsed.data.id;
-    const changes = await applyLocally(transaction, store.memberId, {
-      ...parsed.data,
-      id: mutationId,
-    });
     if (coalesced) {
-      await replaceOutboxEntry(transaction, coalesced.sequence, coalesced.mutation);
-    } else {
-      await insertOutboxEntry(transaction, parsed.data);
+      return replaceSave(transaction, store.memberId, coalesced);
     }
-    return { mutationId, changes };
+    const changes = await applyLocally(transaction, store.memberId, parsed.data);
+    await insertOutboxEntry(transaction, parsed.data);
+    return { mutationId: parsed.data.id, changes };
   }
 
   return {

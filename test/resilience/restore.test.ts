@@ -1,0 +1,283 @@
+import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { dumpDatabase, loadDump } from '../../server/src/database/dump';
+import { completeRestore } from '../../server/src/services/restore';
+import { createFirmWithAdmin, describeFile, joinAsMember, uploadMedia } from '../helpers/apiClient';
+import { buildPhotoCreate, buildReportFinalise } from '../helpers/mutationBuilders';
+import { createJpeg } from '../helpers/sampleFiles';
+import { startTestServer } from '../helpers/startTestServer';
+import {
+  addDraft,
+  addNote,
+  addSyncedCase,
+  createSignedInDevice,
+  readCaseRows,
+  readQueueCounts,
+  saveDraft,
+  signInDevice,
+  syncDevice,
+  waitForSessionTransitions,
+} from '../helpers/testDevice';
+
+let server, admin, officer, adminDevice, officerDevice, dumpPath;
+
+beforeEach(async () => {
+  server = await startTestServer();
+  admin = await createFirmWithAdmin(server.url);
+  officer = await joinAsMember(admin);
+  adminDevice = await createSignedInDevice(admin);
+  officerDevice = await createSignedInDevice(officer);
+  dumpPath = path.join(tmpdir(), `${randomUUID()}.dump`);
+});
+
+afterEach(async () => {
+  await rm(dumpPath);
+  await server.close();
+});
+
+function backUpDatabase() {
+  return dumpDatabase(server.databaseUrl, dumpPath);
+}
+
+async function rollBackDatabase() {
+  await server.pool.query('DROP SCHEMA public CASCADE; CREATE SCHEMA public');
+  await loadDump(server.pool, server.databaseUrl, dumpPath);
+}
+
+async function restoreDatabase() {
+  await rollBackDatabase();
+  await completeRestore(server.dependencies);
+}
+
+async function signInAgainAndSync(device, member) {
+  await device.session.syncEngine.runSync();
+  await waitForSessionTransitions(device);
+  await signInDevice(device, member);
+  await syncDevice(device);
+}
+
+async function commitAndSync(device, type, payload) {
+  await device.session.writer.commitMutation(type, payload);
+  await syncDevice(device);
+}
+
+async function readServerRows(caseId) {
+  return readCaseRows(await createSignedInDevice(admin), caseId);
+}
+
+async function addPhotoRow(caseId) {
+  const content = await createJpeg();
+  const { payload } = buildPhotoCreate({ caseId, ...describeFile(content) });
+  await commitAndSync(officerDevice, 'photo.create', payload);
+  return { id: payload.id, caseId, kind: 'photo', content };
+}
+
+it('revokes every token', async () => {
+  await backUpDatabase();
+
+  await restoreDatabase();
+
+  expect((await admin.get('/account')).body.error.code).toBe('unauthenticated');
+});
+
+it('refuses to load a dump over existing data', async () => {
+  await backUpDatabase();
+
+  await expect(loadDump(server.pool, server.databaseUrl, dumpPath)).rejects.toThrow(
+    'must name an empty database',
+  );
+});
+
+describe('a case created after the backup', () => {
+  let caseId, reference;
+
+  beforeEach(async () => {
+    await backUpDatabase();
+    caseId = await addSyncedCase(adminDevice, { assigneeId: officer.member.id });
+    await syncDevice(officerDevice);
+    await addNote(officerDevice, caseId, 'Door was locked');
+    await syncDevice(officerDevice);
+    [{ reference }] = (await readCaseRows(adminDevice, caseId)).cases;
+    await restoreDatabase();
+  });
+
+  it('comes back with its reference', async () => {
+    await signInAgainAndSync(adminDevice, admin);
+
+    expect((await readServerRows(caseId)).cases).toMatchObject([{ reference }]);
+  });
+
+  it('does not lose its reference to a new case', async () => {
+    await signInAgainAndSync(officerDevice, officer);
+
+    const newCaseId = await addSyncedCase(officerDevice);
+
+    expect((await readServerRows(newCaseId)).cases[0].reference).toMatch(/-0101$/);
+  });
+
+  it('keeps a colleague’s note queued until it has come back', async () => {
+    await signInAgainAndSync(officerDevice, officer);
+
+    expect(await readQueueCounts(officerDevice)).toEqual({ pendingCount: 1, failedCount: 0 });
+  });
+
+  it('receives the note of a colleague who returned first', async () => {
+    await signInAgainAndSync(officerDevice, officer);
+    await signInAgainAndSync(adminDevice, admin);
+
+    await syncDevice(officerDevice);
+
+    expect((await readServerRows(caseId)).notes).toMatchObject([{ text: 'Door was locked' }]);
+  });
+});
+
+describe('a case in the backup', () => {
+  let id;
+
+  beforeEach(async () => {
+    id = await addSyncedCase(adminDevice, { assigneeId: officer.member.id });
+    await syncDevice(officerDevice);
+    await backUpDatabase();
+  });
+
+  it('keeps the newer edit when the older one is resent last', async () => {
+    await commitAndSync(officerDevice, 'case.update', {
+      id,
+      title: 'Older',
+      address: '2 Elm Court',
+    });
+    await commitAndSync(adminDevice, 'case.update', { id, title: 'Newer' });
+    await restoreDatabase();
+
+    await signInAgainAndSync(adminDevice, admin);
+    await signInAgainAndSync(officerDevice, officer);
+
+    expect((await readServerRows(id)).cases).toMatchObject([
+      { title: 'Newer', address: '2 Elm Court' },
+    ]);
+  });
+
+  it('reaches its last status when the transitions are resent out of order', async () => {
+    await commitAndSync(officerDevice, 'case.transition', {
+      id,
+      fromStatus: 'assigned',
+      toStatus: 'on_site',
+    });
+    await syncDevice(adminDevice);
+    await commitAndSync(adminDevice, 'case.transition', {
+      id,
+      fromStatus: 'on_site',
+      toStatus: 'drafting',
+    });
+    await restoreDatabase();
+
+    await signInAgainAndSync(adminDevice, admin);
+    await signInAgainAndSync(officerDevice, officer);
+    await syncDevice(adminDevice);
+
+    expect((await readServerRows(id)).cases).toMatchObject([{ status: 'drafting' }]);
+  });
+
+  it('gets its final report back from an officer whose reassignment came back first', async () => {
+    await commitAndSync(
+      officerDevice,
+      'report.finalise',
+      buildReportFinalise({ caseId: id }).payload,
+    );
+    await commitAndSync(adminDevice, 'case.update', { id, assigneeId: null });
+    await restoreDatabase();
+
+    await signInAgainAndSync(adminDevice, admin);
+    await signInAgainAndSync(officerDevice, officer);
+
+    expect((await readServerRows(id)).reports).toMatchObject([{ status: 'final' }]);
+  });
+
+  it('makes no conflict of an unsent save that builds on a lost one', async () => {
+    const draft = await addDraft(officerDevice, id, 'I attended');
+    await syncDevice(officerDevice);
+    await restoreDatabase();
+    await saveDraft(officerDevice, draft, 'I attended the flat');
+
+    await signInAgainAndSync(officerDevice, officer);
+
+    expect((await readServerRows(id)).reports).toMatchObject([{ body: 'I attended the flat' }]);
+  });
+
+  it('serves a photo uploaded after the backup without a second upload', async () => {
+    const photo = await addPhotoRow(id);
+    await uploadMedia(officer, photo);
+    await restoreDatabase();
+
+    await signInAgainAndSync(officerDevice, officer);
+
+    expect((await readServerRows(id)).photos).toMatchObject([{ mediaUrl: `/media/${photo.id}` }]);
+  });
+
+  it('does not link a row to a file that was uploaded for another row', async () => {
+    await uploadMedia(officer, await addPhotoRow(id));
+    const rowWithSameHash = await addPhotoRow(id);
+    await restoreDatabase();
+
+    await signInAgainAndSync(officerDevice, officer);
+
+    expect((await readServerRows(id)).photos[1]).toMatchObject({
+      id: rowWithSameHash.id,
+      mediaUrl: null,
+    });
+  });
+
+  it('gets a note back from a phone whose cursor is ahead of a rolled-back server', async () => {
+    await addNote(officerDevice, id, 'Door was locked');
+    await syncDevice(officerDevice);
+    await rollBackDatabase();
+
+    await syncDevice(officerDevice);
+
+    expect((await readServerRows(id)).notes).toHaveLength(1);
+  });
+});
+
+it('accepts the notes of an assignee whose assignment a newer one superseded', async () => {
+  const id = await addSyncedCase(adminDevice);
+  const secondAdminDevice = await createSignedInDevice(admin);
+  await backUpDatabase();
+  await commitAndSync(adminDevice, 'case.update', { id, assigneeId: officer.member.id });
+  await addNote(officerDevice, id, 'Door was locked');
+  await syncDevice(officerDevice);
+  await commitAndSync(secondAdminDevice, 'case.update', { id, assigneeId: admin.member.id });
+  await restoreDatabase();
+
+  await signInAgainAndSync(secondAdminDevice, admin);
+  await signInAgainAndSync(adminDevice, admin);
+  await signInAgainAndSync(officerDevice, officer);
+
+  expect((await readServerRows(id)).notes).toHaveLength(1);
+});
+
+it('links a row in the backup to its file uploaded afterwards', async () => {
+  const photo = await addPhotoRow(await addSyncedCase(officerDevice));
+  await backUpDatabase();
+  await uploadMedia(officer, photo);
+
+  await restoreDatabase();
+
+  expect((await readServerRows(photo.caseId)).photos).toMatchObject([
+    { mediaUrl: `/media/${photo.id}` },
+  ]);
+});
+
+it('does not duplicate a note that the backup holds', async () => {
+  const caseId = await addSyncedCase(officerDevice);
+  await addNote(officerDevice, caseId, 'Door was locked');
+  await syncDevice(officerDevice);
+  await backUpDatabase();
+  await restoreDatabase();
+
+  await signInAgainAndSync(officerDevice, officer);
+
+  expect((await readServerRows(caseId)).notes).toHaveLength(1);
+  expect(await readQueueCounts(officerDevice)).toEqual({ pendingCount: 0, failedCount: 0 });
+});
