@@ -1,4 +1,9 @@
-import type { LoginRequest, SignUpRequest, Tokens } from '@jurat/domain/api/account';
+import type {
+  LoginRequest,
+  ResetPasswordRequest,
+  SignUpRequest,
+  Tokens,
+} from '@jurat/domain/api/account';
 import type { HttpClient } from './httpClient';
 
 /** Signing out must not keep the user waiting on a weak connection. */
@@ -10,6 +15,10 @@ export function signUp(client: HttpClient, data: SignUpRequest): Promise<Tokens>
 
 export function logIn(client: HttpClient, data: LoginRequest): Promise<Tokens> {
   return client.sendRequest({ method: 'POST', url: '/auth/login', data });
+}
+
+export function resetPassword(client: HttpClient, data: ResetPasswordRequest): Promise<Tokens> {
+  return client.sendRequest({ method: 'POST', url: '/auth/password-reset', data });
 }
 
 export function refreshTokens(client: HttpClient, refreshToken: string): Promise<Tokens> {

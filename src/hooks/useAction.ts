@@ -4,7 +4,7 @@ import { showToast } from '../context/toast';
 import { getFailureCode } from '../services/failureCode';
 import { useErrorMessage } from './useErrorMessage';
 
-interface ActionOptions<Input, Result> {
+export interface ActionOptions<Input, Result> {
   onSuccess?: (result: Result, input: Input) => void;
   /** Replaces the error toast, for a form that shows `message` beside a field. */
   onError?: (message: string, error: unknown) => void;

@@ -1,10 +1,17 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { useFirmContext } from '../context/SessionContext';
+import { AccountScreen } from '../screens/AccountScreen';
 import { CameraScreen } from '../screens/CameraScreen';
 import { CaseDetailScreen } from '../screens/CaseDetailScreen';
 import { CaseFormScreen } from '../screens/CaseFormScreen';
+import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
+import { DeletionRequestScreen } from '../screens/DeletionRequestScreen';
+import { FirmDetailsScreen } from '../screens/FirmDetailsScreen';
 import { NoteEditorScreen } from '../screens/NoteEditorScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
+import { SecurityScreen } from '../screens/SecurityScreen';
 import { SyncQueueScreen } from '../screens/SyncQueueScreen';
+import { TeamScreen } from '../screens/TeamScreen';
 import type { MainStackParams } from '../types/navigation';
 import { TabNavigator } from './TabNavigator';
 import { useStackOptions } from './useStackOptions';
@@ -13,6 +20,8 @@ const Stack = createStackNavigator<MainStackParams>();
 
 export function MainNavigator() {
   const { pushOptions, taskOptions } = useStackOptions();
+  // A screen that is no longer registered closes at once, such as when its admin is demoted.
+  const isAdmin = useFirmContext().actor.role === 'admin';
   return (
     <Stack.Navigator screenOptions={pushOptions}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -22,6 +31,9 @@ export function MainNavigator() {
         getId={({ params }) => params.caseId}
       />
       <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
+      <Stack.Screen name="Security" component={SecurityScreen} />
+      <Stack.Screen name="DeletionRequest" component={DeletionRequestScreen} />
+      {isAdmin && <Stack.Screen name="Team" component={TeamScreen} />}
       <Stack.Group screenOptions={taskOptions}>
         <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
         <Stack.Screen name="CaseForm" component={CaseFormScreen} />
@@ -31,6 +43,9 @@ export function MainNavigator() {
           getId={({ params }) => params.caseId}
         />
         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+        <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        {isAdmin && <Stack.Screen name="FirmDetails" component={FirmDetailsScreen} />}
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -6,6 +6,7 @@ export type FirmIntent = 'create' | 'join';
 export type AuthStackParams = {
   SignIn: undefined;
   SignUp: { intent: FirmIntent };
+  ResetPassword: { email: string };
 };
 
 export type TabParams = {
@@ -34,6 +35,7 @@ export type MainStackParams = {
   FirmDetails: undefined;
   Account: undefined;
   Security: undefined;
+  ChangePassword: undefined;
   DeletionRequest: undefined;
   Backup: undefined;
   Recover: undefined;

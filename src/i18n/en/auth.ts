@@ -3,10 +3,13 @@ export const auth = {
   email: 'E-mail',
   password: 'Password',
   passwordHint: 'At least 10 characters.',
+  newPassword: 'New password',
   signIn: 'Sign in',
   signOut: 'Sign out',
   newUser: 'New to Jurat?',
   unsentWorkKept: 'Any work that was not sent yet is kept on this phone.',
+  accountDeleted: 'Your personal details have been erased. You can sign up again at any time.',
+  deleteAccount: 'Delete my account',
   step: 'Step {{step}} of 2',
   intent: { create: 'Create a firm', join: 'Join a firm' },
   switchIntent: { create: 'Create a firm instead', join: 'I have an invite code' },
@@ -27,6 +30,14 @@ export const auth = {
     message: 'Your firm’s admin finds it under Team. You join as an officer.',
     inviteCode: 'Invite code',
     submit: 'Join firm',
+  },
+  resetPassword: {
+    link: 'Forgot password?',
+    title: 'Ask for a reset code',
+    message:
+      'An admin of your firm issues it under Team. If you are the only admin, ask the person who runs your server.',
+    code: 'Reset code',
+    submit: 'Set password and sign in',
   },
   server: {
     address: 'Server address',

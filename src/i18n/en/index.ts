@@ -1,3 +1,4 @@
+export { account } from './account';
 export { assistant } from './assistant';
 export { auth } from './auth';
 export { camera } from './camera';
@@ -15,4 +16,5 @@ export { recovery } from './recovery';
 export { reports } from './reports';
 export { settings } from './settings';
 export { sync } from './sync';
+export { team } from './team';
 export { validation } from './validation';

@@ -6,10 +6,13 @@ export const auth: Translation<typeof en.auth> = {
   email: 'E-mail',
   password: 'Mot de passe',
   passwordHint: 'Au moins 10 caractères.',
+  newPassword: 'Nouveau mot de passe',
   signIn: 'Se connecter',
   signOut: 'Se déconnecter',
   newUser: 'Vous découvrez Jurat\u00A0?',
   unsentWorkKept: 'Le travail qui n’a pas encore été envoyé reste sur ce téléphone.',
+  accountDeleted: 'Vos données personnelles ont été effacées. Vous pouvez créer un nouveau compte.',
+  deleteAccount: 'Supprimer mon compte',
   step: 'Étape {{step}} sur 2',
   intent: { create: 'Créer une étude', join: 'Rejoindre une étude' },
   switchIntent: { create: 'Créer plutôt une étude', join: 'J’ai un code d’invitation' },
@@ -33,6 +36,14 @@ export const auth: Translation<typeof en.auth> = {
       'L’administrateur de votre étude le trouve dans Équipe. Vous arrivez comme commissaire.',
     inviteCode: 'Code d’invitation',
     submit: 'Rejoindre l’étude',
+  },
+  resetPassword: {
+    link: 'Mot de passe oublié\u00A0?',
+    title: 'Demandez un code',
+    message:
+      'Un admin de votre étude le crée dans Équipe. Si vous êtes le seul admin, demandez-le à la personne qui gère votre serveur.',
+    code: 'Code de réinitialisation',
+    submit: 'Valider et se connecter',
   },
   server: {
     address: 'Adresse du serveur',

@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { letterheadSchema } from '@jurat/domain/api/account';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { updateFirm } from '../api/firmsApi';
+import { OnlineSubmitBar } from '../components/account/OnlineSubmitBar';
+import {
+  AppText,
+  DiscardDialog,
+  FormScreen,
+  FormTextField,
+  StackHeader,
+} from '../components/common';
+import { ReportSettingsFields } from '../components/team/ReportSettingsFields';
+import { useFirmContext } from '../context/SessionContext';
+import { showToast } from '../context/toast';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useMembershipAction } from '../hooks/useMembershipAction';
+import type { MainScreenProps } from '../types/navigation';
+
+export function FirmDetailsScreen({ navigation }: MainScreenProps<'FirmDetails'>) {
+  const { t } = useTranslation(['team', 'common']);
+  const { control, formState, handleSubmit, setError } = useForm({
+    resolver: zodResolver(letterheadSchema),
+    defaultValues: useFirmContext().firm,
+  });
+  const { dirtyFields, errors, isDirty } = formState;
+  const discardGuard = useDiscardGuard(isDirty);
+  const saveDetails = useMembershipAction(updateFirm, {
+    onSuccess() {
+      showToast({ type: 'success', message: t('firm.saved') });
+      discardGuard.disableGuard();
+      navigation.goBack();
+    },
+    onError: message => setError('root', { message }),
+  });
+  // Sending only the edited fields keeps what another admin changed in the meantime.
+  const submitForm = handleSubmit(values =>
+    saveDetails.mutate(
+      Object.fromEntries(Object.entries(values).filter(([field]) => field in dirtyFields)),
+    ),
+  );
+
+  return (
+    <FormScreen
+      header={
+        <StackHeader title={t('firm.title')} backVariant="close" onBack={navigation.goBack} />
+      }
+      footer={
+        <OnlineSubmitBar
+          label={t('common:actions.save')}
+          errorMessage={errors.root?.message}
+          loading={saveDetails.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <AppText tone="muted">{t('firm.introduction')}</AppText>
+      <FormTextField control={control} name="name" label={t('firm.name')} autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="address"
+        label={t('firm.address')}
+        autoComplete="street-address"
+        multiline
+      />
+      <FormTextField
+        control={control}
+        name="phone"
+        label={t('firm.phone')}
+        inputMode="tel"
+        autoComplete="tel"
+      />
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('firm.email')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <ReportSettingsFields control={control} />
+      <DiscardDialog {...discardGuard.dialogProps} />
+    </FormScreen>
+  );
+}
