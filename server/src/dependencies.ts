@@ -15,6 +15,8 @@ export interface AppDependencies extends ServiceDependencies {
   logger: Logger;
   /** `Infinity` for no limit. */
   maxFirmCount: number;
+  /** Defaults to, and must not exceed, `MAX_PULL_ROW_COUNT`. */
+  maxPullRowCount?: number;
   rateLimits: RateLimits;
   /** `null` when no endpoint is configured. */
   assistantModel: AssistantModel | null;

@@ -1,6 +1,9 @@
 import type { AdminCommand } from './adminCommand';
+import { backupCommand, restoreCommand } from './backup';
 import { verifyIntegrityCommand } from './verifyIntegrity';
 
 export const ADMIN_COMMANDS = new Map<string, AdminCommand>([
+  ['backup', backupCommand],
+  ['restore', restoreCommand],
   ['verify-integrity', verifyIntegrityCommand],
 ]);

@@ -26,7 +26,13 @@ async function main([commandName = '', ...commandArguments]: string[]): Promise<
   const pool = createPool(configuration.DATABASE_URL, createLogger('warn'));
   try {
     process.exitCode = await command.runCommand(
-      { pool, mediaStorage, getCurrentTime: () => new Date(), printLine: console.log },
+      {
+        pool,
+        databaseUrl: configuration.DATABASE_URL,
+        mediaStorage,
+        getCurrentTime: () => new Date(),
+        printLine: console.log,
+      },
       commandArguments,
     );
   } finally {

@@ -4,7 +4,7 @@ import type { Member } from '@jurat/domain/model/firm';
 import { createEmptyRowSet } from '@jurat/domain/model/rowSet';
 import type { Queryable } from '../database/pool';
 import { runReadTransaction } from '../database/transaction';
-import type { ServiceDependencies } from '../dependencies';
+import type { AppDependencies } from '../dependencies';
 import { getFirm } from '../queries/firms';
 import {
   findMemberSyncState,
@@ -30,7 +30,7 @@ const MAX_ENVELOPE_BYTES = 1024 + MAX_PULL_ROW_COUNT;
 function selectPage(changes: RowChange[]): RowChange[] {
   const page: RowChange[] = [];
   let byteCount = MAX_ENVELOPE_BYTES;
-  for (const change of changes.slice(0, MAX_PULL_ROW_COUNT)) {
+  for (const change of changes) {
     byteCount += change.byteCount;
     if (byteCount > MAX_PULL_BYTES) {
       break;
@@ -60,6 +60,7 @@ async function readPage(
   client: Queryable,
   { userId }: Member,
   cursor: PullCursor | undefined,
+  maxRowCount: number,
 ): Promise<PullResponse> {
   const syncState = await findMemberSyncState(client, userId);
   if (!syncState?.member.active) {
@@ -68,8 +69,8 @@ async function readPage(
   const { member, lastChangeSeq } = syncState;
   const resetRequired = cursor !== undefined && !canResumeFromCursor(cursor, syncState);
   const afterChangeSeq = cursor && !resetRequired ? cursor.changeSeq : 0;
-  const changes = await listVisibleChanges(client, member, afterChangeSeq, MAX_PULL_ROW_COUNT + 1);
-  const page = selectPage(changes);
+  const changes = await listVisibleChanges(client, member, afterChangeSeq, maxRowCount + 1);
+  const page = selectPage(changes.slice(0, maxRowCount));
   const nextChange = changes[page.length];
   return {
     changes: await loadChanges(client, member, page),
@@ -93,7 +94,7 @@ function createEmptyPage(syncState: MemberSyncState): PullResponse {
 
 /** `syncState` was read during authentication, so a current `cursor` needs no further query. */
 export async function pullChanges(
-  { pool, getCurrentTime }: ServiceDependencies,
+  { pool, getCurrentTime, maxPullRowCount = MAX_PULL_ROW_COUNT }: AppDependencies,
   syncState: MemberSyncState,
   cursor: PullCursor | undefined,
 ): Promise<PullResponse> {
@@ -104,5 +105,7 @@ export async function pullChanges(
   if (cursor?.changeSeq === syncState.lastChangeSeq && canResumeFromCursor(cursor, syncState)) {
     return createEmptyPage(syncState);
   }
-  return runReadTransaction(pool, client => readPage(client, syncState.member, cursor));
+  return runReadTransaction(pool, client =>
+    readPage(client, syncState.member, cursor, maxPullRowCount),
+  );
 }
