@@ -123,7 +123,7 @@ export const reports: Translation<typeof en.reports> = {
     done: 'Version {{version}} finalisée',
     reviewTitle: 'Envoyer le dossier en relecture\u00A0?',
     reviewMessage:
-      'La version {{version}} est verrouillée. L’étude peut la relire et clôturer le dossier.',
+      'La version {{version}} est verrouillée. L’étude peut la relire et clore le dossier.',
     sendForReview: 'Envoyer en relecture',
     notNow: 'Plus tard',
     sentForReview: 'Envoyé en relecture',

@@ -1,0 +1,62 @@
+import type { Report } from '@jurat/domain/model/report';
+import { listFinalReports } from '@jurat/domain/reports/reportSelectors';
+import { useTranslation } from 'react-i18next';
+import type { CaseContents, CaseSection, CaseSectionItem } from '../caseDetail/caseSection';
+import { EmptyState, SectionLabel } from '../common';
+import { DraftAlert, needsAlert } from './DraftAlert';
+import { ReportCard } from './ReportCard';
+import { ReportsActions } from './ReportsActions';
+
+function ReportsEmptyState({ isArchived }: { isArchived: boolean }) {
+  const { t } = useTranslation('reports');
+  return (
+    <EmptyState
+      compact
+      icon="file-document-edit-outline"
+      title={t(isArchived ? 'section.archivedTitle' : 'section.emptyTitle')}
+      message={t(isArchived ? 'section.archivedMessage' : 'section.emptyMessage')}
+    />
+  );
+}
+
+function SupersededLabel() {
+  const { t } = useTranslation('reports');
+  return <SectionLabel label={t('section.earlierTexts')} />;
+}
+
+function buildItems({ caseRow, rows: { reports }, queueStates }: CaseContents): CaseSectionItem[] {
+  const isArchived = caseRow.status === 'archived';
+  if (reports.length === 0) {
+    const element = <ReportsEmptyState isArchived={isArchived} />;
+    return [{ key: 'noReports', itemType: 'noReports', element }];
+  }
+
+  const buildCardItem = (report: Report) => ({
+    key: report.id,
+    itemType: 'report',
+    element: (
+      <ReportCard report={report} queueState={queueStates[report.id]} isReadOnly={isArchived} />
+    ),
+  });
+  const items = [
+    ...reports.filter(needsAlert).map(draft => ({
+      key: `alert/${draft.id}`,
+      itemType: 'draftAlert',
+      element: <DraftAlert draft={draft} />,
+    })),
+    ...reports.filter(report => report.draftState === 'current').map(buildCardItem),
+    ...listFinalReports(reports).map(buildCardItem),
+  ];
+  const supersededDrafts = reports
+    .filter(report => report.draftState === 'superseded')
+    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
+  if (supersededDrafts.length > 0) {
+    items.push(
+      { key: 'supersededLabel', itemType: 'supersededLabel', element: <SupersededLabel /> },
+      ...supersededDrafts.map(buildCardItem),
+    );
+  }
+  return items;
+}
+
+export const reportsSection: CaseSection = { buildItems, Actions: ReportsActions };

@@ -1,0 +1,112 @@
+import { updatePhotoIdsByNumber } from '@jurat/domain/reports/citationTracking';
+import { removeUnsupportedCharacters } from '@jurat/domain/validation/text';
+import { Mutex } from 'async-mutex';
+import { loadRowSet } from '../../database/rowSets';
+import type { Unsubscribe } from '../../platform/subscription';
+import { getFailureCode } from '../failureCode';
+import type { Session } from '../session/session';
+import { countExcessCharacters, getRevisionStatus, writeDraft } from './draftStorage';
+import type { EditorStore } from './editorState';
+
+const DEBOUNCE_MS = 500;
+const MAX_WAIT_MS = 2000;
+const RETRY_DELAY_MS = 5000;
+
+export interface Autosave {
+  scheduleSave(): void;
+  /** Saves at once. Resolves `false`, and never rejects, if the text could not be stored. */
+  saveNow(): Promise<boolean>;
+  /** Follows the local store and the app's lifecycle. Stopping saves one last time. */
+  start(): Unsubscribe;
+}
+
+export function createAutosave(session: Session, state: EditorStore): Autosave {
+  const { store, platform, syncScheduler } = session;
+  // Also held while rows are read, so that they are never compared with a revision being written.
+  const lock = new Mutex();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let saveDeadlineMs: number | null = null;
+  let isStarted = false;
+
+  async function writeChanges(): Promise<void> {
+    const { savedDraft, rows, ...text } = state.getState();
+    if (!text.hasUnsavedChanges) {
+      return;
+    }
+    const body = removeUnsupportedCharacters(text.body);
+    const photoIdsByNumber = updatePhotoIdsByNumber({ ...text, body }, rows.photos);
+    state.setState({ photoIdsByNumber });
+
+    const draft = { ...savedDraft, body, photoIdsByNumber, aiAssisted: text.aiAssisted };
+    const baseRevision = await writeDraft(session, {
+      draft,
+      previousDraft: savedDraft,
+      reports: rows.reports,
+    });
+    state.setState(current => ({
+      savedDraft: { ...draft, baseRevision },
+      excessCharacterCount: countExcessCharacters(body),
+      saveError: null,
+      hasUnsavedChanges:
+        current.body !== text.body || current.photoIdsByNumber !== photoIdsByNumber,
+    }));
+  }
+
+  async function reloadRows(): Promise<void> {
+    const { savedDraft } = state.getState();
+    const rows = await store.database.runTransaction(transaction =>
+      loadRowSet(transaction, [savedDraft.caseId]),
+    );
+    state.setState({ rows, revisionStatus: getRevisionStatus(rows.reports, savedDraft) });
+  }
+
+  function startTimer(delayMs: number): void {
+    clearTimeout(timer);
+    timer = isStarted ? setTimeout(saveNow, delayMs) : undefined;
+  }
+
+  async function saveNow(): Promise<boolean> {
+    clearTimeout(timer);
+    saveDeadlineMs = null;
+    try {
+      await lock.runExclusive(writeChanges);
+      // Waits for the `reloadRows` that the write has queued.
+      await lock.waitForUnlock();
+      return true;
+    } catch (saveError) {
+      if (getFailureCode(saveError) === 'unexpected') {
+        platform.crashReporter.recordError(saveError);
+      }
+      state.setState({ saveError });
+      startTimer(RETRY_DELAY_MS);
+      return false;
+    }
+  }
+
+  function saveAndSync(): void {
+    void saveNow().then(syncScheduler.requestSync);
+  }
+
+  return {
+    saveNow,
+    scheduleSave() {
+      saveDeadlineMs ??= Date.now() + MAX_WAIT_MS;
+      startTimer(Math.min(DEBOUNCE_MS, Math.max(0, saveDeadlineMs - Date.now())));
+    },
+    start() {
+      isStarted = true;
+      const queueReload = () => {
+        lock.runExclusive(reloadRows).catch(platform.crashReporter.recordError);
+      };
+      const unsubscribeFromStore = store.subscribe(queueReload);
+      const unsubscribeFromLifecycle = platform.lifecycle.subscribe(saveAndSync);
+      queueReload();
+      return () => {
+        isStarted = false;
+        unsubscribeFromStore();
+        unsubscribeFromLifecycle();
+        saveAndSync();
+      };
+    },
+  };
+}
