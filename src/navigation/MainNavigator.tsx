@@ -10,6 +10,10 @@ import { FirmDetailsScreen } from '../screens/FirmDetailsScreen';
 import { NoteEditorScreen } from '../screens/NoteEditorScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
 import { SecurityScreen } from '../screens/SecurityScreen';
+import { ReportChangesScreen } from '../screens/ReportChangesScreen';
+import { ReportConflictScreen } from '../screens/ReportConflictScreen';
+import { ReportEditorScreen } from '../screens/ReportEditorScreen';
+import { ReportViewScreen } from '../screens/ReportViewScreen';
 import { SyncQueueScreen } from '../screens/SyncQueueScreen';
 import { TeamScreen } from '../screens/TeamScreen';
 import type { MainStackParams } from '../types/navigation';
@@ -30,12 +34,16 @@ export function MainNavigator() {
         component={CaseDetailScreen}
         getId={({ params }) => params.caseId}
       />
+      <Stack.Screen name="ReportView" component={ReportViewScreen} />
+      <Stack.Screen name="ReportChanges" component={ReportChangesScreen} />
+      <Stack.Screen name="ReportConflict" component={ReportConflictScreen} />
       <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
       <Stack.Screen name="Security" component={SecurityScreen} />
       <Stack.Screen name="DeletionRequest" component={DeletionRequestScreen} />
       {isAdmin && <Stack.Screen name="Team" component={TeamScreen} />}
       <Stack.Group screenOptions={taskOptions}>
         <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+        <Stack.Screen name="ReportEditor" component={ReportEditorScreen} />
         <Stack.Screen name="CaseForm" component={CaseFormScreen} />
         <Stack.Screen
           name="Camera"

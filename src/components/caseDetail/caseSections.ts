@@ -3,6 +3,7 @@ import { historySection } from '../history/historySection';
 import { documentsSection } from '../media/documents/documentsSection';
 import { photosSection } from '../media/photos/photosSection';
 import { notesSection } from '../notes/notesSection';
+import { reportsSection } from '../reports/reportsSection';
 import type { CaseSection } from './caseSection';
 
 /** The tabs, in the order in which they are displayed. */
@@ -18,5 +19,6 @@ export const CASE_SECTIONS: Partial<Record<CaseSectionName, CaseSection>> = {
   photos: photosSection,
   documents: documentsSection,
   notes: notesSection,
+  reports: reportsSection,
   history: historySection,
 };
