@@ -31,7 +31,7 @@ export function CaseDetailScreen({ navigation, route }: MainScreenProps<'CaseDet
     return <CaseUnavailable />;
   }
 
-  const contents = { caseRow, rows, queueStates, noteDraft };
+  const contents = { caseRow, rows, queueStates, noteDraft, history };
   const isEditable = caseRow.status !== 'archived';
   const Actions = CASE_SECTIONS[sectionName]?.Actions;
   return (
