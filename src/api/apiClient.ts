@@ -6,8 +6,17 @@ import { refreshTokens } from './authApi';
 import { createStatusError, NetworkError } from './errors';
 import { createHttpClient, REQUEST_TIMEOUT_MS, type HttpClient } from './httpClient';
 
-const SESSION_END_CODES = ['unauthenticated', 'device_revoked', 'member_deactivated'] as const;
+const SESSION_END_CODES = [
+  'unauthenticated',
+  'device_revoked',
+  'member_deactivated',
+  'account_deleted',
+] as const;
 export type SessionEndCode = (typeof SESSION_END_CODES)[number];
+
+export function findSessionEndCode(error: unknown): SessionEndCode | undefined {
+  return SESSION_END_CODES.find(code => hasErrorCode(error, code));
+}
 
 export interface FileDownload {
   /** Relative to the server's URL. */
@@ -72,7 +81,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     try {
       return await callWithRefresh(call);
     } catch (error) {
-      const sessionEndCode = SESSION_END_CODES.find(code => hasErrorCode(error, code));
+      const sessionEndCode = findSessionEndCode(error);
       if (sessionEndCode) {
         options.onSessionEnded(sessionEndCode);
       }

@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
 import { FirmSetupScreen } from '../screens/FirmSetupScreen';
+import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignUpScreen } from '../screens/SignUpScreen';
 import type { AuthStackParams, FirmIntent } from '../types/navigation';
@@ -23,6 +24,7 @@ export function AuthNavigator({ isFirmRequired }: { isFirmRequired: boolean }) {
         component={SignUpScreen}
         listeners={({ route }) => ({ focus: () => setIntent(route.params.intent) })}
       />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
     </Stack.Navigator>
   );
 }

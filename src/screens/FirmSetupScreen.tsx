@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DeletionDialog } from '../components/account/DeletionDialog';
 import { CreateFirmForm } from '../components/auth/CreateFirmForm';
 import { JoinFirmForm } from '../components/auth/JoinFirmForm';
 import { AppText, Button, FormScreen } from '../components/common';
@@ -16,7 +18,9 @@ interface FirmSetupScreenProps {
 /** Shown to a signed-in user who belongs to no firm yet. */
 export function FirmSetupScreen({ intent, onChangeIntent }: FirmSetupScreenProps) {
   const { t } = useTranslation('auth');
-  const signOut = useAction(useRuntime().sessionManager.signOut);
+  const { sessionManager } = useRuntime();
+  const signOut = useAction(sessionManager.signOut);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const otherIntent = intent === 'create' ? 'join' : 'create';
   const header = (
     <View style={styles.header}>
@@ -35,6 +39,19 @@ export function FirmSetupScreen({ intent, onChangeIntent }: FirmSetupScreenProps
         label={t(`switchIntent.${otherIntent}`)}
         onPress={() => onChangeIntent(otherIntent)}
       />
+      <Button
+        variant="dangerText"
+        size="small"
+        label={t('deleteAccount')}
+        onPress={() => setIsConfirmingDeletion(true)}
+        style={styles.deleteAccount}
+      />
+      {isConfirmingDeletion && (
+        <DeletionDialog
+          onSubmit={sessionManager.deleteAccount}
+          onClose={() => setIsConfirmingDeletion(false)}
+        />
+      )}
     </FormScreen>
   );
 }
@@ -47,4 +64,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
+  deleteAccount: { alignSelf: 'center', marginTop: 'auto' },
 });

@@ -6,6 +6,7 @@ import { ServerLink } from '../components/auth/ServerLink';
 import { SignInForm } from '../components/auth/SignInForm';
 import { AppText, BrandMark, Button, ButtonRow, FormScreen, Sheet } from '../components/common';
 import { SPACING } from '../constants/theme';
+import { useExpiredSessionCheck } from '../hooks/useExpiredSessionCheck';
 import { usePreference } from '../hooks/usePreference';
 import type { AuthScreenProps } from '../types/navigation';
 
@@ -13,6 +14,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
   const { t } = useTranslation(['auth', 'common']);
   const serverUrl = usePreference('serverUrl');
   const [isServerSheetOpen, setIsServerSheetOpen] = useState(false);
+  useExpiredSessionCheck();
 
   return (
     <FormScreen>
@@ -30,7 +32,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
         <ServerForm submitLabel={t('common:actions.continue')} />
       ) : (
         <>
-          <SignInForm />
+          <SignInForm onForgotPassword={email => navigation.navigate('ResetPassword', { email })} />
           <View style={styles.signUp}>
             <AppText variant="secondary" tone="muted" align="center">
               {t('newUser')}

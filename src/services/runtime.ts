@@ -28,6 +28,8 @@ export function createRuntime(platform: Platform): Runtime {
       const sessionState = sessionManager.state.getState();
       if (sessionState.status === 'ready') {
         await sessionState.session.runBackgroundTasks();
+      } else if (sessionState.status === 'signed_out') {
+        await sessionManager.checkExpiredSession();
       }
     },
   };

@@ -108,4 +108,14 @@ describeContract(context => {
 
     expect(await pushMutations(officer, mutations)).toMatchObject([{ outcome: 'applied' }]);
   });
+
+  it("lists the members' e-mail addresses for an admin", async () => {
+    const { admin } = context;
+
+    const { body } = await admin.get('/members');
+
+    expect(body.members).toEqual([
+      { id: admin.member.id, email: admin.email, lastSyncedAt: null, deletionDeadlineAt: null },
+    ]);
+  });
 });

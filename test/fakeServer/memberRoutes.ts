@@ -37,6 +37,19 @@ function changeRole(fakeFirm: FakeFirm, member: Member, role: Role, changedAt: s
 export function createMemberRoutes(state: FakeState): Router {
   const router = Router();
 
+  // The fake records neither sync times nor deletion requests.
+  router.get('/members', (request, response) => {
+    const { fakeFirm, actor } = requireMembership(state, request);
+    assertAdmin(actor);
+    const members = fakeFirm.members.map(({ id, userId }) => ({
+      id,
+      email: state.users.find(user => user.id === userId)?.email,
+      lastSyncedAt: null,
+      deletionDeadlineAt: null,
+    }));
+    response.json({ members });
+  });
+
   router.patch('/members/:id', (request, response) => {
     const { fakeFirm, actor } = requireMembership(state, request);
     assertAdmin(actor);

@@ -2,19 +2,21 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { loginSchema } from '@jurat/domain/api/account';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { SPACING } from '../../constants/theme';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useAction } from '../../hooks/useAction';
 import { Banner, Button, FormTextField } from '../common';
 import { CURRENT_PASSWORD_INPUT_PROPS, EMAIL_INPUT_PROPS } from './inputProps';
 
-export function SignInForm() {
+export function SignInForm({ onForgotPassword }: { onForgotPassword: (email: string) => void }) {
   const { t } = useTranslation(['auth', 'errors']);
   const { sessionManager } = useRuntime();
   const forcedSignOut = useStore(sessionManager.state, state =>
     state.status === 'signed_out' ? state.forcedSignOut : null,
   );
-  const { control, formState, handleSubmit, setError, setFocus } = useForm({
+  const { control, formState, getValues, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(loginSchema),
     defaultValues: { email: forcedSignOut?.email ?? '', password: '' },
   });
@@ -30,7 +32,9 @@ export function SignInForm() {
         <Banner
           colorVariant="amber"
           title={t(`errors:${forcedSignOut.code}`)}
-          message={t('unsentWorkKept')}
+          message={t(
+            forcedSignOut.code === 'account_deleted' ? 'accountDeleted' : 'unsentWorkKept',
+          )}
         />
       )}
       <FormTextField
@@ -47,8 +51,20 @@ export function SignInForm() {
         onSubmitEditing={submitForm}
         {...CURRENT_PASSWORD_INPUT_PROPS}
       />
+      <Button
+        variant="text"
+        size="small"
+        label={t('resetPassword.link')}
+        onPress={() => onForgotPassword(getValues('email'))}
+        style={styles.forgotPassword}
+      />
       {failureMessage && <Banner colorVariant="red" message={failureMessage} />}
       <Button label={t('signIn')} loading={signIn.isPending} onPress={submitForm} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The link's touch target already includes most of the form's gap.
+  forgotPassword: { alignSelf: 'flex-end', marginVertical: -SPACING.md },
+});

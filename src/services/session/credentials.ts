@@ -11,6 +11,8 @@ export interface Credentials {
   memberId: string | null;
   /** `null` after a forced sign-out, which keeps the rest to identify the closed store. */
   tokens: Tokens | null;
+  /** Kept while a closed store holds synced data, to ask whether the device has been revoked. */
+  expiredAccessToken?: string;
 }
 
 export async function loadCredentials(secureStorage: SecureStorage): Promise<Credentials | null> {

@@ -4,15 +4,16 @@ import type {
   JoinFirmRequest,
   LoginRequest,
   Membership,
+  ResetPasswordRequest,
   SignUpRequest,
   Tokens,
 } from '@jurat/domain/api/account';
 import { hasErrorCode } from '@jurat/domain/errors';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { fetchAccount } from '../../api/accountApi';
+import { fetchAccount, requestDeletion } from '../../api/accountApi';
 import type { ApiClient, SessionEndCode } from '../../api/apiClient';
-import { logIn, logOut, signUp } from '../../api/authApi';
+import { logIn, logOut, resetPassword, signUp } from '../../api/authApi';
 import { createFirm, joinFirm } from '../../api/firmsApi';
 import { createHttpClient, type HttpClient } from '../../api/httpClient';
 import { passesQuickCheck } from '../../database/salvage';
@@ -20,7 +21,13 @@ import type { Platform } from '../../platform';
 import { rebuildLocalStore, releaseLocalStore, type StoreRepair } from '../localStore';
 import type { Preferences } from '../preferences';
 import { clearTemporaryDirectory } from '../temporaryDirectory';
-import { deleteCredentials, loadCredentials, type Credentials } from './credentials';
+import {
+  deleteCredentials,
+  loadCredentials,
+  saveCredentials,
+  type Credentials,
+} from './credentials';
+import { endExpiredSession, fetchSessionEndCode } from './expiredSession';
 import { createServerConnection, type ServerConnection } from './serverConnection';
 import { openSession } from './session';
 import type { SessionState } from './sessionState';
@@ -32,12 +39,18 @@ export interface SessionManager {
   start(): Promise<void>;
   signIn(request: LoginRequest): Promise<void>;
   signUp(request: SignUpRequest): Promise<void>;
+  /** Sets a new password with a reset code, and signs in. */
+  resetPassword(request: ResetPasswordRequest): Promise<void>;
   createFirm(request: CreateFirmRequest): Promise<void>;
   joinFirm(request: JoinFirmRequest): Promise<void>;
   /** Rebuilds a store that cannot be opened or is corrupt. Resolves `null` for an intact one. */
   replaceDamagedStore(): Promise<StoreRepair | null>;
   /** Deletes the store only if it holds no unsynced work. */
   signOut(): Promise<void>;
+  /** For a user who has no firm, whom the server deletes at once. */
+  deleteAccount(password: string): Promise<void>;
+  /** Deletes the synced data of an expired session whose access has ended since. Never rejects. */
+  checkExpiredSession(): Promise<void>;
 }
 
 export function createSessionManager(platform: Platform, preferences: Preferences): SessionManager {
@@ -115,14 +128,38 @@ export function createSessionManager(platform: Platform, preferences: Preference
     if (endedConnection !== connection) {
       return;
     }
-    const credentials = endedConnection.getCredentials();
-    await leaveSession({ status: 'signed_out', forcedSignOut: { code, email: credentials.email } });
+    endedConnection.close();
+    await endSession(endedConnection.getCredentials(), code);
+  }
+
+  async function endSession(credentials: Credentials, code: SessionEndCode): Promise<void> {
+    const isExpired = code === 'unauthenticated';
+    const email = code === 'account_deleted' ? '' : credentials.email;
+    await leaveSession({ status: 'signed_out', forcedSignOut: { code, email } });
     // The tokens go last: if the app is killed before that, the next contact repeats the deletion.
-    if (code !== 'unauthenticated') {
+    if (!isExpired) {
       await releaseStore(credentials, { deletesSyncedData: true });
     }
-    await endedConnection.updateCredentials({ tokens: null });
-    endedConnection.close();
+    if (code === 'account_deleted') {
+      await deleteCredentials(secureStorage);
+    } else {
+      const expiredAccessToken = isExpired ? credentials.tokens?.accessToken : undefined;
+      await saveCredentials(secureStorage, { ...credentials, tokens: null, expiredAccessToken });
+    }
+  }
+
+  async function checkExpiredSession(): Promise<void> {
+    const credentials = await loadCredentials(secureStorage);
+    if (!credentials?.expiredAccessToken) {
+      return;
+    }
+    // Sent outside the lock, so that a slow server does not delay a sign-in.
+    const code = await fetchSessionEndCode(network, credentials);
+    await transitionLock.runExclusive(async () => {
+      if (code && code !== 'unauthenticated' && !connection) {
+        await endSession(credentials, code);
+      }
+    });
   }
 
   async function restoreSession(): Promise<void> {
@@ -165,6 +202,8 @@ export function createSessionManager(platform: Platform, preferences: Preference
       throw new Error('Preference serverUrl is not set');
     }
     const { email } = request;
+    const previous = await loadCredentials(secureStorage);
+    const isSameAccount = previous?.serverUrl === serverUrl && previous.email === email;
     try {
       const client = createHttpClient(network, serverUrl);
       const tokens = await requestTokens(client, { ...request, deviceName: deviceInfo.deviceName });
@@ -174,12 +213,13 @@ export function createSessionManager(platform: Platform, preferences: Preference
       await enterAccount(account);
     } catch (error) {
       // A member deactivated after a forced sign-out still has a closed store on this phone.
-      const previous =
-        hasErrorCode(error, 'member_deactivated') && (await loadCredentials(secureStorage));
-      if (previous && previous.serverUrl === serverUrl && previous.email === email) {
+      if (isSameAccount && hasErrorCode(error, 'member_deactivated')) {
         await releaseStore(previous, { deletesSyncedData: true });
       }
       throw error;
+    }
+    if (isSameAccount && previous.expiredAccessToken) {
+      await endExpiredSession(network, previous);
     }
   }
 
@@ -227,16 +267,25 @@ export function createSessionManager(platform: Platform, preferences: Preference
     await logOut(endedConnection.api).catch(() => undefined);
   }
 
+  async function deleteAccount(password: string): Promise<void> {
+    await requestDeletion(getConnection().api, password);
+    await forceSignOut(getConnection(), 'account_deleted');
+  }
+
   return {
     state,
     start: () => transitionLock.runExclusive(start),
     signIn: request => transitionLock.runExclusive(() => authenticateUser(logIn, request)),
     signUp: request => transitionLock.runExclusive(() => authenticateUser(signUp, request)),
+    resetPassword: request =>
+      transitionLock.runExclusive(() => authenticateUser(resetPassword, request)),
     createFirm: request =>
       transitionLock.runExclusive(() => enterFirm(api => createFirm(api, request))),
     joinFirm: request =>
       transitionLock.runExclusive(() => enterFirm(api => joinFirm(api, request))),
     replaceDamagedStore: () => transitionLock.runExclusive(replaceDamagedStore),
     signOut: () => transitionLock.runExclusive(signOut),
+    deleteAccount: password => transitionLock.runExclusive(() => deleteAccount(password)),
+    checkExpiredSession: () => checkExpiredSession().catch(crashReporter.recordError),
   };
 }
