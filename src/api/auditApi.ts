@@ -1,4 +1,4 @@
-import type { AuditPage, RecordExportRequest } from '@jurat/domain/api/audit';
+import type { AuditPage, AuditQuery, RecordExportRequest } from '@jurat/domain/api/audit';
 import type { ApiClient } from './apiClient';
 
 export async function postExport(api: ApiClient, data: RecordExportRequest): Promise<void> {
@@ -8,7 +8,7 @@ export async function postExport(api: ApiClient, data: RecordExportRequest): Pro
 /** Without `caseId` it returns the whole firm's events, and without `cursor` the newest ones. */
 export function fetchAuditPage(
   api: ApiClient,
-  params: { caseId?: string; cursor?: string },
+  params: Omit<AuditQuery, 'cursor'> & { cursor?: string },
 ): Promise<AuditPage> {
   return api.sendRequest({ method: 'GET', url: '/audit', params });
 }

@@ -17,6 +17,15 @@ export async function findTextDraft<Content>(
   return row ? JSON.parse(row.contentJson) : null;
 }
 
+export async function listTextDrafts(
+  database: SqlExecutor,
+): Promise<(TextDraftKey & { content: unknown })[]> {
+  const rows = await database.execute<TextDraftKey & { content: string }>(
+    'SELECT case_id AS caseId, kind, content_json AS content FROM text_drafts',
+  );
+  return rows.map(row => ({ ...row, content: JSON.parse(row.content) }));
+}
+
 export async function upsertTextDraft(
   database: SqlExecutor,
   { caseId, kind }: TextDraftKey,

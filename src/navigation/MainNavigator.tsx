@@ -1,6 +1,8 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { useFirmContext } from '../context/SessionContext';
 import { AccountScreen } from '../screens/AccountScreen';
+import { AuditTrailScreen } from '../screens/AuditTrailScreen';
+import { BackupScreen } from '../screens/BackupScreen';
 import { CameraScreen } from '../screens/CameraScreen';
 import { CaseDetailScreen } from '../screens/CaseDetailScreen';
 import { CaseFormScreen } from '../screens/CaseFormScreen';
@@ -10,6 +12,7 @@ import { FirmDetailsScreen } from '../screens/FirmDetailsScreen';
 import { NoteEditorScreen } from '../screens/NoteEditorScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
 import { SecurityScreen } from '../screens/SecurityScreen';
+import { RecoverScreen } from '../screens/RecoverScreen';
 import { ReportChangesScreen } from '../screens/ReportChangesScreen';
 import { ReportConflictScreen } from '../screens/ReportConflictScreen';
 import { ReportEditorScreen } from '../screens/ReportEditorScreen';
@@ -40,6 +43,9 @@ export function MainNavigator() {
       <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
       <Stack.Screen name="Security" component={SecurityScreen} />
       <Stack.Screen name="DeletionRequest" component={DeletionRequestScreen} />
+      <Stack.Screen name="Backup" component={BackupScreen} />
+      <Stack.Screen name="Recover" component={RecoverScreen} />
+      {isAdmin && <Stack.Screen name="AuditTrail" component={AuditTrailScreen} />}
       {isAdmin && <Stack.Screen name="Team" component={TeamScreen} />}
       <Stack.Group screenOptions={taskOptions}>
         <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />

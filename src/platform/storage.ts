@@ -44,5 +44,6 @@ export interface ZipArchiver {
     sourceDirectory: string,
     zipPath: string,
     onProgress: (fraction: number) => void,
+    signal?: AbortSignal,
   ): Promise<void>;
 }

@@ -10,7 +10,7 @@ import { TeamRow } from '../components/team/TeamRow';
 import { useFirmContext } from '../context/SessionContext';
 
 export function SettingsScreen() {
-  const { t } = useTranslation(['settings', 'account', 'team']);
+  const { t } = useTranslation(['settings', 'auditTrail', 'backup', 'recovery', 'account', 'team']);
   const navigation = useNavigation();
   const isAdmin = useFirmContext().actor.role === 'admin';
   return (
@@ -36,6 +36,28 @@ export function SettingsScreen() {
       </ListGroup>
       <SectionLabel label={t('yourData')} />
       <ListGroup>
+        <ListRow
+          icon="folder-zip-outline"
+          colorVariant="blue"
+          title={t('backup:title')}
+          subtitle={t('backup:summary')}
+          onPress={() => navigation.navigate('Backup')}
+        />
+        <ListRow
+          icon="backup-restore"
+          colorVariant="green"
+          title={t('recovery:title')}
+          subtitle={t('recovery:summary')}
+          onPress={() => navigation.navigate('Recover')}
+        />
+        {isAdmin && (
+          <ListRow
+            icon="clipboard-text-clock-outline"
+            title={t('auditTrail:title')}
+            subtitle={t('auditTrail:summary')}
+            onPress={() => navigation.navigate('AuditTrail')}
+          />
+        )}
         <ListRow
           icon="account-remove-outline"
           colorVariant="red"

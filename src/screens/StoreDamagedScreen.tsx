@@ -5,8 +5,7 @@ import { useAction } from '../hooks/useAction';
 
 export function StoreDamagedScreen() {
   const { t } = useTranslation('auth');
-  const { sessionManager } = useRuntime();
-  const recover = useAction(sessionManager.replaceDamagedStore);
+  const { recovery, sessionManager } = useRuntime();
   const signOut = useAction(sessionManager.signOut);
   return (
     <ScrollScreen>
@@ -18,8 +17,7 @@ export function StoreDamagedScreen() {
         action={{
           label: t('storeDamaged.recover'),
           icon: 'backup-restore',
-          loading: recover.isPending,
-          onPress: () => recover.mutate(),
+          onPress: recovery.runRecovery,
         }}
         secondaryAction={{ label: t('signOut'), onPress: () => signOut.mutate() }}
       />

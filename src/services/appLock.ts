@@ -6,6 +6,9 @@ import type { AuthenticationPrompt } from '../platform/system';
 import type { Preferences } from './preferences';
 import { hasLocalStore, type SessionState } from './session/sessionState';
 
+/** React Native provides this global, but its typings omit it. */
+declare const performance: { now(): number };
+
 export const GRACE_PERIOD_MINUTES = 3;
 /** Network time corrections move the wall clock by less than this. */
 const CLOCK_TOLERANCE_MS = 2000;

@@ -1,10 +1,13 @@
 export { account } from './account';
 export { assistant } from './assistant';
+export { auditTrail } from './auditTrail';
 export { auth } from './auth';
+export { backup } from './backup';
 export { camera } from './camera';
 export { caseDetail } from './caseDetail';
 export { cases } from './cases';
 export { common } from './common';
+export { dateRange } from './dateRange';
 export { errors } from './errors';
 export { formats } from './formats';
 export { history } from './history';

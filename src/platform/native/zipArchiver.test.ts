@@ -20,7 +20,17 @@ beforeEach(() => {
 it('archives the directory as one source, which preserves subdirectories', async () => {
   await zipDirectory();
 
-  expect(zip).toHaveBeenCalledWith('/cache/backup', '/cache/backup.zip', BEST_SPEED);
+  expect(zip).toHaveBeenCalledWith('/cache/backup', '/cache/backup.zip', {
+    compressionLevel: BEST_SPEED,
+  });
+});
+
+it('passes the abort signal to the library', async () => {
+  const { signal } = new AbortController();
+
+  await zipArchiver.zipDirectory('/cache/backup', '/cache/backup.zip', onProgress, signal);
+
+  expect(zip.mock.lastCall[2].signal).toBe(signal);
 });
 
 it('reports progress while archiving', async () => {

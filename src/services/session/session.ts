@@ -6,6 +6,7 @@ import { upsertMembers } from '../../database/members';
 import type { Platform } from '../../platform';
 import type { SqlExecutor } from '../../platform/sqlite';
 import type { Unsubscribe } from '../../platform/subscription';
+import { createBackupExporter, type BackupExporter } from '../backup/backupExporter';
 import { createExportAudit, type ExportAudit } from '../exportAudit';
 import { loadTeam, openLocalStore, type LocalStore, type StoreOwner } from '../localStore';
 import { openMediaServices, type MediaServices } from '../media/mediaServices';
@@ -37,6 +38,7 @@ export interface Session extends MediaServices {
   syncEngine: SyncEngine;
   syncScheduler: SyncScheduler;
   exportAudit: ExportAudit;
+  backupExporter: BackupExporter;
   /** Starts the work that runs unprompted while the app is open. */
   startAutomaticTasks(): Unsubscribe;
   /** Sends what is queued, once; for the OS's background task. */
@@ -84,6 +86,8 @@ async function createSession(
     syncEngine,
     requestSync: syncScheduler.requestSync,
   });
+  const { mediaFiles } = media.services;
+  const backupExporter = createBackupExporter({ platform, store, mediaFiles, exportAudit });
 
   return {
     account,
@@ -95,6 +99,7 @@ async function createSession(
     syncEngine,
     syncScheduler,
     exportAudit,
+    backupExporter,
     ...media.services,
     startAutomaticTasks() {
       const stopFunctions = [media.start(), exportAudit.start(), syncScheduler.start()];
@@ -106,7 +111,12 @@ async function createSession(
       await media.runBackgroundTasks();
     },
     async close() {
-      const stopped = Promise.all([syncEngine.stop(), media.stop(), exportAudit.stop()]);
+      const stopped = Promise.all([
+        syncEngine.stop(),
+        media.stop(),
+        exportAudit.stop(),
+        backupExporter.cancelExport(),
+      ]);
       api.abortRequests();
       await stopped;
       await store.database.close();

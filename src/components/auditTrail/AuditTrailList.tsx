@@ -1,0 +1,63 @@
+import type { AuditEvent } from '@jurat/domain/model/audit';
+import { findById } from '@jurat/domain/model/rowSet';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopify/flash-list';
+import { isSameDay } from 'date-fns/isSameDay';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import { listCases } from '../../database/cases';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { convertAuditEvent } from '../../services/history/historyEvents';
+import { DayHeading } from '../history/DayHeading';
+import { HistoryRow } from '../history/HistoryRow';
+
+interface AuditTrailListProps extends Pick<
+  FlashListProps<AuditEvent>,
+  'ListFooterComponent' | 'onEndReached' | 'onRefresh' | 'refreshing'
+> {
+  events: AuditEvent[];
+}
+
+export function AuditTrailList({ events, ...listProps }: AuditTrailListProps) {
+  const navigation = useNavigation();
+  const caseIds = [...new Set(events.flatMap(event => event.caseId ?? []))];
+  const cases = useLocalQuery(['auditTrailCases', caseIds], database =>
+    listCases(database, caseIds),
+  );
+
+  function renderEvent({ item: event, index }: ListRenderItemInfo<AuditEvent>) {
+    const isOnSameDay = (other?: AuditEvent) =>
+      other !== undefined && isSameDay(event.at, other.at);
+    const caseRow = findById(cases ?? [], event.caseId);
+    const link = caseRow && {
+      label: [caseRow.reference, caseRow.title].filter(Boolean).join(' · '),
+      onPress: () => navigation.navigate('CaseDetail', { caseId: caseRow.id, section: 'history' }),
+    };
+    return (
+      <View style={styles.item}>
+        {!isOnSameDay(events[index - 1]) && <DayHeading timestamp={event.at} />}
+        <HistoryRow
+          event={convertAuditEvent(event)}
+          hasConnector={isOnSameDay(events[index + 1])}
+          link={link}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      {...listProps}
+      data={events}
+      keyExtractor={event => String(event.eventIndex)}
+      renderItem={renderEvent}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACING.lg, paddingTop: SPACING.xs },
+  item: { gap: SPACING.md, paddingBottom: SPACING.md },
+});

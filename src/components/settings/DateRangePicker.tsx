@@ -1,0 +1,87 @@
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { endOfYear } from 'date-fns/endOfYear';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfYear } from 'date-fns/startOfYear';
+import { subMonths } from 'date-fns/subMonths';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useToday } from '../../hooks/useToday';
+import { UNBOUNDED_DATE_RANGE, type DateRange } from '../../types/dateRange';
+import { Columns, DateSheet, FilterPill, PillRow, SelectField } from '../common';
+
+const BOUNDS = ['fromDate', 'toDate'] as const;
+
+interface DateRangePickerProps {
+  value: DateRange;
+  onChange: (value: DateRange) => void;
+}
+
+function createRange(start: Date, end: Date): DateRange {
+  return {
+    fromDate: formatISO(start, { representation: 'date' }),
+    toDate: formatISO(end, { representation: 'date' }),
+  };
+}
+
+function listPresets(today: Date) {
+  const lastMonth = subMonths(today, 1);
+  return [
+    { name: 'anyTime', range: UNBOUNDED_DATE_RANGE },
+    { name: 'thisMonth', range: createRange(startOfMonth(today), endOfMonth(today)) },
+    { name: 'lastMonth', range: createRange(startOfMonth(lastMonth), endOfMonth(lastMonth)) },
+    { name: 'thisYear', range: createRange(startOfYear(today), endOfYear(today)) },
+  ] as const;
+}
+
+/** Moves the other bound too if the range would otherwise end before it starts. */
+function replaceBound(range: DateRange, bound: keyof DateRange, date: string): DateRange {
+  const { fromDate, toDate }: DateRange = { ...range, [bound]: date };
+  const isReversed = fromDate !== null && toDate !== null && fromDate > toDate;
+  return isReversed ? { fromDate: date, toDate: date } : { fromDate, toDate };
+}
+
+export function DateRangePicker({ value, onChange }: DateRangePickerProps) {
+  const { t } = useTranslation('dateRange');
+  const { formatPattern } = useFormatters();
+  const today = useToday();
+  const [editedBound, setEditedBound] = useState<keyof DateRange | null>(null);
+  return (
+    <>
+      <PillRow>
+        {listPresets(parseISO(today)).map(({ name, range }) => (
+          <FilterPill
+            key={name}
+            role="radio"
+            label={t(`preset.${name}`)}
+            selected={range.fromDate === value.fromDate && range.toDate === value.toDate}
+            onPress={() => onChange(range)}
+          />
+        ))}
+      </PillRow>
+      <Columns>
+        {BOUNDS.map(bound => (
+          <SelectField
+            key={bound}
+            label={t(bound)}
+            icon="calendar-outline"
+            value={value[bound] && formatPattern(value[bound], 'PP')}
+            placeholder={t('anyDate')}
+            onPress={() => setEditedBound(bound)}
+          />
+        ))}
+      </Columns>
+      {editedBound && (
+        <DateSheet
+          visible
+          title={t(editedBound)}
+          value={value[editedBound]}
+          onSelect={date => onChange(replaceBound(value, editedBound, date))}
+          onClose={() => setEditedBound(null)}
+        />
+      )}
+    </>
+  );
+}
