@@ -33,7 +33,7 @@ export function CaseDetailScreen({ navigation, route }: MainScreenProps<'CaseDet
 
   const contents = { caseRow, rows, queueStates, noteDraft, history };
   const isEditable = caseRow.status !== 'archived';
-  const Actions = CASE_SECTIONS[sectionName]?.Actions;
+  const { Actions } = CASE_SECTIONS[sectionName];
   return (
     <Screen
       header={
@@ -44,8 +44,7 @@ export function CaseDetailScreen({ navigation, route }: MainScreenProps<'CaseDet
         />
       }
       footer={
-        isEditable &&
-        Actions && (
+        isEditable && (
           <BottomBar>
             <Actions {...contents} />
           </BottomBar>

@@ -23,15 +23,15 @@ import type { NoteDraft } from '../services/noteDrafts';
 import type { MainScreenProps } from '../types/navigation';
 
 interface NoteEditorProps extends MainScreenProps<'NoteEditor'> {
-  initialDraft: NoteDraft | null;
+  storedDraft: NoteDraft | null;
 }
 
-function NoteEditor({ navigation, route, initialDraft }: NoteEditorProps) {
+function NoteEditor({ navigation, route, storedDraft }: NoteEditorProps) {
   const { t } = useTranslation('notes');
   const { caseId } = route.params;
   const cases = useCaseRows(caseId)?.cases;
   const isCaseRemoved = cases?.length === 0;
-  const form = useNoteForm(caseId, initialDraft, () => {
+  const form = useNoteForm(caseId, storedDraft, () => {
     showToast({ type: 'success', message: t('editor.saved') });
     navigation.popTo('CaseDetail', { caseId, section: 'notes' });
   });
@@ -63,7 +63,7 @@ function NoteEditor({ navigation, route, initialDraft }: NoteEditorProps) {
         name="text"
         label={t('editor.label')}
         placeholder={t('editor.placeholder')}
-        hint={t('editor.hint')}
+        hint={t(storedDraft && !form.draftError ? 'editor.draftHint' : 'editor.hint')}
         characterLimit={MAX_LONG_TEXT_LENGTH}
         multiline
         autoFocus
@@ -98,9 +98,9 @@ export function NoteEditorScreen({ navigation, route }: MainScreenProps<'NoteEdi
       </ScrollScreen>
     );
   }
-  return <NoteEditor navigation={navigation} route={route} initialDraft={draft} />;
+  return <NoteEditor navigation={navigation} route={route} storedDraft={draft} />;
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 200 },
+  input: { minHeight: 224, maxHeight: 320 },
 });

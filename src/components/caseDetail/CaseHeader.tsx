@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { AppText } from '../common';
 import { SyncBadge } from '../sync/SyncBadge';
 import { CaseBanners } from './CaseBanners';
@@ -49,10 +49,11 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.sm,
-    minHeight: 24,
-    marginTop: SPACING.xs,
+    // Two lines of text, so that the screen does not shift when the badge widens.
+    minHeight: 2 * TYPOGRAPHY.secondary.lineHeight,
+    marginBottom: -SPACING.sm,
   },
-  summary: { flexGrow: 1, flexShrink: 1 },
+  summary: { flexGrow: 1, flexBasis: 170 },
   // The badge's touch target is taller than its line.
   badge: { maxWidth: '100%', marginVertical: -10 },
 });

@@ -42,7 +42,7 @@ export function CaseSectionList({ contents, sectionName, onSelectSection }: Case
   const items: CaseSectionItem[] = [
     { key: 'caseHeader', itemType: 'caseHeader', element: header },
     { key: 'sectionTabs', itemType: 'sectionTabs', element: tabs },
-    ...(CASE_SECTIONS[sectionName]?.buildItems(contents) ?? []),
+    ...CASE_SECTIONS[sectionName].buildItems(contents),
   ];
 
   function renderItem({ item, index, target }: ListRenderItemInfo<CaseSectionItem>) {

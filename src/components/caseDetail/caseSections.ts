@@ -15,7 +15,7 @@ export const CASE_SECTION_NAMES: CaseSectionName[] = [
   'history',
 ];
 
-export const CASE_SECTIONS: Partial<Record<CaseSectionName, CaseSection>> = {
+export const CASE_SECTIONS: Record<CaseSectionName, CaseSection> = {
   photos: photosSection,
   documents: documentsSection,
   notes: notesSection,

@@ -3,7 +3,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import type { HistoryEvent } from '../../services/history/historyEvents';
 import type { CaseContents, CaseSection, CaseSectionItem } from '../caseDetail/caseSection';
 import { SkeletonRows } from '../common';
-import { notesSection } from '../notes/notesSection';
+import { AddNoteButton } from '../notes/AddNoteButton';
 import { DayHeading } from './DayHeading';
 import { HistoryNotice } from './HistoryNotice';
 import { HistoryRow } from './HistoryRow';
@@ -45,4 +45,4 @@ function buildItems({ history, rows }: CaseContents): CaseSectionItem[] {
 }
 
 /** Events cannot be written by hand, so the section's action adds a note. */
-export const historySection: CaseSection = { buildItems, Actions: notesSection.Actions };
+export const historySection: CaseSection = { buildItems, Actions: AddNoteButton };

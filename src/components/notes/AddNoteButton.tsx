@@ -1,21 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import type { CaseContents } from '../caseDetail/caseSection';
 import { Button } from '../common';
 
-interface AddNoteButtonProps {
-  caseId: string;
-  variant?: 'primary' | 'tonal';
-}
-
-export function AddNoteButton({ caseId, variant }: AddNoteButtonProps) {
+export function AddNoteButton({ caseRow }: CaseContents) {
   const { t } = useTranslation('notes');
   const navigation = useNavigation();
   return (
     <Button
-      variant={variant}
       icon="note-edit-outline"
       label={t('add')}
-      onPress={() => navigation.navigate('NoteEditor', { caseId })}
+      onPress={() => navigation.navigate('NoteEditor', { caseId: caseRow.id })}
     />
   );
 }

@@ -35,7 +35,4 @@ function buildItems({ caseRow, rows, queueStates, noteDraft }: CaseContents): Ca
   return items;
 }
 
-export const notesSection: CaseSection = {
-  buildItems,
-  Actions: ({ caseRow }) => <AddNoteButton caseId={caseRow.id} />,
-};
+export const notesSection: CaseSection = { buildItems, Actions: AddNoteButton };

@@ -24,7 +24,7 @@ export const caseDetail = {
   assign: 'Assign',
   menu: {
     edit: 'Edit case',
-    editDescription: 'Title, client, address, due date and description',
+    editDescription: 'Title, client, address or due date',
     reassign: 'Reassign',
     assignDescription: 'Choose who handles this case',
     takeOnDescription: 'Assign this case to yourself',

@@ -23,7 +23,8 @@ export const notes = {
     label: 'Note',
     placeholder: 'What did you see, hear or do?',
     hint: 'A saved note cannot be edited.',
-    siteObservationHint: 'You saw or heard this yourself, on site',
+    draftHint: 'Draft kept. Once saved, a note cannot be edited.',
+    siteObservationHint: 'You saw or heard it yourself',
     save: 'Save note',
     saved: 'Note saved',
     accessRemoved:

@@ -27,7 +27,7 @@ export const caseDetail: Translation<typeof en.caseDetail> = {
   assign: 'Attribuer',
   menu: {
     edit: 'Modifier le dossier',
-    editDescription: 'Titre, client, adresse, échéance et description',
+    editDescription: 'Titre, client, adresse ou échéance',
     reassign: 'Réattribuer',
     assignDescription: 'Choisir qui traite ce dossier',
     takeOnDescription: 'Vous attribuer ce dossier',

@@ -29,6 +29,7 @@ export const notes: Translation<typeof en.notes> = {
     label: 'Note',
     placeholder: 'Qu’avez-vous vu, entendu ou fait\u00A0?',
     hint: 'Une note enregistrée n’est plus modifiable.',
+    draftHint: 'Brouillon conservé. Une fois enregistrée, la note n’est plus modifiable.',
     siteObservationHint: 'Vous l’avez vu ou entendu vous-même',
     save: 'Enregistrer la note',
     saved: 'Note enregistrée',

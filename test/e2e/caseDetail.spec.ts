@@ -1,0 +1,69 @@
+import { SAMPLE_CASE_FIELDS } from '../helpers/mutationBuilders';
+import { pushCaseInStatus } from '../helpers/pushCaseInStatus';
+import type { Device } from './support/device';
+import { expect, test } from './support/fixtures';
+
+/** The relaunch syncs at once, instead of at the next interval. */
+async function relaunchAndOpenCase(device: Device) {
+  await device.reload();
+  await device.getByRole('button', { name: SAMPLE_CASE_FIELDS.title }).click();
+}
+
+test('acceptance check 10: an officer has no Close button on a case in review', async ({
+  firmAdmin,
+  openMemberDevice,
+}) => {
+  const officer = await openMemberDevice('officer');
+  const clerk = await openMemberDevice('clerk');
+  await pushCaseInStatus(firmAdmin, 'review', { assigneeId: officer.account.member.id });
+
+  await relaunchAndOpenCase(officer);
+  await relaunchAndOpenCase(clerk);
+
+  await expect(clerk.getByRole('button', { name: 'Close', exact: true })).toBeVisible();
+  await expect(officer.getByRole('img', { name: 'Step 5 of 6' })).toBeVisible();
+  await expect(officer.getByRole('button', { name: 'Close' })).toHaveCount(0);
+});
+
+test('shows the officer the comment with which a clerk sent a case back', async ({
+  firmAdmin,
+  openMemberDevice,
+}) => {
+  const officer = await openMemberDevice('officer');
+  await pushCaseInStatus(firmAdmin, 'review', { assigneeId: officer.account.member.id });
+  const clerk = await openMemberDevice('clerk');
+  await relaunchAndOpenCase(clerk);
+
+  await clerk.getByRole('button', { name: 'Send back' }).click();
+  await clerk.getByRole('textbox', { name: 'Comment' }).fill('Add the meter reading.');
+  const pushResponse = clerk.waitForResponse('**/sync/push');
+  await clerk.getByRole('button', { name: 'Send back' }).click();
+  await pushResponse;
+  await relaunchAndOpenCase(officer);
+
+  await expect(
+    officer.getByText('Sent back by Clara Benoit. Add the meter reading.'),
+  ).toBeVisible();
+  await officer.getByRole('tab', { name: 'History' }).click();
+  await expect(officer.getByText('Clara Benoit sent the case back to drafting')).toBeVisible();
+});
+
+test('keeps a typed note through a relaunch', async ({ firmAdmin, openMemberDevice }) => {
+  const text = 'The tenant refused entry to the cellar.';
+  const device = await openMemberDevice('officer');
+  await pushCaseInStatus(firmAdmin, 'on_site', { assigneeId: device.account.member.id });
+  await relaunchAndOpenCase(device);
+  await device.getByRole('tab', { name: 'Notes' }).click();
+  await device.getByRole('button', { name: 'Add note' }).click();
+  await device.getByRole('textbox', { name: 'Note' }).fill(text);
+  await expect(device.getByText('Draft kept.')).toBeVisible();
+
+  await relaunchAndOpenCase(device);
+  await device.getByRole('tab', { name: 'Notes' }).click();
+  await device.getByRole('button', { name: 'Unsaved note' }).click();
+
+  await expect(device.getByRole('textbox', { name: 'Note' })).toHaveValue(text);
+  await device.getByRole('button', { name: 'Save note' }).click();
+  await expect(device.getByRole('button', { name: 'Note actions' })).toBeVisible();
+  await expect(device.getByRole('button', { name: 'Unsaved note' })).toHaveCount(0);
+});
