@@ -41,18 +41,17 @@ async function readVerifiedPhoto(storage: MediaStorage, firmId: string, photo: S
 
 /** Uses the highest of `JPEG_QUALITIES` that fits in `maxBytes`, or else the lowest. */
 async function resizePhoto(original: Buffer, maxBytes: number): Promise<PhotoImage> {
-  const { data: pixels, info } = await sharp(original, { failOn: 'truncated' })
+  const [highestQuality, ...lowerQualities] = JPEG_QUALITIES;
+  const { data: resized, info } = await sharp(original, { failOn: 'truncated' })
     .autoOrient()
     .resize(IMAGE_LONG_EDGE_PX, IMAGE_LONG_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
-    .raw()
+    .jpeg({ quality: highestQuality })
     .toBuffer({ resolveWithObject: true });
-  const encodeJpeg = (quality: number) => sharp(pixels, { raw: info }).jpeg({ quality }).toBuffer();
 
-  const [highestQuality, ...lowerQualities] = JPEG_QUALITIES;
-  let jpeg = await encodeJpeg(highestQuality);
+  let jpeg = resized;
   for (const quality of lowerQualities) {
     if (jpeg.length > maxBytes) {
-      jpeg = await encodeJpeg(quality);
+      jpeg = await sharp(resized).jpeg({ quality }).toBuffer();
     }
   }
   return { jpeg, width: info.width, height: info.height };
