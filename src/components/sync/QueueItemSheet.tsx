@@ -2,10 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../context/SessionContext';
 import { useAction } from '../../hooks/useAction';
-import { getUploadMediaFile } from '../../services/media/mediaFile';
-import { canSendItem, sendItem } from '../../services/media/queueActions';
+import { canSendItem, sendItem, shareItem } from '../../services/media/queueActions';
 import type { QueueItem } from '../../services/media/queueItems';
-import { shareMedia } from '../../services/media/shareFile';
 import { AppText, Banner, Button, ButtonRow, Card, Sheet } from '../common';
 import { DiscardItemDialog } from './DiscardItemDialog';
 import { QueueItemIcon } from './QueueItemIcon';
@@ -33,11 +31,7 @@ export function QueueItemSheet({ item, dependentItems, onClose }: QueueItemSheet
   const title = getTitle(item);
   const hasFailed = item.state === 'failed';
   const sendAction = useAction(() => sendItem(session, item, title), { onSuccess: onClose });
-  const shareAction = useAction(() =>
-    item.upload
-      ? shareMedia(session, getUploadMediaFile(item.upload), `${title} ${item.text}`)
-      : session.platform.sharing.shareText(item.text),
-  );
+  const shareAction = useAction(() => shareItem(session, item, title));
 
   const footer = (
     <>

@@ -6,8 +6,10 @@ import type { Upload } from '../../database/uploads';
 import type { Session } from '../session/session';
 import { discardMutation, listEntriesToDiscard, retryMutation } from '../sync/rejectedMutations';
 import { discardUpload } from './failedItems';
+import { getUploadMediaFile } from './mediaFile';
 import { buildPhotoPayload, IMPORTED_PROVENANCE } from './photoMutation';
 import type { QueueItem } from './queueItems';
+import { shareMedia } from './shareFile';
 
 /** `false` for a draft past its length limit, which can only be shared or discarded. */
 export function canSendItem(item: QueueItem): boolean {
@@ -60,6 +62,16 @@ export function sendItem(session: Session, item: QueueItem, title: string): Prom
       return addRecoveredFile(session, item.upload, title);
     case 'draft':
       return sendDraft(session, item.draft);
+  }
+}
+
+/** Shares the item's file, which the audit trail records as an export, or else its text. */
+export async function shareItem(session: Session, item: QueueItem, title: string): Promise<void> {
+  if (item.upload) {
+    await session.exportAudit.recordExport({ kind: 'media', caseId: item.caseId });
+    await shareMedia(session, getUploadMediaFile(item.upload), `${title} ${item.text}`);
+  } else {
+    await session.platform.sharing.shareText(item.text);
   }
 }
 

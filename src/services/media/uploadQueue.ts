@@ -183,7 +183,8 @@ export function createUploadQueue(options: UploadQueueOptions): UploadQueue {
     },
     async retryUploads(mediaIds) {
       await requeueUploads(mediaIds);
-      requestUploads();
+      // The sync finds out whether the server is reachable again, and its end starts the uploads.
+      requestSync();
     },
     async stop() {
       stopController.abort();
