@@ -1,0 +1,278 @@
+import { readdirSync } from 'node:fs';
+import { pullAll } from '../../../test/helpers/apiClient';
+import { listUploadFiles, syncAndUpload, takePhoto } from '../../../test/helpers/deviceMedia';
+import { setUpFakeServer } from '../../../test/helpers/setUpFakeServer';
+import {
+  interruptStorage,
+  overwriteHeader,
+  overwritePagesWith,
+  restartWithDamage,
+} from '../../../test/helpers/storeDamage';
+import {
+  addNote,
+  addSyncedCase,
+  readCaseRows,
+  readQueueCounts,
+  restartDevice,
+  signInDevice,
+  syncDevice,
+  waitForSessionTransitions,
+} from '../../../test/helpers/testDevice';
+import { passesQuickCheck } from '../../database/salvage';
+import { findTextDraft, upsertTextDraft } from '../../database/textDrafts';
+import { loadQueueItems } from '../media/queueItems';
+
+const SYNCED_NOTE = 'The meter read 04512';
+const PENDING_NOTE = 'The door was locked';
+/** An upper bound on the file operations and transactions of one rebuild and its download. */
+const REBUILD_OPERATION_COUNT = 22;
+
+const firm = setUpFakeServer();
+
+async function runRecovery({ runtime: { recovery } }) {
+  await recovery.runRecovery();
+  return recovery.state.getState();
+}
+
+async function readNoteTexts(device, caseId) {
+  return (await readCaseRows(device, caseId)).notes.map(note => note.text).sort();
+}
+
+function listDamagedFiles({ platform }) {
+  return readdirSync(platform.sqlite.databaseDirectory).filter(name => name.startsWith('damaged-'));
+}
+
+async function createDeviceWithPendingWork() {
+  const device = await firm.createAdminDevice();
+  const caseId = await addSyncedCase(device);
+  await addNote(device, caseId, PENDING_NOTE);
+  const photo = await takePhoto(device, caseId);
+  return { device, caseId, photo };
+}
+
+/** Damages a table that holds no unsynced work, and that opening the store does not read. */
+async function restartWithCorruptTable(device) {
+  await device.session.store.database.execute("INSERT INTO stale_rows VALUES ('damage marker')");
+  return restartWithDamage(device, overwritePagesWith('damage marker'));
+}
+
+async function createCorruptDevice() {
+  const { device, ...pendingWork } = await createDeviceWithPendingWork();
+  return { device: await restartWithCorruptTable(device), ...pendingWork };
+}
+
+describe('an intact store', () => {
+  it('downloads a row that the store lost', async () => {
+    const device = await firm.createAdminDevice();
+    const caseId = await addSyncedCase(device);
+    await addNote(device, caseId, SYNCED_NOTE);
+    await syncDevice(device);
+    await device.session.store.database.execute('DELETE FROM notes');
+
+    await runRecovery(device);
+
+    expect(await readNoteTexts(device, caseId)).toEqual([SYNCED_NOTE]);
+  });
+
+  it('reports the cases downloaded and the items still queued', async () => {
+    const { device } = await createDeviceWithPendingWork();
+
+    expect(await runRecovery(device)).toMatchObject({
+      status: 'succeeded',
+      repair: null,
+      receivedCaseCount: 1,
+      queuedItemCount: 1,
+    });
+  });
+
+  it.each(['/account', '/sync/push', '/sync/pull'])(
+    'keeps pending work visible when %s fails',
+    async path => {
+      const { device, caseId } = await createDeviceWithPendingWork();
+      device.platform.network.dropNextResponse(path);
+
+      const { status } = await runRecovery(device);
+
+      expect(status).toBe('failed');
+      expect(await readNoteTexts(device, caseId)).toEqual([PENDING_NOTE]);
+    },
+  );
+
+  it('gives way to the sign-in screen when the session has ended', async () => {
+    const device = await firm.createAdminDevice();
+    firm.server.expireSessions();
+
+    await runRecovery(device);
+    await waitForSessionTransitions(device);
+
+    expect(device.runtime.recovery.state.getState().status).toBe('idle');
+  });
+});
+
+describe('a store that fails quick_check', () => {
+  it('is replaced by one that passes', async () => {
+    const { device } = await createCorruptDevice();
+
+    expect(await runRecovery(device)).toMatchObject({ status: 'succeeded', repair: 'complete' });
+    expect(await passesQuickCheck(device.session.store.database)).toBe(true);
+  });
+
+  it('is left as it is while offline', async () => {
+    const { device, caseId } = await createCorruptDevice();
+    device.platform.connectivity.setConnected(false);
+
+    await runRecovery(device);
+
+    expect(await readNoteTexts(device, caseId)).toEqual([PENDING_NOTE]);
+  });
+
+  it('keeps an unsaved draft', async () => {
+    const { device: intactDevice, caseId } = await createDeviceWithPendingWork();
+    const draftKey = { caseId, kind: 'note' };
+    await upsertTextDraft(intactDevice.session.store.database, draftKey, { text: 'Half a' });
+    const device = await restartWithCorruptTable(intactDevice);
+
+    await runRecovery(device);
+
+    expect(await findTextDraft(device.session.store.database, draftKey)).toEqual({
+      text: 'Half a',
+    });
+  });
+
+  it('keeps a rejected note, visible in its case', async () => {
+    const { device: intactDevice, caseId } = await createDeviceWithPendingWork();
+    await intactDevice.session.store.database.execute(
+      "UPDATE outbox SET state = 'rejected' WHERE type = 'note.create'",
+    );
+    const device = await restartWithCorruptTable(intactDevice);
+
+    await runRecovery(device);
+
+    expect(await readQueueCounts(device)).toMatchObject({ failedCount: 1 });
+    expect(await readNoteTexts(device, caseId)).toEqual([PENDING_NOTE]);
+  });
+
+  it('salvages the outbox entries before and after a damaged page', async () => {
+    const intactDevice = await firm.createAdminDevice();
+    const caseId = await addSyncedCase(intactDevice);
+    // Each of these notes fills most of a page.
+    const [first, second, third] = ['1', '2', '3'].map(digit => digit.repeat(3000));
+    await addNote(intactDevice, caseId, first);
+    await addNote(intactDevice, caseId, second);
+    await addNote(intactDevice, caseId, third);
+    await intactDevice.session.store.database.execute('VACUUM');
+    const device = await restartWithDamage(intactDevice, overwritePagesWith(second));
+
+    const { repair } = await runRecovery(device);
+
+    expect(repair).toBe('partial');
+    expect(await readNoteTexts(device, caseId)).toEqual([first, third]);
+  });
+});
+
+describe('a store that cannot be opened', () => {
+  it('says that unsynced work may be lost', async () => {
+    const device = await restartWithDamage(await firm.createAdminDevice(), overwriteHeader);
+
+    expect(await runRecovery(device)).toMatchObject({ status: 'succeeded', repair: 'partial' });
+  });
+
+  it('lists a photo whose rows were lost in the sync queue', async () => {
+    const { device: intactDevice, photo } = await createDeviceWithPendingWork();
+    const device = await restartWithDamage(intactDevice, overwriteHeader);
+
+    await runRecovery(device);
+
+    expect(await loadQueueItems(device.session.store.database)).toMatchObject([
+      { upload: { id: photo.id, sha256: photo.sha256 } },
+    ]);
+  });
+
+  it('keeps a photo whose rows were lost through a sign-out', async () => {
+    const { device } = await createDeviceWithPendingWork();
+    await device.session.store.database.execute('DELETE FROM outbox');
+    await device.session.store.database.execute('DELETE FROM uploads');
+    const { platform, session } = device;
+
+    await device.runtime.sessionManager.signOut();
+
+    expect(await listUploadFiles({ platform, session })).toHaveLength(1);
+  });
+});
+
+describe('the damaged file', () => {
+  it('is kept after the rebuild', async () => {
+    const { device } = await createCorruptDevice();
+
+    await runRecovery(device);
+
+    expect(listDamagedFiles(device)).toHaveLength(1);
+  });
+
+  it('is deleted with the store at sign-out', async () => {
+    const device = await restartWithCorruptTable(await firm.createAdminDevice());
+    await runRecovery(device);
+
+    await device.runtime.sessionManager.signOut();
+
+    expect(listDamagedFiles(device)).toEqual([]);
+  });
+
+  it('is deleted when a device with pending work is revoked', async () => {
+    const { device } = await createCorruptDevice();
+    await runRecovery(device);
+    firm.server.revokeDevices();
+
+    await device.session.syncEngine.runSync();
+    await waitForSessionTransitions(device);
+
+    expect(listDamagedFiles(device)).toEqual([]);
+  });
+});
+
+describe('an interrupted rebuild', () => {
+  const operationLimits = [...Array(REBUILD_OPERATION_COUNT).keys()];
+  const deliveredWork = {
+    notes: [{ text: PENDING_NOTE }],
+    photos: [{ mediaUrl: expect.any(String) }],
+  };
+
+  async function restartAfterInterruption(operationLimit) {
+    const { device } = await createCorruptDevice();
+    interruptStorage(device, operationLimit);
+    await runRecovery(device);
+    return restartDevice(device);
+  }
+
+  it('is tested at each of its operations', async () => {
+    const { device } = await createCorruptDevice();
+    const countOperations = interruptStorage(device, Infinity);
+
+    await runRecovery(device);
+
+    expect(countOperations()).toBeLessThanOrEqual(REBUILD_OPERATION_COUNT);
+  });
+
+  it.each(operationLimits)(
+    'loses nothing after %i operations and a second Recover',
+    async limit => {
+      const device = await restartAfterInterruption(limit);
+
+      await runRecovery(device);
+      await syncAndUpload(device);
+
+      expect((await pullAll(firm.admin)).changes).toMatchObject(deliveredWork);
+    },
+  );
+
+  it.each(operationLimits)('loses nothing after %i operations and a sign-out', async limit => {
+    const device = await restartAfterInterruption(limit);
+
+    await device.runtime.sessionManager.signOut();
+    await signInDevice(device, firm.admin);
+    await runRecovery(device);
+    await syncAndUpload(device);
+
+    expect((await pullAll(firm.admin)).changes).toMatchObject(deliveredWork);
+  });
+});
