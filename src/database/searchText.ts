@@ -1,8 +1,10 @@
 import { foldText } from '@jurat/domain/text/foldText';
 
 const DIGIT_SEPARATORS = /(\d)[\s.()-]+(?=\d)/g;
-const PHONE_NUMBER = /(?:\+|\b0)[\d\s.()-]{7,}\d/g;
 const WORD_SEPARATORS = /[\s.,;:!?()"«»“”-]+/;
+
+/** 10 to 12 digits after "+" or "00", or 9 to 10 after "0", with any spacing. */
+const PHONE_NUMBER = /(?:^|[\s(])(?:(?:\+|00)(?:[\s.()-]*\d){10,12}|0(?:[\s.()-]*\d){9,10})\b/g;
 
 /** The digits that the national and international forms of a phone number have in common. */
 const PHONE_SUFFIX_LENGTH = 9;
@@ -25,12 +27,7 @@ export function normaliseSearchText(...fields: (string | null)[]): string {
 /** Returns the substrings that a case's `search_text` columns must hold to match `query`. */
 export function parseSearchTerms(query: string): string[] {
   const words = query
-    .replace(PHONE_NUMBER, phoneNumber => {
-      const digits = phoneNumber.replace(/\D/g, '');
-      return digits.length > PHONE_SUFFIX_LENGTH
-        ? ` ${digits.slice(-PHONE_SUFFIX_LENGTH)}`
-        : phoneNumber;
-    })
+    .replace(PHONE_NUMBER, match => ` ${match.replace(/\D/g, '').slice(-PHONE_SUFFIX_LENGTH)}`)
     .split(/\s+/)
     .flatMap(word => normaliseField(word).split(WORD_SEPARATORS));
   // The longest term is usually the rarest, so testing it first rejects most cases at once.

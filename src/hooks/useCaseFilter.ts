@@ -1,10 +1,13 @@
 import { useMemo, useState } from 'react';
-import type { CaseFilter, StatusFilter } from '../database/caseList';
+import type { CaseFilter, CaseSort, StatusFilter } from '../database/caseList';
 import { parseSearchTerms } from '../database/searchText';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useToday } from './useToday';
 
 const SEARCH_DEBOUNCE_MS = 120;
+
+/** By due date, these lists would start with the cases that were finished longest ago. */
+const NEWEST_FIRST_STATUSES: StatusFilter[] = ['closed', 'archived', 'withdrawn', 'all'];
 
 /** The filters that the user chose. An absent one has its default. */
 export interface FilterChoices {
@@ -13,10 +16,11 @@ export interface FilterChoices {
   isOverdue?: boolean;
 }
 
-/** Holds the search text and the chosen filters, and derives the `CaseFilter` that they mean. */
+/** Holds the user's search text, filters and sort, and fills in the defaults. */
 export function useCaseFilter() {
   const today = useToday();
   const [choices, setChoices] = useState<FilterChoices>({});
+  const [chosenSort, setSort] = useState<CaseSort>();
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText, SEARCH_DEBOUNCE_MS);
 
@@ -30,5 +34,14 @@ export function useCaseFilter() {
     };
   }, [choices, query, today]);
 
-  return { filter, setChoices, searchText, setSearchText };
+  const defaultSort = NEWEST_FIRST_STATUSES.includes(filter.status) ? 'newest' : 'dueDate';
+
+  return {
+    filter,
+    sort: chosenSort ?? defaultSort,
+    setSort,
+    setChoices,
+    searchText,
+    setSearchText,
+  };
 }

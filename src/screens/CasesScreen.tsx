@@ -1,5 +1,5 @@
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CaseFilterBar } from '../components/cases/CaseFilterBar';
@@ -13,7 +13,6 @@ import { SelectionHeader } from '../components/cases/SelectionHeader';
 import { Fab, Screen, ScrollScreen, SearchField, SkeletonRows } from '../components/common';
 import { SyncBanner } from '../components/sync/SyncBanner';
 import { SPACING } from '../constants/theme';
-import type { CaseSort } from '../database/caseList';
 import { useCaseFilter } from '../hooks/useCaseFilter';
 import { useCaseList } from '../hooks/useCaseList';
 import { useCaseSelection } from '../hooks/useCaseSelection';
@@ -23,8 +22,7 @@ export function CasesScreen() {
   const { t } = useTranslation('cases');
   const navigation = useNavigation();
   const { params } = useRoute<RouteProp<TabParams, 'Cases'>>();
-  const { filter, setChoices, searchText, setSearchText } = useCaseFilter();
-  const [sort, setSort] = useState<CaseSort>('dueDate');
+  const { filter, sort, setSort, setChoices, searchText, setSearchText } = useCaseFilter();
   const { page, loadNextPage } = useCaseList(filter, sort);
   const selection = useCaseSelection(filter);
 
@@ -102,5 +100,5 @@ export function CasesScreen() {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  search: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
 });

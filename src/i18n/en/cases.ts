@@ -29,9 +29,12 @@ export const cases = {
   sort: {
     title: 'Sort by',
     dueDate: { title: 'Due date', description: 'Earliest deadline first' },
-    newest: { title: 'Newest', description: 'Latest cases to be created first' },
-    oldest: { title: 'Oldest', description: 'Earliest cases to be created first' },
-    updated: { title: 'Last changed', description: 'Most recent activity first' },
+    newest: { title: 'Newest', description: 'Most recently created first' },
+    oldest: { title: 'Oldest', description: 'In order of creation' },
+    updated: {
+      title: 'Last changed',
+      description: 'Latest change of status, details or media first',
+    },
   },
   empty: {
     title: 'No cases yet',
@@ -64,7 +67,7 @@ export const cases = {
     sheetTitle_one: 'Reassign {{count, number}} case',
     sheetTitle_other: 'Reassign {{count, number}} cases',
     archived: 'An archived case cannot be reassigned.',
-    limitReached: 'You can reassign up to {{limit, number}} cases at a time.',
+    limitReached: 'More than {{limit, number}} cases are listed. Filter them to select all.',
     assigned_one: '{{count, number}} case assigned to {{name}}',
     assigned_other: '{{count, number}} cases assigned to {{name}}',
     unassigned_one: '{{count, number}} case is now unassigned',

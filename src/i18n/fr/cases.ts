@@ -34,10 +34,13 @@ export const cases: Translation<typeof en.cases> = {
     dueDate: { title: 'Échéance', description: 'Les plus urgents en premier' },
     newest: { title: 'Plus récents', description: 'Les derniers dossiers créés en premier' },
     oldest: { title: 'Plus anciens', description: 'Dans l’ordre de création' },
-    updated: { title: 'Modification', description: 'L’activité la plus récente en premier' },
+    updated: {
+      title: 'Modification',
+      description: 'Statut, informations ou pièces modifiés en dernier',
+    },
   },
   empty: {
-    title: 'Aucun dossier pour l’instant',
+    title: 'Pas encore de dossier',
     message: 'Un dossier réunit les photos, les notes, les documents et le rapport d’une mission.',
   },
   noOpenCases: {
@@ -68,7 +71,7 @@ export const cases: Translation<typeof en.cases> = {
     sheetTitle_one: 'Réattribuer {{count, number}} dossier',
     sheetTitle_other: 'Réattribuer {{count, number}} dossiers',
     archived: 'Un dossier archivé ne peut pas être réattribué.',
-    limitReached: 'Vous pouvez réattribuer jusqu’à {{limit, number}} dossiers à la fois.',
+    limitReached: 'La liste dépasse {{limit, number}} dossiers. Filtrez-la pour tout sélectionner.',
     assigned_one: '{{count, number}} dossier attribué à {{name}}',
     assigned_other: '{{count, number}} dossiers attribués à {{name}}',
     unassigned_one: '{{count, number}} dossier n’est plus attribué',

@@ -1,0 +1,73 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pushAcceptedMutations } from '../../test/helpers/apiClient';
+import { buildMutation } from '../../test/helpers/mutationBuilders';
+import { renderApp } from '../../test/helpers/renderApp';
+import { setUpFakeServer } from '../../test/helpers/setUpFakeServer';
+import { addSyncedCase, readCaseRows, syncDevice } from '../../test/helpers/testDevice';
+
+const firm = setUpFakeServer();
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+function listAssigneeIds({ session }) {
+  return session.store.database.execute('SELECT assignee_id AS assigneeId FROM cases');
+}
+
+it('creates one case, assigned to the officer, when Save case is pressed twice', async () => {
+  const device = await firm.createMemberDevice('officer');
+  await renderApp(device);
+  await pressButton('New case');
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Party wall');
+  const saveButton = screen.getByRole('button', { name: 'Save case' });
+
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+
+  expect(await screen.findByRole('heading', { name: 'Party wall' })).toBeOnTheScreen();
+  expect(await listAssigneeIds(device)).toEqual([{ assigneeId: device.session.store.memberId }]);
+});
+
+it('keeps a field that a colleague changed while the edit form was open', async () => {
+  const device = await firm.createMemberDevice('clerk');
+  const caseId = await addSyncedCase(device, { title: 'Party wall' });
+  await renderApp(device);
+  await pressButton(/Party wall/);
+  await pressButton('More actions');
+  await pressButton(/Edit case/);
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Garden wall');
+  const colleagueEdit = buildMutation('case.update', { id: caseId, clientName: 'Elm Court' });
+  await act(async () => {
+    await pushAcceptedMutations(firm.admin, [colleagueEdit]);
+    await syncDevice(device);
+  });
+
+  await pressButton('Save case');
+  await screen.findByText('Case saved');
+
+  const { cases } = await readCaseRows(device, caseId);
+  expect(cases).toMatchObject([{ title: 'Garden wall', clientName: 'Elm Court' }]);
+});
+
+it('selects every listed case', async () => {
+  const device = await firm.createMemberDevice('clerk');
+  await addSyncedCase(device);
+  await addSyncedCase(device);
+  await renderApp(device);
+
+  await pressButton('Select cases');
+  await pressButton('Select all');
+
+  expect(await screen.findByText('2 selected')).toBeOnTheScreen();
+});
+
+it('offers an officer no selection', async () => {
+  const device = await firm.createMemberDevice('officer');
+  await addSyncedCase(device, { title: 'Party wall' });
+
+  await renderApp(device);
+  await screen.findByText('Party wall');
+
+  expect(screen.queryByRole('button', { name: 'Select cases' })).toBeNull();
+});
