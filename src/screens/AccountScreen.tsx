@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { updateAccount } from '../api/accountApi';
 import { OnlineSubmitBar } from '../components/account/OnlineSubmitBar';
 import {
+  Avatar,
+  Card,
   DiscardDialog,
   FormScreen,
   FormTextField,
@@ -52,6 +54,13 @@ export function AccountScreen({ navigation }: MainScreenProps<'Account'>) {
         />
       }
     >
+      <Card padded={false}>
+        <ListRow
+          leading={<Avatar name={actor.displayName} size="large" />}
+          title={actor.displayName}
+          subtitle={account.email}
+        />
+      </Card>
       <FormTextField
         control={control}
         name="displayName"
@@ -63,12 +72,6 @@ export function AccountScreen({ navigation }: MainScreenProps<'Account'>) {
         onSubmitEditing={submitForm}
       />
       <ListGroup>
-        <ListRow
-          icon="email-outline"
-          colorVariant="blue"
-          title={t('auth:email')}
-          subtitle={account.email}
-        />
         <ListRow
           icon="domain"
           colorVariant="violet"

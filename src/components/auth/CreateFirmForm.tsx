@@ -37,6 +37,7 @@ export function CreateFirmForm() {
         control={control}
         name="name"
         label={t('createFirm.name')}
+        hint={t('createFirm.hint')}
         autoCapitalize="words"
         returnKeyType="go"
         onSubmitEditing={submitForm}

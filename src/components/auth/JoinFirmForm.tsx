@@ -30,6 +30,7 @@ export function JoinFirmForm() {
         control={control}
         name="inviteCode"
         label={t('joinFirm.inviteCode')}
+        hint={t('joinFirm.hint')}
         returnKeyType="go"
         onSubmitEditing={submitForm}
         {...CODE_INPUT_PROPS}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { listCaseIds } from '../../database/caseList';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useSession } from '../../context/SessionContext';
+import { listCaseIds, type CaseFilter } from '../../database/caseList';
+import { useAction } from '../../hooks/useAction';
 import { useReassignCases } from '../../hooks/useReassignCases';
 import type { TeamMember } from '../../hooks/useTeamMembers';
 import { AssigneeSheet } from '../cases/AssigneeSheet';
@@ -14,27 +15,22 @@ export function ReassignmentSheet({
   onClose: () => void;
 }) {
   const { t } = useTranslation('team', { keyPrefix: 'reassignment' });
+  const { database } = useSession().store;
   const { openCount } = member.workload;
+  const filter: CaseFilter = { status: 'open', assigneeId: member.id, searchTerms: [] };
   const reassignCases = useReassignCases();
-  const caseIds = useLocalQuery(['openCaseIds', member.id, openCount], database =>
-    listCaseIds(
-      database,
-      { status: 'open', assigneeId: member.id, searchTerms: [] },
-      'dueDate',
-      openCount,
-    ),
+  const reassignOpenCases = useAction<string | null, string[]>(
+    () => listCaseIds(database, filter, 'dueDate', openCount),
+    { onSuccess: (caseIds, assigneeId) => reassignCases.mutate({ caseIds, assigneeId }) },
   );
-  if (!caseIds) {
-    return null;
-  }
 
   return (
     <AssigneeSheet
       visible
-      title={t('title', { count: caseIds.length })}
+      title={t('title', { count: openCount })}
       subtitle={t('hint')}
       excludedMemberId={member.id}
-      onSelect={assigneeId => reassignCases.mutate({ caseIds, assigneeId })}
+      onSelect={reassignOpenCases.mutate}
       onClose={onClose}
     />
   );

@@ -10,7 +10,7 @@ import { showToast } from '../../context/toast';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMembershipAction } from '../../hooks/useMembershipAction';
 import type { TeamMember } from '../../hooks/useTeamMembers';
-import { ConfirmDialog, OptionRow } from '../common';
+import { ConfirmDialog, OptionRow, SectionLabel } from '../common';
 
 export function RoleOptions({ member, onChanged }: { member: TeamMember; onChanged: () => void }) {
   const { t } = useTranslation(['team', 'common']);
@@ -39,11 +39,8 @@ export function RoleOptions({ member, onChanged }: { member: TeamMember; onChang
   }
 
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('role.label', { name: member.name })}
-      style={styles.options}
-    >
+    <View role="radiogroup" aria-label={t('role.label')} style={styles.options}>
+      <SectionLabel label={t('role.label')} />
       {ROLES.map(role => (
         <OptionRow
           key={role}

@@ -1,5 +1,5 @@
 export const account = {
-  needsConnection: 'You are offline. Changes here need a connection.',
+  needsConnection: 'You are offline. Changes need a connection.',
   security: 'Security',
   profile: {
     title: 'Account',

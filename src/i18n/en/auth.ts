@@ -9,6 +9,7 @@ export const auth = {
   newUser: 'New to Jurat?',
   unsentWorkKept: 'Any work that was not sent yet is kept on this phone.',
   accountDeleted: 'Your personal details have been erased. You can sign up again at any time.',
+  accountReady: 'Your account is ready',
   deleteAccount: 'Delete my account',
   step: 'Step {{step}} of 2',
   intent: { create: 'Create a firm', join: 'Join a firm' },
@@ -23,12 +24,14 @@ export const auth = {
     title: 'Name your firm',
     message: 'You become its admin, and can invite colleagues from Settings.',
     name: 'Firm name',
+    hint: 'Printed on your reports. You can change it later.',
     submit: 'Create firm',
   },
   joinFirm: {
     title: 'Enter your invite code',
     message: 'Your firm’s admin finds it under Team. You join as an officer.',
     inviteCode: 'Invite code',
+    hint: '8 letters and digits.',
     submit: 'Join firm',
   },
   resetPassword: {

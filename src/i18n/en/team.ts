@@ -27,7 +27,7 @@ export const team = {
     overdue_other: '{{count, number}}\u00A0overdue',
   },
   role: {
-    label: 'Role for {{name}}',
+    label: 'Role',
     description: {
       officer: 'Own cases; signs off reports',
       clerk: 'All cases; assigns and closes',

@@ -2,7 +2,7 @@ import type * as en from '../en';
 import type { Translation } from '../translation';
 
 export const account: Translation<typeof en.account> = {
-  needsConnection: 'Vous êtes hors ligne. Ces modifications demandent une connexion.',
+  needsConnection: 'Hors ligne. Toute modification demande une connexion.',
   security: 'Sécurité',
   profile: {
     title: 'Compte',

@@ -12,6 +12,7 @@ export const auth: Translation<typeof en.auth> = {
   newUser: 'Vous découvrez Jurat\u00A0?',
   unsentWorkKept: 'Le travail qui n’a pas encore été envoyé reste sur ce téléphone.',
   accountDeleted: 'Vos données personnelles ont été effacées. Vous pouvez créer un nouveau compte.',
+  accountReady: 'Votre compte est prêt',
   deleteAccount: 'Supprimer mon compte',
   step: 'Étape {{step}} sur 2',
   intent: { create: 'Créer une étude', join: 'Rejoindre une étude' },
@@ -28,6 +29,7 @@ export const auth: Translation<typeof en.auth> = {
     message:
       'Vous en devenez l’administrateur et pouvez inviter vos collègues depuis les réglages.',
     name: 'Nom de l’étude',
+    hint: 'Il figure sur vos rapports et reste modifiable.',
     submit: 'Créer l’étude',
   },
   joinFirm: {
@@ -35,6 +37,7 @@ export const auth: Translation<typeof en.auth> = {
     message:
       'L’administrateur de votre étude le trouve dans Équipe. Vous arrivez comme commissaire.',
     inviteCode: 'Code d’invitation',
+    hint: '8 lettres et chiffres.',
     submit: 'Rejoindre l’étude',
   },
   resetPassword: {

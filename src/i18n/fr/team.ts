@@ -31,7 +31,7 @@ export const team: Translation<typeof en.team> = {
     overdue_other: '{{count, number}}\u00A0en\u00A0retard',
   },
   role: {
-    label: 'Rôle de {{name}}',
+    label: 'Rôle',
     description: {
       officer: 'Ses dossiers\u00A0; finalise les rapports',
       clerk: 'Tous les dossiers\u00A0; attribue et clôture',

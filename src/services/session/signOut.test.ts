@@ -120,3 +120,35 @@ it('deletes synced data when a member deactivated while signed out tries to sign
 
   expect(readDatabaseFiles(device)).not.toContain(CLIENT_NAME);
 });
+
+describe('a session that has expired but is still known to the server', () => {
+  let device;
+
+  beforeEach(async () => {
+    ({ device } = await createDeviceWithPendingNote());
+    Object.assign(firm.server.state.sessions.at(-1), { hasAccessExpired: true, refreshTokens: [] });
+    await contactServer(device);
+  });
+
+  it('keeps its synced data', async () => {
+    await device.runtime.runBackgroundTask();
+
+    expect(readDatabaseFiles(device)).toContain(CLIENT_NAME);
+  });
+
+  it('loses its synced data once the device is revoked', async () => {
+    firm.server.revokeDevices();
+
+    await device.runtime.runBackgroundTask();
+
+    expect(readDatabaseFiles(device)).not.toContain(CLIENT_NAME);
+  });
+
+  it('is ended by the next sign-in', async () => {
+    const expiredSession = firm.server.state.sessions.at(-1);
+
+    await signInDevice(device, firm.admin);
+
+    expect(firm.server.state.sessions).not.toContain(expiredSession);
+  });
+});
