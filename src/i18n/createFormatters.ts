@@ -1,5 +1,9 @@
 import type { Language } from '@jurat/domain/model/firm';
-import { differenceInCalendarDays, format, isThisYear, parseISO, type Locale } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { parseISO } from 'date-fns/parseISO';
+import type { Locale } from 'date-fns/locale';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
 import type { i18n } from 'i18next';
@@ -73,6 +77,12 @@ export function createFormatters(instance: i18n, languageTag: string = instance.
     return relativeDayKey ? t(relativeDayKey) : capitalizeText(formatLongDate(input));
   }
 
+  /** "7–13 Dec", or "31 Dec" for one day. Both dates are `YYYY-MM-DD` in the same month. */
+  function formatDayRange(firstDate: string, lastDate: string): string {
+    const lastDay = formatPattern(lastDate, 'd MMM');
+    return firstDate === lastDate ? lastDay : `${formatPattern(firstDate, 'd')}–${lastDay}`;
+  }
+
   /** "Mon". */
   function formatWeekday(input: DateInput): string {
     return formatPattern(input, 'EEE');
@@ -129,6 +139,7 @@ export function createFormatters(instance: i18n, languageTag: string = instance.
     formatCount,
     formatDateTime,
     formatDayHeading,
+    formatDayRange,
     formatDueDate,
     formatFileSize,
     formatFullDate,

@@ -1,4 +1,6 @@
-import { getDate, isToday, parseISO } from 'date-fns';
+import { getDate } from 'date-fns/getDate';
+import { isToday } from 'date-fns/isToday';
+import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getToneColor, RADIUS, type ColorVariant } from '../../../constants/theme';
@@ -9,7 +11,7 @@ import { Touchable } from '../Touchable';
 
 /** Seven columns leave no room for larger text on a 320 pt screen. */
 export const MAX_CALENDAR_FONT_SCALE = 1.3;
-const MAX_DOT_COUNT = 3;
+export const MAX_DOT_COUNT = 3;
 
 export interface DayMarker {
   dots: readonly ColorVariant[];

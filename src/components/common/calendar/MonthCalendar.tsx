@@ -1,7 +1,7 @@
-import { lightFormat } from 'date-fns';
 import { createContext, useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
+import { getCalendarDate, getMonthOfDate } from '../../../services/calendar';
 import { CalendarDay, type DayMarker } from './CalendarDay';
 import { MonthStepper } from './MonthStepper';
 import { WeekdayLabels } from './WeekdayLabels';
@@ -27,10 +27,6 @@ interface MonthCalendarProps extends DaySettings {
 // `Calendar` forwards only its own props to `dayComponent`, so the others travel by context.
 const DaySettingsContext = createContext<DaySettings | null>(null);
 
-function getMonthOfDate(date: string | null | undefined): string | undefined {
-  return date ? date.slice(0, 'YYYY-MM'.length) : undefined;
-}
-
 function GridDay({ date }: { date?: DateData }) {
   const settings = useContext(DaySettingsContext);
   if (!settings || !date) {
@@ -51,8 +47,9 @@ function GridDay({ date }: { date?: DateData }) {
 }
 
 export function MonthCalendar({ month, onMonthChange, ...daySettings }: MonthCalendarProps) {
+  const { selectedDate, minDate, maxDate } = daySettings;
   const [uncontrolledMonth, setUncontrolledMonth] = useState(
-    getMonthOfDate(daySettings.selectedDate) ?? lightFormat(new Date(), 'yyyy-MM'),
+    getMonthOfDate(selectedDate || getCalendarDate(new Date())),
   );
   const displayedMonth = month ?? uncontrolledMonth;
 
@@ -65,8 +62,8 @@ export function MonthCalendar({ month, onMonthChange, ...daySettings }: MonthCal
     <View>
       <MonthStepper
         month={displayedMonth}
-        minMonth={getMonthOfDate(daySettings.minDate)}
-        maxMonth={getMonthOfDate(daySettings.maxDate)}
+        minMonth={minDate && getMonthOfDate(minDate)}
+        maxMonth={maxDate && getMonthOfDate(maxDate)}
         onChange={changeMonth}
       />
       <DaySettingsContext value={daySettings}>

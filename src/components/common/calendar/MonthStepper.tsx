@@ -1,9 +1,7 @@
-import { addMonths, lightFormat, parseISO } from 'date-fns';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { AppText } from '../AppText';
-import { IconButton } from '../IconButton';
+import { shiftMonth } from '../../../services/calendar';
+import { PeriodStepper } from './PeriodStepper';
 
 /** Every month is `YYYY-MM`. */
 interface MonthStepperProps {
@@ -17,42 +15,19 @@ export function MonthStepper({ month, minMonth, maxMonth, onChange }: MonthStepp
   const { t } = useTranslation();
   const { formatMonthYear } = useFormatters();
 
-  function stepMonth(monthCount: number) {
-    onChange(lightFormat(addMonths(parseISO(month), monthCount), 'yyyy-MM'));
-  }
-
   return (
-    <View style={styles.row}>
-      <IconButton
-        variant="plain"
-        tone="muted"
-        icon="chevron-left"
-        label={t('controls.previousMonth')}
-        disabled={minMonth !== undefined && month <= minMonth}
-        onPress={() => stepMonth(-1)}
-      />
-      <AppText
-        role="heading"
-        aria-live="polite"
-        variant="heading"
-        align="center"
-        style={styles.title}
-      >
-        {formatMonthYear(month)}
-      </AppText>
-      <IconButton
-        variant="plain"
-        tone="muted"
-        icon="chevron-right"
-        label={t('controls.nextMonth')}
-        disabled={maxMonth !== undefined && month >= maxMonth}
-        onPress={() => stepMonth(1)}
-      />
-    </View>
+    <PeriodStepper
+      title={formatMonthYear(month)}
+      previous={{
+        label: t('controls.previousMonth'),
+        disabled: minMonth !== undefined && month <= minMonth,
+        onPress: () => onChange(shiftMonth(month, -1)),
+      }}
+      next={{
+        label: t('controls.nextMonth'),
+        disabled: maxMonth !== undefined && month >= maxMonth,
+        onPress: () => onChange(shiftMonth(month, 1)),
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
-});

@@ -1,4 +1,5 @@
-import { addDays, startOfISOWeek } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { daysInWeek } from 'date-fns/constants';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme';
