@@ -172,6 +172,16 @@ const CASE_LIST_INDEXES = [
   'CREATE TABLE search_documents (case_id TEXT PRIMARY KEY, search_text TEXT NOT NULL)',
 ];
 
+// Partial, so that a row without the date adds nothing to the first sync.
+const AGENDA_AND_ACTIVITY_INDEXES = [
+  `CREATE INDEX cases_by_planned_visit ON cases (planned_visit_at, id, list_status, assignee_id)
+    WHERE planned_visit_at IS NOT NULL`,
+  'CREATE INDEX cases_by_closing ON cases (closed_at) WHERE closed_at IS NOT NULL',
+  `CREATE INDEX reports_by_finalisation ON reports (finalised_at, case_id)
+    WHERE finalised_at IS NOT NULL`,
+  'CREATE INDEX photos_by_creation ON photos (created_at, case_id) WHERE deleted_at IS NULL',
+];
+
 const SYNC_BOOKKEEPING = [
   `CREATE TABLE sync_state (
     cursor TEXT,
@@ -256,6 +266,7 @@ const LOCAL_TABLES = [
 export const CREATE_STORE = [
   ...SYNCED_TABLES,
   ...CASE_LIST_INDEXES,
+  ...AGENDA_AND_ACTIVITY_INDEXES,
   ...SYNC_BOOKKEEPING,
   ...LOCAL_TABLES,
 ];

@@ -1,4 +1,6 @@
 export { account } from './account';
+export { activity } from './activity';
+export { agenda } from './agenda';
 export { assistant } from './assistant';
 export { auditTrail } from './auditTrail';
 export { auth } from './auth';
@@ -16,6 +18,7 @@ export { media } from './media';
 export { navigation } from './navigation';
 export { notes } from './notes';
 export { recovery } from './recovery';
+export { reminders } from './reminders';
 export { reports } from './reports';
 export { settings } from './settings';
 export { sync } from './sync';

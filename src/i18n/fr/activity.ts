@@ -1,0 +1,60 @@
+import type * as en from '../en';
+import type { Translation } from '../translation';
+
+export const activity: Translation<typeof en.activity> = {
+  share: 'Partager ce mois pour un tableur',
+  measure: {
+    opened: 'Ouverts',
+    closed: 'Clôturés',
+    reports: 'Rapports finalisés',
+    photos: 'Photos ajoutées',
+  },
+  measureHint: {
+    opened: 'Dossiers, selon leur date de création',
+    closed: 'Dossiers, y compris ceux archivés depuis',
+    reports: 'Chaque version définitive compte une fois',
+    photos: 'Les photos supprimées ne comptent pas',
+  },
+  event: {
+    opened: 'Dossier ouvert',
+    closed: 'Dossier clôturé',
+    reports: 'Rapport finalisé',
+    photos: 'Photo ajoutée',
+  },
+  chooseMeasure: 'Afficher dans les graphiques',
+  currentMeasure: 'Afficher dans les graphiques\u00A0: {{measure}}',
+  increase: '+{{difference, number}} sur {{month}}',
+  decrease: '−{{difference, number}} sur {{month}}',
+  noChange: 'Comme en {{month}}',
+  byWeek: 'Par semaine',
+  byAssignee: 'Par responsable',
+  trend: 'Sur douze mois',
+  byStatus: 'En cours, par statut',
+  now: 'À ce jour',
+  emptyMonth: 'Rien à compter pour ce mois.',
+  emptyTrend: 'Rien à compter sur ces douze mois.',
+  noOpenCases: 'Aucun dossier n’est en cours.',
+  officerScope:
+    'Ces chiffres portent sur les dossiers qui vous sont attribués ou que vous avez créés.',
+  list: {
+    reportCount_one: '{{count, number}} rapport',
+    reportCount_other: '{{count, number}} rapports',
+    report: 'Rapport v{{version}}',
+    photo: 'Photo {{photoNumber}}',
+    openCases: 'Dossiers en cours',
+    emptyTitle: 'Rien à afficher',
+    emptyMessage: 'Choisissez un autre mois ou un autre chiffre dans Activité.',
+    back: 'Revenir à Activité',
+  },
+  csv: {
+    period: 'Période',
+    activity: 'Activité',
+    date: 'Date',
+    reference: 'Référence',
+    title: 'Titre',
+    client: 'Client',
+    type: 'Type',
+    assignee: 'Responsable',
+    itemNumber: 'Version ou numéro de photo',
+  },
+};
