@@ -1,7 +1,12 @@
+import { subDays } from 'date-fns/subDays';
 import type { Device } from '../../test/e2e/support/device';
 import { expect, test } from '../../test/e2e/support/fixtures';
-import { pushAcceptedMutations } from '../../test/helpers/apiClient';
-import { buildMutation, SAMPLE_CASE_FIELDS } from '../../test/helpers/mutationBuilders';
+import { joinAsMember, pushAcceptedMutations } from '../../test/helpers/apiClient';
+import {
+  buildMutation,
+  buildNoteCreate,
+  SAMPLE_CASE_FIELDS,
+} from '../../test/helpers/mutationBuilders';
 import { pushCaseInStatus } from '../../test/helpers/pushCaseInStatus';
 import { captureScreen } from './support/captureScreen';
 
@@ -74,6 +79,8 @@ test('review and history', async ({ openDemoDevice, t }) => {
 
   await openCase(device, 'Boundary wall before works');
   await captureScreen(device, 'case-detail-conflict');
+  await pressButton(device, t('caseDetail:banners.conflictAction'));
+  await captureScreen(device, 'case-detail-conflict-reports');
   await pressButton(device, t('common:actions.back'));
   await openCase(device, 'Scaffolding over garden');
   await captureScreen(device, 'case-detail-withdrawn');
@@ -102,6 +109,8 @@ test('closing and archiving', async ({ firmAdmin, openMemberDevice, t }) => {
   await captureScreen(device, 'case-detail-archive');
   await pressButton(device, t('caseDetail:confirmations.archived.confirm'));
   await device.getByRole('tab', { name: t('caseDetail:sections.history') }).click();
+  await expect(device.getByText(t('history:fields.dueDate'), { exact: true })).toBeVisible();
+  await expect(device.getByText(t('caseDetail:queueState.pending'), { exact: true })).toBeHidden();
   await captureScreen(device, 'case-detail-archived');
   await device.mouse.wheel(0, 400);
   await captureScreen(device, 'history-edit');
@@ -127,5 +136,28 @@ test('unsaved note and access removed', async ({ firmAdmin, openMemberDevice, t 
   await expect(device.getByText(t('notes:editor.accessRemoved'))).toBeVisible();
   await captureScreen(device, 'note-editor-access-removed');
   await pressButton(device, t('notes:editor.save'));
+  await expect(
+    device.getByRole('heading', { name: t('caseDetail:unavailable.title') }),
+  ).toBeVisible();
   await captureScreen(device, 'case-detail-unavailable');
+});
+
+test('late evidence in an offline history', async ({ firmAdmin, openMemberDevice, t }) => {
+  const officer = await joinAsMember(firmAdmin);
+  const caseId = await pushCaseInStatus(firmAdmin, 'on_site', { assigneeId: officer.member.id });
+  await pushAcceptedMutations(firmAdmin, [
+    buildMutation('case.update', { id: caseId, assigneeId: firmAdmin.member.id }),
+  ]);
+  const occurredAt = subDays(new Date(), 1).toISOString();
+  await pushAcceptedMutations(officer, [{ ...buildNoteCreate({ caseId }), occurredAt }]);
+  const device = await openMemberDevice('clerk');
+  await openCase(device, SAMPLE_CASE_FIELDS.title);
+  await device.getByRole('tab', { name: t('caseDetail:sections.history') }).click();
+  await expect(device.getByRole('heading', { name: t('formats:today') })).toBeVisible();
+  await device.setAirplaneMode(true);
+  await pressButton(device, t('caseDetail:advanceFrom.on_site'));
+  await expect(device.getByText(t('history:notices.outdated'))).toBeVisible();
+  await captureScreen(device, 'history-offline');
+  await device.mouse.wheel(0, 900);
+  await captureScreen(device, 'history-late');
 });

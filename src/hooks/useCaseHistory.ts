@@ -1,17 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { NetworkError } from '../api/errors';
 import { useSession } from '../context/SessionContext';
 import { downloadCaseEvents } from '../services/history/downloadCaseEvents';
 import { listHistoryEvents, type HistoryEvent } from '../services/history/historyEvents';
 import { subscribeToSyncEnd } from '../services/media/subscribeToSyncEnd';
 import { useCaseRows } from './useCaseRows';
+import { useIsOnline } from './useIsOnline';
 import { useLocalQuery } from './useLocalQuery';
 
 export interface CaseHistory {
   events: HistoryEvent[];
   /** Whether the server has events for the case, and none is on this phone. */
   isAwaitingDownload: boolean;
+  /** Whether the phone has no connection, or the server did not answer the last download. */
+  isOffline: boolean;
   /** Why the last download failed; `null` if it did not. */
   error: unknown;
   retry(): void;
@@ -21,7 +25,8 @@ export interface CaseHistory {
 export function useCaseHistory(caseId: string, isShown: boolean): CaseHistory | undefined {
   const { store, api, syncEngine } = useSession();
   const isCaseOnServer = Boolean(useCaseRows(caseId)?.cases[0]?.reference);
-  const shouldDownload = useIsFocused() && isShown && isCaseOnServer;
+  const isOnline = useIsOnline();
+  const shouldDownload = useIsFocused() && isShown && isCaseOnServer && isOnline;
 
   const events = useLocalQuery(['historyEvents', caseId, isShown], async database =>
     isShown ? listHistoryEvents(database, store.memberId, caseId) : null,
@@ -44,6 +49,7 @@ export function useCaseHistory(caseId: string, isShown: boolean): CaseHistory | 
   return {
     events,
     isAwaitingDownload: isCaseOnServer && events.every(event => event.receivedAt === null),
+    isOffline: !isOnline || error instanceof NetworkError,
     error,
     retry: () => void refetch(),
   };

@@ -20,8 +20,8 @@ export function CaseBanners({ caseRow, onOpenReports }: CaseBannersProps) {
       {archivedAt !== null && (
         <Banner
           icon="archive-lock-outline"
-          title={t('banners.archivedTitle', { date: formatFullDate(archivedAt) })}
-          message={t('banners.archived')}
+          title={t('banners.readOnly')}
+          message={t('banners.archived', { date: formatFullDate(archivedAt) })}
         />
       )}
       {withdrawnAt !== null && withdrawalReason !== null && (

@@ -15,11 +15,11 @@ interface CaseHeaderProps {
 export function CaseHeader({ contents, onOpenReports }: CaseHeaderProps) {
   const { t } = useTranslation();
   const { caseRow } = contents;
-  const summary = [
-    t(`caseType.${caseRow.type}`),
+  const unbreakableCounts = [
     t('photoCount', { count: caseRow.photoCount }),
     t('documentCount', { count: caseRow.docCount }),
-  ].join(' · ');
+  ].map(text => text.replace(' ', '\u00A0'));
+  const summary = [t(`caseType.${caseRow.type}`), ...unbreakableCounts].join(' · ');
 
   return (
     <View style={styles.header}>

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
@@ -24,19 +24,29 @@ export function CaseSectionList({ contents, sectionName, onSelectSection }: Case
   const listRef = useRef<FlashListRef<CaseSectionItem>>(null);
   const [areTabsSticky, setAreTabsSticky] = useState(false);
 
-  function scrollToSection(name: CaseSectionName) {
-    onSelectSection(name);
+  function scrollToTabs() {
     void listRef.current?.scrollToIndex({ index: TABS_INDEX, animated: false });
   }
 
-  const header = (
-    <CaseHeader contents={contents} onOpenReports={() => scrollToSection('reports')} />
-  );
+  function openReports() {
+    onSelectSection('reports');
+    scrollToTabs();
+  }
+
+  // A section starts at its first item, not at the previous section's scroll offset.
+  const resetSectionScroll = useEffectEvent(() => {
+    if (areTabsSticky) {
+      scrollToTabs();
+    }
+  });
+  useEffect(() => resetSectionScroll(), [sectionName]);
+
+  const header = <CaseHeader contents={contents} onOpenReports={openReports} />;
   const tabs = (
     <SectionTabs
       tabs={CASE_SECTION_NAMES.map(name => ({ value: name, label: t(`sections.${name}`) }))}
       value={sectionName}
-      onChange={areTabsSticky ? scrollToSection : onSelectSection}
+      onChange={onSelectSection}
     />
   );
   const items: CaseSectionItem[] = [

@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },

@@ -1,15 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { NetworkError } from '../../api/errors';
 import type { CaseHistory } from '../../hooks/useCaseHistory';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { Banner, EmptyState } from '../common';
 
-/** Explains why the history may be incomplete after a failed download. */
-export function HistoryNotice({ events, isAwaitingDownload, error, retry }: CaseHistory) {
+/** Explains why the history may be incomplete. */
+export function HistoryNotice({
+  events,
+  isAwaitingDownload,
+  isOffline,
+  error,
+  retry,
+}: CaseHistory) {
   const { t } = useTranslation(['history', 'common']);
   const getErrorMessage = useErrorMessage();
 
-  if (!(error instanceof NetworkError)) {
+  if (!isOffline) {
     return (
       <Banner
         colorVariant="amber"

@@ -32,12 +32,13 @@ function buildTimelineItems(events: HistoryEvent[], rows: RowSet): CaseSectionIt
   return items;
 }
 
-function buildItems({ history, rows }: CaseContents): CaseSectionItem[] {
+function buildItems({ caseRow, history, rows }: CaseContents): CaseSectionItem[] {
   if (!history) {
     return [SKELETON_ITEM];
   }
   const timelineItems = buildTimelineItems(history.events, rows);
-  if (history.error) {
+  // The whole history of a case that was never synced is on this phone.
+  if (caseRow.reference !== null && (history.isOffline || history.error)) {
     const element = <HistoryNotice {...history} />;
     return [{ key: 'historyNotice', itemType: 'historyNotice', element }, ...timelineItems];
   }

@@ -65,13 +65,13 @@ export const caseDetail = {
     conflict: 'The draft needs your attention. No text was lost.',
     conflictAction: 'See reports',
     withdrawn: 'Withdrawn on {{date}}.',
-    archivedTitle: 'Archived on {{date}}.',
-    archived: 'This case is read-only.',
+    archived: 'Archived on {{date}}.',
+    readOnly: 'This case is read-only.',
   },
   unavailable: {
     title: 'You no longer have access to this case',
     message:
-      'It may have been reassigned. Anything you saved in it is still sent to your firm. Ask a clerk or an admin if you need it back.',
+      'It may have been reassigned. Anything you saved in it is still sent to your firm. A clerk can give it back to you.',
     action: 'Back to cases',
   },
 } as const;

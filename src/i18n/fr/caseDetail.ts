@@ -68,8 +68,8 @@ export const caseDetail: Translation<typeof en.caseDetail> = {
     conflict: 'Le brouillon est à vérifier. Aucun texte n’est perdu.',
     conflictAction: 'Voir les rapports',
     withdrawn: 'Retiré le {{date}}.',
-    archivedTitle: 'Archivé le {{date}}.',
-    archived: 'Ce dossier est en lecture seule.',
+    archived: 'Archivé le {{date}}.',
+    readOnly: 'Ce dossier est en lecture seule.',
   },
   unavailable: {
     title: 'Vous n’avez plus accès à ce dossier',

@@ -14,7 +14,7 @@ export const notes: Translation<typeof en.notes> = {
   },
   draft: {
     title: 'Note non enregistrée',
-    subtitle: 'Sur ce téléphone seulement. Touchez pour la terminer.',
+    subtitle: 'Touchez pour la terminer.',
   },
   retract: {
     action: 'Marquer comme saisie par erreur',

@@ -42,10 +42,9 @@ export async function downloadCaseEvents(
   if (events.length === 0) {
     return;
   }
-  await store.runWrite(async transaction => {
-    const hasStoreChanged = (await findLatestEventHash(transaction, caseId)) !== knownHash;
-    if (hasStoreChanged) {
-      return;
+  const wasStored = await store.runWrite(async transaction => {
+    if ((await findLatestEventHash(transaction, caseId)) !== knownHash) {
+      return false;
     }
     if (isWholeHistory) {
       await deleteAuditEvents(transaction, caseId);
@@ -53,5 +52,10 @@ export async function downloadCaseEvents(
     await insertAuditEvents(transaction, events);
     // A sync can remove the case during the download.
     await deleteOrphanedAuditEvents(transaction);
+    return true;
   });
+  if (!wasStored) {
+    // An overlapping download stored its events first, so this one resumes after them.
+    await downloadCaseEvents(store, api, caseId);
+  }
 }
