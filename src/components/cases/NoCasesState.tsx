@@ -35,7 +35,7 @@ export function NoCasesState({ onCreateCase }: { onCreateCase: () => void }) {
       secondaryAction={{
         label: t('common:actions.retry'),
         loading: isSyncing,
-        onPress: () => void syncEngine.runSync(),
+        onPress: () => syncEngine.runSync(),
       }}
     />
   );

@@ -18,33 +18,17 @@ export function NoResultsState({ filter, onReplaceFilter, onClearSearch }: NoRes
     filter.overdueOn !== undefined ||
     filter.status !== (isSearching ? 'all' : 'open');
 
-  if (hasFilters) {
-    return (
-      <EmptyState
-        compact
-        icon="filter-off-outline"
-        title={t('noResults.title')}
-        message={t('noResults.filterMessage')}
-        action={{
-          variant: 'tonal',
-          label: t('noResults.clearFilters'),
-          onPress: () => onReplaceFilter({}),
-        }}
-      />
-    );
-  }
-  if (isSearching) {
+  if (hasFilters || isSearching) {
+    const clearAction = hasFilters
+      ? { label: t('noResults.clearFilters'), onPress: () => onReplaceFilter({}) }
+      : { label: t('common:controls.clearSearch'), onPress: onClearSearch };
     return (
       <EmptyState
         compact
         icon="magnify"
         title={t('noResults.title')}
-        message={t('noResults.searchMessage')}
-        action={{
-          variant: 'tonal',
-          label: t('common:controls.clearSearch'),
-          onPress: onClearSearch,
-        }}
+        message={t(hasFilters ? 'noResults.filterMessage' : 'noResults.searchMessage')}
+        action={{ variant: 'tonal', ...clearAction }}
       />
     );
   }
