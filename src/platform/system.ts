@@ -25,6 +25,9 @@ export interface BackgroundTasks {
   registerTask(task: () => Promise<void>): void;
 }
 
+/** Android's limit. iOS allows 64. */
+export const MAX_SCHEDULED_NOTIFICATIONS = 50;
+
 export interface ScheduledNotification {
   id: string;
   /** Milliseconds since the Unix epoch; must be in the future. */

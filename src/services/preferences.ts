@@ -5,15 +5,17 @@ import { openDatabase } from '../database/openDatabase';
 import { loadPreferences, upsertPreferences } from '../database/preferences';
 import type { Platform } from '../platform';
 import type { SqliteConnection } from '../platform/sqlite';
+import { DEFAULT_REMINDER_SETTINGS, type ReminderSettings } from './reminders/reminderSettings';
 
 /** Settings of the phone rather than of an account. */
-export interface PreferenceValues {
+export interface PreferenceValues extends ReminderSettings {
   /** `false` on a new installation, where the iOS keychain can still hold an old one's tokens. */
   isInstalled: boolean;
   serverUrl: string | null;
   language: Language | 'system';
   colorScheme: 'light' | 'dark' | 'system';
   isAppLockEnabled: boolean;
+  isReminderPromptDismissed: boolean;
 }
 
 export interface Preferences {
@@ -30,6 +32,8 @@ export function createPreferences(platform: Platform): Preferences {
     language: 'system',
     colorScheme: 'system',
     isAppLockEnabled: true,
+    isReminderPromptDismissed: false,
+    ...DEFAULT_REMINDER_SETTINGS,
   }));
   let database: SqliteConnection | null = null;
 

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { ActivityScope } from './activity';
 
 export type FirmIntent = 'create' | 'join';
 
@@ -11,7 +12,7 @@ export type AuthStackParams = {
 
 export type TabParams = {
   Cases: { assigneeId?: string } | undefined;
-  Agenda: undefined;
+  Agenda: { assigneeId: string } | undefined;
   Activity: undefined;
   Settings: undefined;
 };
@@ -30,6 +31,7 @@ export type MainStackParams = {
   ReportChanges: { caseId: string; reportId: string };
   ReportConflict: { caseId: string; reportId: string };
   SyncQueue: { caseId?: string };
+  ActivityList: { scope: ActivityScope };
   Reminders: undefined;
   Team: undefined;
   FirmDetails: undefined;

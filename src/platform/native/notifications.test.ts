@@ -14,6 +14,7 @@ jest.mock('@notifee/react-native', () => ({
     createChannel: jest.fn(),
     createTriggerNotification: jest.fn(),
     getInitialNotification: jest.fn(),
+    getTriggerNotifications: jest.fn(),
     onBackgroundEvent: jest.fn(),
     onForegroundEvent: jest.fn(),
   },
@@ -42,7 +43,12 @@ beforeEach(() => {
   notifee.createTriggerNotification.mockImplementation(async notification =>
     scheduledById.set(notification.id, notification),
   );
-  notifee.cancelTriggerNotifications.mockImplementation(async () => scheduledById.clear());
+  notifee.getTriggerNotifications.mockImplementation(async () =>
+    [...scheduledById.values()].map(notification => ({ notification })),
+  );
+  notifee.cancelTriggerNotifications.mockImplementation(async ids =>
+    ids.forEach(id => scheduledById.delete(id)),
+  );
   notifee.cancelAllNotifications.mockImplementation(async () => scheduledById.clear());
   notifications = createNotifications();
 });
@@ -54,6 +60,14 @@ describe('scheduling', () => {
     await replaceSchedule([{ ...REMINDER, id: 'overdue' }]);
 
     expect([...scheduledById.keys()]).toEqual(['overdue']);
+  });
+
+  it('keeps a notification that is due but not yet delivered', async () => {
+    scheduledById.set('delayed', { id: 'delayed', data: { timestamp: Date.now() - 60_000 } });
+
+    await replaceSchedule([REMINDER]);
+
+    expect([...scheduledById.keys()]).toEqual(['delayed', 'due']);
   });
 
   it('posts to a channel with the given name', async () => {

@@ -8,13 +8,18 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import { Mutex } from 'async-mutex';
+import { millisecondsInHour } from 'date-fns/constants';
 import { THEMES } from '../../constants/theme';
-import type { Notifications, ScheduledNotification } from '../system';
+import {
+  MAX_SCHEDULED_NOTIFICATIONS,
+  type Notifications,
+  type ScheduledNotification,
+} from '../system';
 
 const CHANNEL_ID = 'deadlines';
 
-/** Android's limit. iOS allows 64. */
-const MAX_SCHEDULED_COUNT = 50;
+/** Android can deliver an inexact alarm this long after its time. */
+const MAX_ALARM_DELAY_MS = millisecondsInHour;
 
 type PressListener = (caseId: string | null) => void;
 
@@ -47,6 +52,17 @@ async function scheduleNotification(notification: ScheduledNotification): Promis
       alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
     },
   );
+}
+
+/** Keeps those that are due but delayed, because a new schedule holds only future ones. */
+async function cancelScheduledNotifications(): Promise<void> {
+  const triggers = await notifee.getTriggerNotifications();
+  const notificationIds = triggers.flatMap(({ notification: { id, data } }) => {
+    const delayMs = Date.now() - Number(data?.timestamp);
+    const isDelayed = delayMs >= 0 && delayMs < MAX_ALARM_DELAY_MS;
+    return id && !isDelayed ? [id] : [];
+  });
+  await notifee.cancelTriggerNotifications(notificationIds);
 }
 
 function registerPressHandlers(): Notifications['subscribeToPresses'] {
@@ -105,9 +121,9 @@ export function createNotifications(): Notifications {
           importance: AndroidImportance.HIGH,
           sound: 'default',
         });
-        await notifee.cancelTriggerNotifications();
+        await cancelScheduledNotifications();
         const earliestFirst = [...notifications].sort((a, b) => a.timestamp - b.timestamp);
-        for (const notification of earliestFirst.slice(0, MAX_SCHEDULED_COUNT)) {
+        for (const notification of earliestFirst.slice(0, MAX_SCHEDULED_NOTIFICATIONS)) {
           await scheduleNotification(notification);
         }
       }),

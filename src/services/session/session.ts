@@ -10,6 +10,8 @@ import { createBackupExporter, type BackupExporter } from '../backup/backupExpor
 import { createExportAudit, type ExportAudit } from '../exportAudit';
 import { loadTeam, openLocalStore, type LocalStore, type StoreOwner } from '../localStore';
 import { openMediaServices, type MediaServices } from '../media/mediaServices';
+import type { Preferences } from '../preferences';
+import { createReminderScheduler, type ReminderScheduler } from '../reminders/reminderScheduler';
 import { createMutationWriter, type MutationWriter } from '../sync/mutationWriter';
 import { createSyncEngine, type SyncEngine } from '../sync/syncEngine';
 import { createSyncScheduler, type SyncScheduler } from '../sync/syncScheduler';
@@ -39,6 +41,7 @@ export interface Session extends MediaServices {
   syncScheduler: SyncScheduler;
   exportAudit: ExportAudit;
   backupExporter: BackupExporter;
+  reminderScheduler: ReminderScheduler;
   /** Starts the work that runs unprompted while the app is open. */
   startAutomaticTasks(): Unsubscribe;
   /** Sends what is queued, once; for the OS's background task. */
@@ -59,6 +62,7 @@ export async function loadFirmContext(
 
 async function createSession(
   platform: Platform,
+  preferences: Preferences,
   api: ApiClient,
   account: Account,
   store: LocalStore,
@@ -88,6 +92,7 @@ async function createSession(
   });
   const { mediaFiles } = media.services;
   const backupExporter = createBackupExporter({ platform, store, mediaFiles, exportAudit });
+  const reminderScheduler = createReminderScheduler(platform, preferences, store);
 
   return {
     account,
@@ -100,13 +105,20 @@ async function createSession(
     syncScheduler,
     exportAudit,
     backupExporter,
+    reminderScheduler,
     ...media.services,
     startAutomaticTasks() {
-      const stopFunctions = [media.start(), exportAudit.start(), syncScheduler.start()];
+      const stopFunctions = [
+        media.start(),
+        exportAudit.start(),
+        reminderScheduler.start(),
+        syncScheduler.start(),
+      ];
       return () => stopFunctions.forEach(stopTask => stopTask());
     },
     async runBackgroundTasks() {
       await syncEngine.runSync();
+      await reminderScheduler.updateSchedule();
       await exportAudit.sendPendingExports();
       await media.runBackgroundTasks();
     },
@@ -115,6 +127,7 @@ async function createSession(
         syncEngine.stop(),
         media.stop(),
         exportAudit.stop(),
+        reminderScheduler.stop(),
         backupExporter.cancelExport(),
       ]);
       api.abortRequests();
@@ -127,6 +140,7 @@ async function createSession(
 /** `membership` seeds the store after a sign-in, so that the app works before the first pull. */
 export async function openSession(
   platform: Platform,
+  preferences: Preferences,
   api: ApiClient,
   account: Account,
   membership?: Membership,
@@ -139,7 +153,7 @@ export async function openSession(
         await upsertMembers(transaction, [membership.member]);
       });
     }
-    return await createSession(platform, api, account, store);
+    return await createSession(platform, preferences, api, account, store);
   } catch (error) {
     await store.database.close();
     throw error;

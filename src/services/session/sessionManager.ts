@@ -86,7 +86,8 @@ export function createSessionManager(platform: Platform, preferences: Preference
       return;
     }
     try {
-      const session = await openSession(platform, api, { serverUrl, email, memberId }, membership);
+      const account = { serverUrl, email, memberId };
+      const session = await openSession(platform, preferences, api, account, membership);
       setState({ status: 'ready', session });
     } catch (error) {
       crashReporter.recordError(error);
