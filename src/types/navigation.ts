@@ -24,8 +24,13 @@ export type MainStackParams = {
   CaseForm: { caseId?: string };
   CaseDetail: { caseId: string; section?: CaseSectionName };
   NoteEditor: { caseId: string };
-  Camera: { caseId: string };
+  /** With `returnsPhoto`, the first saved photo closes the camera and goes to `InventoryItemForm`. */
+  Camera: { caseId: string; returnsPhoto?: boolean };
   PhotoViewer: { caseId: string; photoId: string };
+  Parties: { caseId: string };
+  Visits: { caseId: string; selectedVisitId?: string };
+  Inventory: { caseId: string };
+  InventoryItemForm: { caseId: string; itemId?: string; capturedPhotoId?: string };
   ReportEditor: { caseId: string };
   ReportView: { caseId: string; reportId: string; offersReview?: boolean };
   ReportChanges: { caseId: string; reportId: string };
