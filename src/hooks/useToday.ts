@@ -1,10 +1,10 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { formatISO } from 'date-fns/formatISO';
 import { useEffect, useState } from 'react';
 import { usePlatform } from '../context/RuntimeContext';
+import { getCalendarDate } from '../services/calendar';
 
 function getToday(): string {
-  return formatISO(new Date(), { representation: 'date' });
+  return getCalendarDate(new Date());
 }
 
 /** Returns the phone's calendar date, `YYYY-MM-DD`, and follows it past midnight. */

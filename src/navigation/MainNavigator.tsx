@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { useFirmContext } from '../context/SessionContext';
 import { AccountScreen } from '../screens/AccountScreen';
+import { ActivityListScreen } from '../screens/ActivityListScreen';
 import { AuditTrailScreen } from '../screens/AuditTrailScreen';
 import { BackupScreen } from '../screens/BackupScreen';
 import { CameraScreen } from '../screens/CameraScreen';
@@ -13,6 +14,7 @@ import { NoteEditorScreen } from '../screens/NoteEditorScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
 import { SecurityScreen } from '../screens/SecurityScreen';
 import { RecoverScreen } from '../screens/RecoverScreen';
+import { RemindersScreen } from '../screens/RemindersScreen';
 import { ReportChangesScreen } from '../screens/ReportChangesScreen';
 import { ReportConflictScreen } from '../screens/ReportConflictScreen';
 import { ReportEditorScreen } from '../screens/ReportEditorScreen';
@@ -41,6 +43,8 @@ export function MainNavigator() {
       <Stack.Screen name="ReportChanges" component={ReportChangesScreen} />
       <Stack.Screen name="ReportConflict" component={ReportConflictScreen} />
       <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
+      <Stack.Screen name="ActivityList" component={ActivityListScreen} />
+      <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="Security" component={SecurityScreen} />
       <Stack.Screen name="DeletionRequest" component={DeletionRequestScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />

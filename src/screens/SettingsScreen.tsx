@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, ScrollScreen, SectionLabel, TabHeader } from '../components/common';
+import { RemindersRow } from '../components/reminders/RemindersRow';
 import { DisplayPreferences } from '../components/settings/DisplayPreferences';
 import { ProfileCard } from '../components/settings/ProfileCard';
 import { SignOutButton } from '../components/settings/SignOutButton';
@@ -27,6 +28,7 @@ export function SettingsScreen() {
             onPress={() => navigation.navigate('FirmDetails')}
           />
         )}
+        <RemindersRow />
         <ListRow
           icon="shield-lock-outline"
           colorVariant="teal"

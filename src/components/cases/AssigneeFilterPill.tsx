@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFirmContext } from '../../context/SessionContext';
-import { useMemberName } from '../../hooks/useMemberName';
+import { useAssigneeName } from '../../hooks/useAssigneeName';
 import { FilterPill, IconTile, OptionSheet } from '../common';
 import { useMemberOption } from './useMemberOption';
 
@@ -10,13 +10,15 @@ const ANY_ASSIGNEE = 'any';
 interface AssigneeFilterPillProps {
   /** `null` keeps unassigned cases, and undefined keeps all. */
   value: string | null | undefined;
+  /** The label while `value` is undefined. */
+  placeholder?: string;
   onChange: (assigneeId: string | null | undefined) => void;
 }
 
-export function AssigneeFilterPill({ value, onChange }: AssigneeFilterPillProps) {
+export function AssigneeFilterPill({ value, placeholder, onChange }: AssigneeFilterPillProps) {
   const { t } = useTranslation(['cases', 'common']);
   const { actor, members } = useFirmContext();
-  const getMemberName = useMemberName();
+  const getAssigneeName = useAssigneeName();
   const buildOption = useMemberOption();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -30,12 +32,11 @@ export function AssigneeFilterPill({ value, onChange }: AssigneeFilterPillProps)
     },
     ...[actor, ...activeColleagues, null, ...inactiveMembers].map(buildOption),
   ];
-  const selectedLabel = value ? getMemberName(value) : t('common:unassigned');
 
   return (
     <>
       <FilterPill
-        label={value === undefined ? t('assignee.label') : selectedLabel}
+        label={value === undefined ? (placeholder ?? t('assignee.label')) : getAssigneeName(value)}
         selected={value !== undefined}
         onPress={() => setIsSheetVisible(true)}
       />

@@ -10,7 +10,7 @@ import { CaseSyncIndicator } from './CaseSyncIndicator';
 import { DueDate } from './DueDate';
 import { StatusChip } from './StatusChip';
 
-function Assignee({ assigneeId }: { assigneeId: string | null }) {
+export function Assignee({ assigneeId }: { assigneeId: string | null }) {
   const { t } = useTranslation();
   const { members } = useFirmContext();
   const getMemberName = useMemberName();

@@ -1,14 +1,12 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { useSession } from '../../context/SessionContext';
-import { useTheme } from '../../context/ThemeContext';
 import type { CaseListItem, CaseListPage } from '../../database/caseListPage';
-import { useAction } from '../../hooks/useAction';
 import type { CaseSelection } from '../../hooks/useCaseSelection';
 import { FAB_CLEARANCE } from '../common';
+import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
 import { CaseCard } from './CaseCard';
 import { SearchMatchRow } from './SearchMatchRow';
 
@@ -22,8 +20,7 @@ interface CaseListProps {
 
 export function CaseList({ page, selection, header, emptyState, onEndReached }: CaseListProps) {
   const navigation = useNavigation();
-  const { colors } = useTheme();
-  const refresh = useAction(useSession().syncEngine.runSync);
+  const refreshControl = useSyncRefreshControl();
   const listRef = useRef<FlashListRef<CaseListItem>>(null);
   useScrollToTop(listRef);
 
@@ -67,15 +64,7 @@ export function CaseList({ page, selection, header, emptyState, onEndReached }: 
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      refreshControl={
-        <RefreshControl
-          refreshing={refresh.isPending}
-          onRefresh={() => refresh.mutate()}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.surface}
-        />
-      }
+      refreshControl={refreshControl}
     />
   );
 }

@@ -12,7 +12,6 @@ export const reminders = {
     blockedTitle: 'Notifications are off',
     blockedMessage: 'To get reminders, allow notifications for Jurat in your phone’s settings.',
     dismiss: 'Not now',
-    granted: 'Notifications are on',
   },
   deadlines: 'Deadlines',
   dayBefore: 'The day before',

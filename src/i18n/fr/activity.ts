@@ -5,7 +5,7 @@ export const activity: Translation<typeof en.activity> = {
   share: 'Partager ce mois pour un tableur',
   measure: {
     opened: 'Ouverts',
-    closed: 'Clôturés',
+    closed: 'Clos',
     reports: 'Rapports finalisés',
     photos: 'Photos ajoutées',
   },
@@ -17,7 +17,7 @@ export const activity: Translation<typeof en.activity> = {
   },
   event: {
     opened: 'Dossier ouvert',
-    closed: 'Dossier clôturé',
+    closed: 'Dossier clos',
     reports: 'Rapport finalisé',
     photos: 'Photo ajoutée',
   },

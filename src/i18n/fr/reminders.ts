@@ -16,7 +16,6 @@ export const reminders: Translation<typeof en.reminders> = {
     blockedMessage:
       'Pour recevoir les rappels, autorisez les notifications de Jurat dans les réglages du téléphone.',
     dismiss: 'Plus tard',
-    granted: 'Notifications activées',
   },
   deadlines: 'Échéances',
   dayBefore: 'La veille',

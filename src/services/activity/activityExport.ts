@@ -92,7 +92,6 @@ export async function shareActivityCsv(
   const items = await store.database.runTransaction(database => listMonthItems(database, month));
   const rows = [...buildSummaryTables(items, options), [], ...buildItemTable(items, options)];
   const path = `${platform.files.temporaryDirectory}/jurat-activity-${month}.csv`;
-  await platform.files.createDirectory(platform.files.temporaryDirectory);
   await platform.files.writeText(path, formatCsv(rows, selectLanguage([options.i18n.language])));
 
   const caseCount = new Set(items.map(item => item.caseId)).size;

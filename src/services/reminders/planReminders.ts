@@ -65,7 +65,7 @@ function buildNotification(group: ReminderGroup, t: TFunction<'reminders'>): Sch
   const { reference, plannedVisitAt } = caseRow;
   const caseId = group.length === 1 ? caseRow.id : null;
   const caseBody = reference ? t('notification.case', { reference }) : t('notification.newCase');
-  const visitTime = plannedVisitAt && lightFormat(plannedVisitAt, 'HH:mm');
+  const visitTime = plannedVisitAt ? lightFormat(plannedVisitAt, 'HH:mm') : '';
   return {
     id: `${kind}:${timestamp}:${caseId ?? 'group'}`,
     timestamp,

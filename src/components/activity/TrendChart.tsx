@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarChart } from 'react-native-chart-kit/v2';
+import { FONTS, SPACING } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { ScopeCount } from '../../services/activity/activitySummary';
+import type { MeasureScope } from '../../types/activity';
+
+const CHART_HEIGHT = 170;
+/** A lower maximum would put grid lines on fractions. */
+const MIN_AXIS_MAXIMUM = 4;
+
+interface TrendChartProps {
+  /** One per month, oldest first. */
+  counts: ScopeCount[];
+  onSelect: (scope: MeasureScope) => void;
+}
+
+export function TrendChart({ counts, onSelect }: TrendChartProps) {
+  const { colors } = useTheme();
+  const { formatCount, formatMonthYear, formatPattern } = useFormatters();
+  const [width, setWidth] = useState(0);
+  const points = counts.map(({ scope, count }) => ({ scope, count, date: scope.period.firstDate }));
+  const maxCount = Math.max(MIN_AXIS_MAXIMUM, ...counts.map(({ count }) => count));
+  const description = points
+    .map(({ date, count }) => `${formatMonthYear(date)}, ${formatCount(count)}`)
+    .join('. ');
+
+  return (
+    <View onLayout={event => setWidth(event.nativeEvent.layout.width)} style={styles.chart}>
+      {width > 0 && (
+        <BarChart
+          accessibilityLabel={description}
+          data={points}
+          xKey="date"
+          yKey="count"
+          width={width}
+          height={CHART_HEIGHT}
+          yDomain={{ min: 0, max: maxCount, nice: true }}
+          yTickCount={3}
+          barRadius={4}
+          labelStrategy="show"
+          formatXLabel={date => formatPattern(date, 'LLLLL')}
+          formatYLabel={formatCount}
+          selectedBar={{ seriesKey: 'count', dataIndex: points.length - 1 }}
+          tooltip={false}
+          interaction={{ mode: 'tap', onSelect: ({ raw }) => raw && onSelect(raw.scope) }}
+          theme={{
+            background: colors.surface,
+            plotBackground: colors.surface,
+            grid: colors.border,
+            axis: colors.border,
+            text: colors.text,
+            mutedText: colors.textMuted,
+            series: [colors.accent],
+            typography: { fontFamily: FONTS.regular, axisLabelSize: 12 },
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin cancels the chart's own padding.
+  chart: { height: CHART_HEIGHT, marginHorizontal: -SPACING.sm },
+});

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CASE_TYPE_APPEARANCE } from '../../constants/appearance';
+import { RADIUS, SPACING } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import { Assignee } from '../cases/CaseCardFooter';
+import { CaseSyncIndicator } from '../cases/CaseSyncIndicator';
+import { StatusChip } from '../cases/StatusChip';
+import { AppText, CARD_PADDING, Divider, IconTile, RowText, Touchable } from '../common';
+import type { EntryItem } from './agendaItems';
+import { EntryDetails } from './EntryDetails';
+
+/** Draws its own part of the day's card, so that a day of any length stays virtualised. */
+export function AgendaRow({ entry, isFirst, isLast, today }: EntryItem & { today: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { colors, variants } = useTheme();
+  const { summary } = entry;
+  const { icon, colorVariant } = CASE_TYPE_APPEARANCE[summary.type];
+  const isOverdue = summary.dueDate < today;
+  const frameColors = {
+    backgroundColor: colors.surface,
+    borderColor: isOverdue && isFirst && isLast ? variants.red.foreground : colors.border,
+  };
+
+  return (
+    <View style={[styles.frame, frameColors, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <Divider inset={CARD_PADDING} />}
+      <Touchable
+        onPress={() => navigation.navigate('CaseDetail', { caseId: summary.id })}
+        style={styles.row}
+      >
+        <IconTile icon={icon} colorVariant={isOverdue ? 'red' : colorVariant} />
+        <RowText title={summary.title}>
+          <EntryDetails entry={entry} isOverdue={isOverdue} />
+          <View style={[styles.line, styles.footer]}>
+            <StatusChip status={summary.status} />
+            <AppText variant="secondary" tone="muted">
+              {summary.reference ?? t('pendingReference')}
+            </AppText>
+            <View style={[styles.line, styles.trailing]}>
+              <CaseSyncIndicator summary={summary} />
+              <Assignee assigneeId={summary.assigneeId} />
+            </View>
+          </View>
+        </RowText>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderLeftWidth: 1, borderRightWidth: 1 },
+  first: {
+    marginTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: SPACING.md,
+  },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  footer: { marginTop: SPACING.xs, rowGap: SPACING.xs },
+  trailing: { flexShrink: 1, marginLeft: 'auto' },
+});

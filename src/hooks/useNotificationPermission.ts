@@ -1,0 +1,30 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useSession } from '../context/SessionContext';
+import type { PermissionStatus } from '../platform/system';
+import { useAction } from './useAction';
+
+/** Checks the permission, without a prompt, on each return to the screen or to the app. */
+export function useNotificationPermission() {
+  const { platform, reminderScheduler } = useSession();
+  const { permissions, lifecycle, crashReporter } = platform;
+  const lifecycleState = useSyncExternalStore(lifecycle.subscribe, lifecycle.getState);
+  const isFocused = useIsFocused();
+  const [status, setStatus] = useState<PermissionStatus>();
+
+  useEffect(() => {
+    permissions.getPermissionStatus('notifications').then(setStatus, crashReporter.recordError);
+  }, [permissions, crashReporter, isFocused, lifecycleState]);
+
+  const request = useAction(async () => {
+    setStatus(await permissions.requestPermission('notifications'));
+    await reminderScheduler.updateSchedule();
+  });
+  const openSettings = useAction(() => permissions.openSettings());
+
+  return {
+    status,
+    requestPermission: () => request.mutate(),
+    openSettings: () => openSettings.mutate(),
+  };
+}
