@@ -17,19 +17,24 @@ export function listPrefetchMedia(
   database: SqlExecutor,
   memberId: string,
 ): Promise<PrefetchMedia[]> {
+  // CROSS JOIN fixes the join order, so that the media of other cases is never scanned.
   return database.execute<PrefetchMedia>(
-    `SELECT media.id, case_id AS caseId, sha256, media_url AS mediaUrl, size_bytes AS sizeBytes,
+    `WITH own_cases AS (
+       SELECT id AS case_id, due_date FROM cases
+       WHERE coalesce(assignee_id, created_by) = ?
+         AND status NOT IN ('closed', 'archived') AND withdrawn_at IS NULL
+     )
+     SELECT id, case_id AS caseId, sha256, media_url AS mediaUrl, size_bytes AS sizeBytes,
             mime_type AS mimeType
-     FROM cases
-     CROSS JOIN (
-       SELECT id, case_id, sha256, media_url, size_bytes, deleted_at, mime_type FROM documents
+     FROM (
+       SELECT id, case_id, sha256, media_url, size_bytes, deleted_at, due_date, mime_type
+       FROM own_cases CROSS JOIN documents USING (case_id)
        UNION ALL
-       SELECT id, case_id, sha256, media_url, size_bytes, deleted_at, CAST(NULL AS TEXT) FROM photos
-     ) AS media ON media.case_id = cases.id
-     WHERE coalesce(assignee_id, created_by) = ?
-       AND status NOT IN ('closed', 'archived') AND withdrawn_at IS NULL
-       AND media_url IS NOT NULL AND deleted_at IS NULL
-     ORDER BY due_date, case_id, mime_type IS NULL, media.id`,
+       SELECT id, case_id, sha256, media_url, size_bytes, deleted_at, due_date, NULL
+       FROM own_cases CROSS JOIN photos USING (case_id)
+     )
+     WHERE media_url IS NOT NULL AND deleted_at IS NULL
+     ORDER BY due_date, case_id, mime_type IS NULL, id`,
     [memberId],
   );
 }

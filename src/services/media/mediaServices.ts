@@ -4,7 +4,6 @@ import { createFileCache, type FileCache } from './fileCache';
 import { createMediaFileProvider, type MediaFileProvider } from './mediaFileProvider';
 import { createMediaImporter, type MediaImporter } from './mediaImporter';
 import { createMediaPrefetcher } from './mediaPrefetcher';
-import { deleteSharedCopies } from './shareFile';
 import { subscribeToSyncEnd } from './subscribeToSyncEnd';
 import { requeueOrphanedFiles } from './uploadDirectory';
 import { createUploadQueue, type UploadQueue, type UploadQueueOptions } from './uploadQueue';
@@ -25,7 +24,6 @@ export async function openMediaServices(options: MediaServicesOptions) {
   const { platform, store, api, writer, syncEngine } = options;
   const { files, crashReporter } = platform;
   await requeueOrphanedFiles(files, store).catch(crashReporter.recordError);
-  await deleteSharedCopies(files).catch(crashReporter.recordError);
 
   const mediaImporter = createMediaImporter(platform, store, writer);
   const fileCache = createFileCache(platform, store, api);
@@ -63,7 +61,6 @@ export async function openMediaServices(options: MediaServicesOptions) {
         fileCache.stop(),
         mediaImporter.waitForImports(),
       ]);
-      await deleteSharedCopies(files).catch(crashReporter.recordError);
     },
   };
 }

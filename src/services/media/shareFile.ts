@@ -1,6 +1,5 @@
 import type { DocumentMimeType } from '@jurat/domain/model/media';
 import type { Platform } from '../../platform';
-import type { FileSystem } from '../../platform/storage';
 import type { Session } from '../session/session';
 import { FILE_EXTENSIONS, getMediaMimeType, type MediaFile } from './mediaFile';
 
@@ -9,11 +8,10 @@ const RESERVED_CHARACTERS = /[\s/\\:*?"<>|%#]+/g;
 /** 60 code points are at most 240 bytes, and file systems allow 255. */
 const MAX_BASE_NAME_LENGTH = 60;
 
-function getShareDirectory(files: FileSystem): string {
-  return `${files.temporaryDirectory}/shared`;
-}
-
-/** Returns a new temporary path whose file name, which the recipient sees, is made from `title`. */
+/**
+ * Returns a new temporary path whose file name, which the recipient sees, is made from `title`.
+ * Another app can read it long after the share sheet closes, so it stays until the next launch.
+ */
 async function createSharePath(
   { files, createUuid }: Platform,
   title: string,
@@ -21,7 +19,7 @@ async function createSharePath(
 ): Promise<string> {
   const safeTitle = title.replace(RESERVED_CHARACTERS, ' ').replace(/^[. ]+/, '');
   const baseName = Array.from(safeTitle).slice(0, MAX_BASE_NAME_LENGTH).join('').trim();
-  const directory = `${getShareDirectory(files)}/${createUuid()}`;
+  const directory = `${files.temporaryDirectory}/${createUuid()}`;
   await files.createDirectory(directory);
   return `${directory}/${baseName || 'document'}.${FILE_EXTENSIONS[mimeType]}`;
 }
@@ -58,9 +56,4 @@ export async function openMedia(
   title: string,
 ): Promise<boolean> {
   return session.platform.sharing.openFile({ ...(await copyMedia(session, media, title)), title });
-}
-
-/** Another app can read a copy long after the share sheet closes, so copies last for a session. */
-export function deleteSharedCopies(files: FileSystem): Promise<void> {
-  return files.deletePath(getShareDirectory(files));
 }

@@ -1,10 +1,8 @@
 import { DOCUMENT_MIME_TYPES, MEDIA_KINDS } from '@jurat/domain/model/media';
 import { insertUpload, listUploads, type NewUpload } from '../../database/uploads';
 import type { FileSystem } from '../../platform/storage';
-import type { LocalStore } from '../localStore';
+import { UPLOAD_DIRECTORY, type LocalStore } from '../localStore';
 import { FILE_EXTENSIONS } from './mediaFile';
-
-const UPLOAD_DIRECTORY = 'uploads';
 
 export type UploadIdentity = Pick<NewUpload, 'id' | 'caseId' | 'kind' | 'mimeType'>;
 
