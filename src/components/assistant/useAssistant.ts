@@ -11,7 +11,7 @@ import {
   type ReviewedSuggestion,
 } from '../../services/assistant/requestSuggestion';
 import { getFailureCode, type FailureCode } from '../../services/failureCode';
-import { useCitationCorrection } from '../reports/editor/useCitationCorrection';
+import { hasRenumberedCitations } from '../../services/reports/renumberedCitations';
 import type { EditorView } from '../reports/editor/useEditorView';
 
 /** The failures that trying again at once would not cure, whose cause is therefore shown. */
@@ -28,7 +28,6 @@ export function useAssistant({ editor, caseRow, rows }: EditorView) {
   const session = useSession();
   const { firm, members } = useFirmContext();
   const isOnline = useIsOnline();
-  const { correctIfRenumbered } = useCitationCorrection(editor);
   const [suggestion, setSuggestion] = useState<ReviewedSuggestion | null>(null);
   const [failure, setFailure] = useState<{ cause: string | null } | null>(null);
 
@@ -37,7 +36,6 @@ export function useAssistant({ editor, caseRow, rows }: EditorView) {
       throw new CatalogueError('case_forbidden');
     }
     setFailure(null);
-    correctIfRenumbered();
     const { body, selection } = editor.state.getState();
     const input = { action, caseRow, rows, firm, members, body, selection };
     return requestSuggestion(session, input, signal);
@@ -61,7 +59,13 @@ export function useAssistant({ editor, caseRow, rows }: EditorView) {
     pendingAction: request.pendingInput,
     suggestion,
     failure,
-    startRequest: request.startAction,
+    startRequest(action: AssistantAction): void {
+      if (hasRenumberedCitations(editor.state.getState(), rows.photos)) {
+        showToast({ type: 'info', message: t('correctCitationsFirst') });
+      } else {
+        request.startAction(action);
+      }
+    },
     cancelRequest: request.cancelAction,
     dismissFailure: () => setFailure(null),
     discardSuggestion: () => setSuggestion(null),

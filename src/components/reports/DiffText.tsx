@@ -29,13 +29,14 @@ function SegmentText({ segment, followsRemoval }: { segment: Segment; followsRem
   if (highlight === 'unchanged') {
     return segment.text;
   }
+  const text = segment.text.trimStart();
   const colorVariant = HIGHLIGHT_VARIANTS[highlight];
   const backgroundColor = variants[colorVariant].background;
   return (
     <>
-      {followsRemoval && ' '}
+      {(followsRemoval || text !== segment.text) && ' '}
       <AppText variant="serif" tone={colorVariant} style={[styles[highlight], { backgroundColor }]}>
-        {segment.text}
+        {text}
       </AppText>
     </>
   );

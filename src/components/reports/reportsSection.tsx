@@ -24,6 +24,15 @@ function SupersededLabel() {
   return <SectionLabel label={t('section.earlierTexts')} />;
 }
 
+/** Latest first. A conflict draft that was chosen is superseded by its own copy, so it is omitted. */
+function listSupersededDrafts(reports: Report[]): Report[] {
+  const isSuperseded = (report: Report) => report.draftState === 'superseded';
+  const bodiesInUse = reports.filter(report => !isSuperseded(report)).map(({ body }) => body);
+  return reports
+    .filter(report => isSuperseded(report) && !bodiesInUse.includes(report.body))
+    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
+}
+
 function buildItems({ caseRow, rows: { reports }, queueStates }: CaseContents): CaseSectionItem[] {
   const isArchived = caseRow.status === 'archived';
   if (reports.length === 0) {
@@ -47,9 +56,7 @@ function buildItems({ caseRow, rows: { reports }, queueStates }: CaseContents): 
     ...reports.filter(report => report.draftState === 'current').map(buildCardItem),
     ...listFinalReports(reports).map(buildCardItem),
   ];
-  const supersededDrafts = reports
-    .filter(report => report.draftState === 'superseded')
-    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
+  const supersededDrafts = listSupersededDrafts(reports);
   if (supersededDrafts.length > 0) {
     items.push(
       { key: 'supersededLabel', itemType: 'supersededLabel', element: <SupersededLabel /> },

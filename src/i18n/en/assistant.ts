@@ -10,6 +10,7 @@ export const assistant = {
     rephrase: 'Rephrasing the selection…',
   },
   needsConnection: 'Needs connection',
+  correctCitationsFirst: 'Correct the photo citations first.',
   unavailable: 'Assistant unavailable, try again',
   suggestion: {
     title: 'Suggestion',

@@ -23,7 +23,7 @@ export const reports = {
     add: 'Add report',
     addVersion: 'Add version {{version}}',
     continueDraft: 'Continue draft',
-    earlierTexts: 'Earlier texts that were not chosen',
+    earlierTexts: 'Earlier texts',
     oversized: 'Your latest text is too long to sync. It is kept on this phone.',
   },
   alerts: {
@@ -111,7 +111,7 @@ export const reports = {
     mediaSubtitle: 'Untick what you want to leave out',
     enforcementMediaSubtitle: 'An enforcement’s photos are left out unless you add them',
     cited: 'Cited',
-    done: 'Version {{version}} finalised',
+    done: 'Version {{version}} is locked',
     reviewTitle: 'Send the case for review?',
     reviewMessage: 'Version {{version}} is locked. The office can now check it and close the case.',
     sendForReview: 'Send for review',
@@ -120,7 +120,7 @@ export const reports = {
   },
   view: {
     locked: 'It becomes final, and its PDF available, once it reaches the server.',
-    superseded: 'This text was not chosen. It is kept so that nothing is lost.',
+    superseded: 'Another text replaced this one. It is kept so that nothing is lost.',
     restore: 'Use this text',
     restoreTitle: 'Use this text?',
     restoreMessage: 'It becomes the draft. The text that it replaces is kept too.',

@@ -13,6 +13,7 @@ export const assistant: Translation<typeof en.assistant> = {
     rephrase: 'Reformulation de l’extrait…',
   },
   needsConnection: 'Connexion requise',
+  correctCitationsFirst: 'Corrigez d’abord les renvois aux photos.',
   unavailable: 'Assistant indisponible, réessayez',
   suggestion: {
     title: 'Suggestion',

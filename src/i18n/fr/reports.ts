@@ -27,7 +27,7 @@ export const reports: Translation<typeof en.reports> = {
     add: 'Ajouter un rapport',
     addVersion: 'Ajouter la version {{version}}',
     continueDraft: 'Reprendre le brouillon',
-    earlierTexts: 'Textes antérieurs non retenus',
+    earlierTexts: 'Textes antérieurs',
     oversized:
       'Votre dernier texte est trop long pour être synchronisé. Il reste sur ce téléphone.',
   },
@@ -120,7 +120,7 @@ export const reports: Translation<typeof en.reports> = {
     mediaSubtitle: 'Décochez ce que vous voulez écarter',
     enforcementMediaSubtitle: 'Les photos d’une exécution sont écartées, sauf si vous les ajoutez',
     cited: 'Citée',
-    done: 'Version {{version}} finalisée',
+    done: 'Version {{version}} verrouillée',
     reviewTitle: 'Envoyer le dossier en relecture\u00A0?',
     reviewMessage:
       'La version {{version}} est verrouillée. L’étude peut la relire et clore le dossier.',
@@ -130,7 +130,7 @@ export const reports: Translation<typeof en.reports> = {
   },
   view: {
     locked: 'Il sera définitif, et son PDF disponible, dès son arrivée au serveur.',
-    superseded: 'Ce texte n’a pas été retenu. Il est conservé pour que rien ne se perde.',
+    superseded: 'Un autre texte a remplacé celui-ci. Il est conservé pour que rien ne se perde.',
     restore: 'Reprendre ce texte',
     restoreTitle: 'Reprendre ce texte\u00A0?',
     restoreMessage: 'Il devient le brouillon. Le texte qu’il remplace est conservé lui aussi.',

@@ -1,0 +1,275 @@
+import { buildApprovedContent } from '@jurat/domain/reports/approvedContent';
+import { pullAll, pushAcceptedMutations, pushCase } from '../../../test/helpers/apiClient';
+import {
+  buildMutation,
+  buildPhotoCreate,
+  buildReportFinalise,
+  buildReportSave,
+} from '../../../test/helpers/mutationBuilders';
+import { setUpFakeServer } from '../../../test/helpers/setUpFakeServer';
+import { readCaseRows, syncDevice } from '../../../test/helpers/testDevice';
+import { findTextDraft } from '../../database/textDrafts';
+import { getSaveState, isReadyToFinalise } from './editorState';
+import { openReportEditor } from './reportEditor';
+
+const OVERSIZED_BODY = 'a'.repeat(60_001);
+
+const firm = setUpFakeServer();
+let device;
+let caseId;
+let editor;
+let stopEditor;
+
+async function openEditor() {
+  editor = await openReportEditor(device.session, caseId);
+  stopEditor = editor.start();
+}
+
+async function closeEditor() {
+  stopEditor();
+  await editor.saveNow();
+}
+
+async function reopenEditor() {
+  await closeEditor();
+  await openEditor();
+}
+
+async function typeAndSave(body) {
+  editor.typeText(body);
+  await editor.saveNow();
+}
+
+async function receiveMutation(mutation) {
+  await pushAcceptedMutations(firm.admin, [mutation]);
+  await syncDevice(device);
+  await editor.saveNow();
+}
+
+async function readReports() {
+  return (await readCaseRows(device, caseId)).reports;
+}
+
+function finaliseReport() {
+  const { rows, body } = editor.state.getState();
+  return editor.finaliseReport(buildApprovedContent({ caseRow: rows.cases[0], rows, body }));
+}
+
+function failNextSave() {
+  jest.spyOn(device.session.store, 'runWrite').mockRejectedValueOnce(new Error('disk is full'));
+}
+
+beforeEach(async () => {
+  device = await firm.createMemberDevice('officer');
+  caseId = await pushCase(firm.admin, { assigneeId: device.session.store.memberId });
+  await syncDevice(device);
+  await openEditor();
+});
+afterEach(closeEditor);
+
+describe('autosave', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('saves after a pause in typing', async () => {
+    editor.typeText('Door locked');
+
+    await jest.advanceTimersByTimeAsync(500);
+
+    expect(await readReports()).toMatchObject([{ body: 'Door locked' }]);
+  });
+
+  it('saves during typing that never pauses', async () => {
+    setInterval(() => editor.typeText(`${editor.state.getState().body}a`), 100);
+
+    await jest.advanceTimersByTimeAsync(2200);
+
+    expect(await readReports()).toHaveLength(1);
+  });
+
+  it('saves at once when the app leaves the foreground', async () => {
+    editor.typeText('Door locked');
+
+    device.platform.lifecycle.setState('inactive');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(await readReports()).toMatchObject([{ body: 'Door locked' }]);
+  });
+
+  it('saves text typed while a save is in progress', async () => {
+    const unsubscribe = device.session.store.subscribe(() => editor.typeText('Door locked'));
+    await typeAndSave('Door');
+    unsubscribe();
+
+    await jest.advanceTimersByTimeAsync(500);
+
+    expect(await readReports()).toMatchObject([{ body: 'Door locked' }]);
+  });
+
+  it('reports a failed save', async () => {
+    failNextSave();
+
+    await typeAndSave('Door locked');
+
+    expect(getSaveState(editor.state.getState())).toBe('failed');
+  });
+
+  it('retries a failed save', async () => {
+    failNextSave();
+    await typeAndSave('Door locked');
+
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(await readReports()).toMatchObject([{ body: 'Door locked' }]);
+  });
+
+  it('drops NUL and lone surrogates', async () => {
+    await typeAndSave('Do\0or\uD83D 🔒');
+
+    expect(await readReports()).toMatchObject([{ body: 'Door 🔒' }]);
+  });
+});
+
+describe('past the length limit', () => {
+  beforeEach(async () => {
+    await typeAndSave('Short');
+    await typeAndSave(OVERSIZED_BODY);
+    await reopenEditor();
+  });
+
+  it('keeps the whole text', () => {
+    expect(editor.state.getState().body).toBe(OVERSIZED_BODY);
+  });
+
+  it('cannot be finalised', () => {
+    expect(isReadyToFinalise(editor.state.getState())).toBe(false);
+  });
+
+  it('moves the text back into the draft once it is shortened', async () => {
+    await typeAndSave('Shortened');
+
+    expect(await readReports()).toMatchObject([{ body: 'Shortened', draftState: 'current' }]);
+    expect(
+      await findTextDraft(device.session.store.database, { caseId, kind: 'report' }),
+    ).toBeNull();
+  });
+});
+
+describe('sync', () => {
+  it('never replaces the open text', async () => {
+    await receiveMutation(buildReportSave({ caseId, body: 'From the office' }));
+
+    expect(editor.state.getState()).toMatchObject({ body: '', revisionStatus: 'outdated' });
+  });
+
+  it('keeps writing to its own conflict draft', async () => {
+    await typeAndSave('From the site');
+    await receiveMutation(buildReportSave({ caseId, body: 'From the office' }));
+
+    await typeAndSave('From the site, later');
+
+    expect(editor.state.getState().revisionStatus).toBe('conflict');
+    expect((await readReports()).map(({ body }) => body).sort()).toEqual([
+      'From the office',
+      'From the site, later',
+    ]);
+  });
+
+  it('delivers text typed after the case was reassigned', async () => {
+    await receiveMutation(
+      buildMutation('case.update', { id: caseId, assigneeId: firm.admin.member.id }),
+    );
+
+    await typeAndSave('Late');
+    await syncDevice(device);
+    await typeAndSave('Late text');
+    await syncDevice(device);
+
+    const { changes } = await pullAll(firm.admin);
+    expect(changes.reports).toMatchObject([{ body: 'Late text', draftState: 'conflict' }]);
+  });
+
+  it('corrects the citation of a photo that the server renumbered', async () => {
+    await device.session.writer.commitMutation(
+      'photo.create',
+      buildPhotoCreate({ caseId }).payload,
+    );
+    await typeAndSave('A stain (Photo 1).');
+    await receiveMutation(buildPhotoCreate({ caseId }));
+
+    editor.correctCitations('en');
+
+    expect(editor.state.getState().body).toBe('A stain (Photo 2).');
+  });
+});
+
+describe('after a final version', () => {
+  beforeEach(async () => {
+    await receiveMutation(buildReportFinalise({ caseId, body: 'Dry' }));
+    await reopenEditor();
+  });
+
+  it('starts no draft while the text is unchanged', async () => {
+    editor.typeText('Dry!');
+    await typeAndSave('Dry');
+
+    expect(await readReports()).toHaveLength(1);
+  });
+
+  it('starts the next version at the first change', async () => {
+    await typeAndSave('Damp');
+
+    expect(await readReports()).toContainEqual(
+      expect.objectContaining({ version: 2, body: 'Damp', draftState: 'current' }),
+    );
+  });
+});
+
+describe('suggestions', () => {
+  const suggestion = {
+    bodyAtRequest: 'big stain',
+    selection: { start: 0, end: 9 },
+    suggestion: 'I saw a large stain.',
+  };
+
+  beforeEach(() => typeAndSave('big stain'));
+
+  it('marks the report as AI-assisted', async () => {
+    editor.acceptSuggestion(suggestion);
+    await editor.saveNow();
+
+    expect(await readReports()).toMatchObject([{ body: 'I saw a large stain.', aiAssisted: true }]);
+  });
+
+  it('keeps text typed since the request', () => {
+    editor.typeText('big stain\n\nI left.');
+
+    editor.acceptSuggestion(suggestion);
+
+    expect(editor.state.getState().body).toContain('I left.');
+  });
+
+  it('undoes an accepted suggestion', () => {
+    editor.acceptSuggestion(suggestion);
+
+    editor.undoEdit();
+
+    expect(editor.state.getState().body).toBe('big stain');
+  });
+});
+
+describe('finalising', () => {
+  it('includes text that had not been saved yet', async () => {
+    editor.typeText('Door locked');
+
+    expect(await finaliseReport()).toMatchObject({ body: 'Door locked', status: 'final' });
+  });
+
+  it('finalises once on a double tap', async () => {
+    editor.typeText('Door locked');
+
+    await Promise.all([finaliseReport(), finaliseReport()]);
+
+    expect(await readReports()).toHaveLength(1);
+  });
+});

@@ -1,0 +1,28 @@
+import { SAMPLE_CASE_FIELDS } from '../../helpers/mutationBuilders';
+import type { Device } from './device';
+
+/** An overlay comes after its screen, so the last match is the button that can be pressed. */
+export function getButton(device: Device, name: string) {
+  return device.getByRole('button', { name, exact: true }).last();
+}
+
+export function getReportInput(device: Device) {
+  return device.getByRole('textbox', { name: /Report text|Texte du rapport/ });
+}
+
+export async function openReportsSection(device: Device, title = SAMPLE_CASE_FIELDS.title) {
+  await device.getByRole('searchbox').fill(title);
+  await device.getByRole('button', { name: title }).click();
+  await device.getByRole('tab', { name: /Reports|Rapports/ }).click();
+}
+
+/** Selects the first occurrence of `text` in the editor. */
+export async function selectReportText(device: Device, text: string) {
+  const input = getReportInput(device);
+  await input.focus();
+  await input.evaluate((element: HTMLTextAreaElement, selectedText) => {
+    const start = element.value.indexOf(selectedText);
+    element.setSelectionRange(start, start + selectedText.length);
+  }, text);
+  await input.press('Shift');
+}
