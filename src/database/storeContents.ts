@@ -29,6 +29,7 @@ export async function hasUnsyncedWork(database: SqlExecutor): Promise<boolean> {
 
 export interface UnsyncedWorkCounts extends QueueCounts {
   draftCount: number;
+  exportCount: number;
 }
 
 export async function countUnsyncedWork(database: SqlExecutor): Promise<UnsyncedWorkCounts> {
@@ -36,7 +37,12 @@ export async function countUnsyncedWork(database: SqlExecutor): Promise<Unsynced
   const drafts = await database.execute(
     'SELECT case_id, kind FROM text_drafts EXCEPT SELECT case_id, kind FROM orphaned_drafts',
   );
-  return { ...(await countQueuedItems(database)), draftCount: drafts.length };
+  const pendingExports = await database.execute('SELECT 1 FROM pending_exports');
+  return {
+    ...(await countQueuedItems(database)),
+    draftCount: drafts.length,
+    exportCount: pendingExports.length,
+  };
 }
 
 /** Deletes everything that the server also has, and nothing else. */

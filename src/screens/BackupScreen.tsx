@@ -36,7 +36,7 @@ export function BackupScreen({ navigation }: MainScreenProps<'Backup'>) {
     [cancelExport],
   );
 
-  const header = <StackHeader title={t('title')} onBack={navigation.goBack} />;
+  const header = <StackHeader title={t('screenTitle')} onBack={navigation.goBack} />;
   if (backupExport.data) {
     return <BackupResult header={header} backup={backupExport.data} />;
   }

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
   Banner,
   BottomBar,
   Button,
+  EmptyState,
   ListGroup,
   ListRow,
   ScrollScreen,
@@ -38,7 +38,12 @@ export function RecoverScreen({ navigation }: MainScreenProps<'Recover'>) {
       }
     >
       {!isOnline && <Banner icon="cloud-off-outline" message={t('offline')} />}
-      <AppText tone="muted">{t('introduction')}</AppText>
+      <EmptyState
+        icon="backup-restore"
+        colorVariant="green"
+        title={t('summary')}
+        message={t('introduction')}
+      />
       <ListGroup>
         {STEPS.map(({ name, ...appearance }) => (
           <ListRow

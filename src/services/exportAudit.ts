@@ -59,7 +59,7 @@ export function createExportAudit(options: ExportAuditOptions): ExportAudit {
       // The case was rejected or discarded, but the export still took place.
       await postExport(api, { ...pendingExport, caseId: null });
     }
-    await deletePendingExport(store.database, pendingExport.id);
+    await store.runWrite(transaction => deletePendingExport(transaction, pendingExport.id));
   }
 
   async function sendQueue(): Promise<void> {
@@ -82,12 +82,13 @@ export function createExportAudit(options: ExportAuditOptions): ExportAudit {
   return {
     sendPendingExports,
     async recordExport(details) {
-      await insertPendingExport(store.database, {
+      const pendingExport: PendingExport = {
         ...details,
         id: platform.createUuid(),
         action: 'export',
         occurredAt: getLocalTimestamp(),
-      });
+      };
+      await store.runWrite(transaction => insertPendingExport(transaction, pendingExport));
       requestSync();
     },
     start: () => subscribeToSyncEnd(syncEngine, sendPendingExports),

@@ -1,7 +1,8 @@
-import { AUDIT_CATEGORIES } from '@jurat/domain/api/audit';
+import { AUDIT_CATEGORIES, type AuditCategory } from '@jurat/domain/api/audit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { IconName } from '../../constants/appearance';
 import { SPACING } from '../../constants/theme';
 import { useFirmContext } from '../../context/SessionContext';
 import type { AuditTrailFilter } from '../../hooks/useAuditTrail';
@@ -10,6 +11,18 @@ import { useMemberName } from '../../hooks/useMemberName';
 import type { DateRange } from '../../types/dateRange';
 import { Avatar, Button, FilterPill, OptionSheet, PillRow, Sheet } from '../common';
 import { DateRangePicker } from '../settings/DateRangePicker';
+
+const CATEGORY_ICONS: Record<AuditCategory, IconName> = {
+  cases: 'briefcase-outline',
+  notes: 'note-text-outline',
+  media: 'image-multiple-outline',
+  fieldRecords: 'map-marker-outline',
+  reports: 'file-document-outline',
+  assistant: 'creation',
+  exports: 'export-variant',
+  team: 'domain',
+  accounts: 'key-outline',
+};
 
 interface AuditTrailFiltersProps {
   filter: AuditTrailFilter;
@@ -78,8 +91,12 @@ export function AuditTrailFilters({ filter, onChange }: AuditTrailFiltersProps) 
         visible={openSheet === 'category'}
         title={t('filter.category')}
         options={[
-          { value: null, title: t('filter.allEvents') },
-          ...AUDIT_CATEGORIES.map(value => ({ value, title: t(`category.${value}`) })),
+          { value: null, title: t('filter.allEvents'), icon: 'format-list-bulleted' },
+          ...AUDIT_CATEGORIES.map(value => ({
+            value,
+            title: t(`category.${value}`),
+            icon: CATEGORY_ICONS[value],
+          })),
         ]}
         value={category ?? null}
         onSelect={value => onChange({ ...filter, category: value ?? undefined })}

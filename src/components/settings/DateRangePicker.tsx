@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { UNBOUNDED_DATE_RANGE, type DateRange } from '../../types/dateRange';
-import { Columns, DateSheet, FilterPill, PillRow, SelectField } from '../common';
+import { AppText, DateSheet, FilterPill, ListGroup, ListRow, PillRow } from '../common';
 
 const BOUNDS = ['fromDate', 'toDate'] as const;
 
@@ -61,18 +61,21 @@ export function DateRangePicker({ value, onChange }: DateRangePickerProps) {
           />
         ))}
       </PillRow>
-      <Columns>
+      <ListGroup>
         {BOUNDS.map(bound => (
-          <SelectField
+          <ListRow
             key={bound}
-            label={t(bound)}
-            icon="calendar-outline"
-            value={value[bound] && formatPattern(value[bound], 'PP')}
-            placeholder={t('anyDate')}
+            title={t(bound)}
+            showChevron
+            trailing={
+              <AppText tone={value[bound] ? 'accent' : 'muted'}>
+                {value[bound] ? formatPattern(value[bound], 'PP') : t('anyDate')}
+              </AppText>
+            }
             onPress={() => setEditedBound(bound)}
           />
         ))}
-      </Columns>
+      </ListGroup>
       {editedBound && (
         <DateSheet
           visible

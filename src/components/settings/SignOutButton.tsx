@@ -16,7 +16,7 @@ export function SignOutButton() {
     return <Button variant="neutral" label={t('action')} disabled />;
   }
 
-  const hasUnsyncedWork = counts.pendingCount + counts.failedCount + counts.draftCount > 0;
+  const hasUnsyncedWork = Object.values(counts).some(count => count > 0);
   return (
     <>
       <Button variant="neutral" label={t('action')} onPress={() => setIsConfirming(true)} />

@@ -16,7 +16,7 @@ interface UnsyncedWorkSheetProps {
 
 export function UnsyncedWorkSheet({
   visible,
-  counts: { pendingCount, failedCount, draftCount },
+  counts: { pendingCount, failedCount, draftCount, exportCount },
   isSigningOut,
   onSignOut,
   onClose,
@@ -36,7 +36,7 @@ export function UnsyncedWorkSheet({
 
   const footer = (
     <>
-      {pendingCount > 0 && (
+      {pendingCount + exportCount > 0 && (
         <Button
           label={isOnline ? t('syncFirst') : t('needsConnection')}
           icon={isOnline ? 'cloud-upload-outline' : 'cloud-off-outline'}
@@ -81,6 +81,13 @@ export function UnsyncedWorkSheet({
             colorVariant="grey"
             title={t('draftCount', { count: draftCount })}
             subtitle={t('draftHint')}
+          />
+        )}
+        {exportCount > 0 && (
+          <ListRow
+            icon="export-variant"
+            colorVariant="blue"
+            title={t('exportCount', { count: exportCount })}
           />
         )}
       </ListGroup>

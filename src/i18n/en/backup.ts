@@ -1,5 +1,6 @@
 export const backup = {
   title: 'Export backup',
+  screenTitle: 'Export backup',
   summary: 'A ZIP of your cases and their media',
   period: 'Cases opened',
   contents: 'In this backup',
@@ -7,7 +8,7 @@ export const backup = {
   fileCount_one: '{{count, number}} photo or document',
   fileCount_other: '{{count, number}} photos and documents',
   downloadSize: '{{size}} to download',
-  noDownload: 'Nothing to download',
+  noDownload: 'Already on this phone',
   unsyncedWork: 'Your unsent work',
   unsyncedWorkHint: 'Always included, whatever the dates',
   estimatedSize: 'About {{size}}',

@@ -27,6 +27,8 @@ export const settings = {
     draftCount_one: '{{count, number}} unsaved text',
     draftCount_other: '{{count, number}} unsaved texts',
     draftHint: 'Text is sent once you save it in its case.',
+    exportCount_one: '{{count, number}} export is not in the audit trail yet',
+    exportCount_other: '{{count, number}} exports are not in the audit trail yet',
     syncFirst: 'Sync first',
     needsConnection: 'Needs connection',
     anyway: 'Sign out anyway',

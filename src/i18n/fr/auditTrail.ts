@@ -6,7 +6,7 @@ export const auditTrail: Translation<typeof en.auditTrail> = {
   summary: 'Qui a fait quoi, et quand',
   filter: {
     member: 'Membre',
-    category: 'Type d’événement',
+    category: 'Type',
     dates: 'Date',
     everyone: 'Tout le monde',
     allEvents: 'Tous les événements',

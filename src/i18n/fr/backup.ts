@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const backup: Translation<typeof en.backup> = {
   title: 'Exporter une sauvegarde',
+  screenTitle: 'Sauvegarde',
   summary: 'Un ZIP de vos dossiers et de leurs fichiers',
   period: 'Dossiers créés',
   contents: 'Dans cette sauvegarde',
@@ -10,7 +11,7 @@ export const backup: Translation<typeof en.backup> = {
   fileCount_one: '{{count, number}} photo ou document',
   fileCount_other: '{{count, number}} photos et documents',
   downloadSize: '{{size}} à télécharger',
-  noDownload: 'Rien à télécharger',
+  noDownload: 'Déjà sur ce téléphone',
   unsyncedWork: 'Votre travail non envoyé',
   unsyncedWorkHint: 'Toujours inclus, quelles que soient les dates',
   estimatedSize: 'Environ {{size}}',

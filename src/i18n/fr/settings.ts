@@ -30,6 +30,8 @@ export const settings: Translation<typeof en.settings> = {
     draftCount_one: '{{count, number}} texte non enregistré',
     draftCount_other: '{{count, number}} textes non enregistrés',
     draftHint: 'Un texte est envoyé une fois enregistré dans son dossier.',
+    exportCount_one: '{{count, number}} export à inscrire au journal d’audit',
+    exportCount_other: '{{count, number}} exports à inscrire au journal d’audit',
     syncFirst: 'Synchroniser d’abord',
     needsConnection: 'Connexion requise',
     anyway: 'Se déconnecter quand même',
