@@ -1,10 +1,10 @@
+import { openSettingsRow } from '../../test/e2e/support/accountSteps';
 import { test } from '../../test/e2e/support/fixtures';
 import { captureScreen } from './support/captureScreen';
 
 test('account', async ({ openDemoDevice, t }) => {
   const device = await openDemoDevice();
-  await device.getByRole('tab', { name: t('settings:title') }).click();
-  await device.getByRole('button', { name: 'Amara Okafor' }).click();
+  await openSettingsRow(device, 'Amara Okafor');
   await captureScreen(device, 'account');
   await device.getByRole('button', { name: t('actions.close'), exact: true }).click();
 
@@ -16,8 +16,7 @@ test('security', async ({ openMemberDevice, t }) => {
   const device = await openMemberDevice('officer');
   const { email, password } = device.account;
   await device.account.post('/auth/login', { email, password, deviceName: 'iPad Air' });
-  await device.getByRole('tab', { name: t('settings:title') }).click();
-  await device.getByRole('button', { name: t('account:security') }).click();
+  await openSettingsRow(device, t('account:security'));
   await captureScreen(device, 'account-security');
 
   await device
@@ -33,8 +32,7 @@ test('security', async ({ openMemberDevice, t }) => {
 
 test('deletion request', async ({ openMemberDevice, t }) => {
   const device = await openMemberDevice('officer');
-  await device.getByRole('tab', { name: t('settings:title') }).click();
-  await device.getByRole('button', { name: t('account:deletion.title') }).click();
+  await openSettingsRow(device, t('account:deletion.title'));
   await captureScreen(device, 'account-deletion');
 
   await device.getByRole('button', { name: t('account:deletion.title') }).click();

@@ -1,3 +1,4 @@
+import { openSettingsRow } from '../../test/e2e/support/accountSteps';
 import { test } from '../../test/e2e/support/fixtures';
 import { joinAsMember, pushCase } from '../../test/helpers/apiClient';
 import { TOM } from '../demo/demoAccounts';
@@ -5,8 +6,7 @@ import { captureScreen } from './support/captureScreen';
 
 test('team', async ({ openDemoDevice, t }) => {
   const device = await openDemoDevice();
-  await device.getByRole('tab', { name: t('settings:title') }).click();
-  await device.getByRole('button', { name: t('team:title') }).click();
+  await openSettingsRow(device, t('team:title'));
   await captureScreen(device, 'team');
 
   await device.getByRole('button', { name: TOM.displayName }).click();
@@ -30,8 +30,7 @@ test('departures', async ({ firmAdmin, openMemberDevice, t }) => {
   const clerk = await joinAsMember(firmAdmin, 'clerk', { displayName: 'Clara Benoit' });
   await clerk.post('/account/deletion-request', { password: clerk.password });
   const device = await openMemberDevice('admin');
-  await device.getByRole('tab', { name: t('settings:title') }).click();
-  await device.getByRole('button', { name: t('team:title') }).click();
+  await openSettingsRow(device, t('team:title'));
 
   await device.getByRole('button', { name: clerk.member.displayName }).click();
   await captureScreen(device, 'team-deletion-request');
@@ -43,15 +42,17 @@ test('departures', async ({ firmAdmin, openMemberDevice, t }) => {
   await device.getByRole('button', { name: t('team:deactivation.action') }).click();
   await captureScreen(device, 'team-deactivate');
   await device.getByRole('button', { name: t('team:deactivation.confirm'), exact: true }).click();
+  await device.getByText(t('team:reassignment.hint')).waitFor();
   await captureScreen(device, 'team-reassign');
   await device.getByRole('radio', { name: firmAdmin.member.displayName }).click();
   await captureScreen(device, 'team-sections');
+  await device.getByRole('button', { name: officer.member.displayName }).click();
+  await captureScreen(device, 'team-member-deactivated');
 });
 
 test('firm details', async ({ openDemoDevice, t }) => {
   const device = await openDemoDevice();
-  await device.getByRole('tab', { name: t('settings:title') }).click();
-  await device.getByRole('button', { name: t('team:firm.title') }).click();
+  await openSettingsRow(device, t('team:firm.title'));
   await captureScreen(device, 'team-firm-details');
   await device.getByRole('button', { name: t('team:timeZone.label') }).click();
   await device.getByRole('searchbox').fill('par');

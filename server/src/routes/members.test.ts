@@ -55,3 +55,35 @@ it.each([
 
   expect((await pullAll(colleague, cursor)).changes.firms).toEqual([{ ...admin.firm, inviteCode }]);
 });
+
+it('tells an admin when a member last synced', async () => {
+  const officer = await joinAsMember(admin);
+  const syncTime = new Date().toISOString();
+  server.setCurrentTime(syncTime);
+  await pullAll(officer);
+
+  const { body } = await admin.get('/members');
+
+  expect(body.members[1]).toMatchObject({ id: officer.member.id, lastSyncedAt: syncTime });
+});
+
+describe.each(['reset-code', 'deletion'])('POST /members/:id/%s', action => {
+  let officer;
+
+  beforeEach(async () => {
+    officer = await joinAsMember(admin);
+    await officer.post('/account/deletion-request', { password: officer.password });
+  });
+
+  it('is forbidden to a clerk', async () => {
+    const clerk = await joinAsMember(admin, 'clerk');
+
+    expect((await clerk.post(`/members/${officer.member.id}/${action}`)).status).toBe(403);
+  });
+
+  it("does not find another firm's member", async () => {
+    const otherAdmin = await createFirmWithAdmin(server.url);
+
+    expect((await otherAdmin.post(`/members/${officer.member.id}/${action}`)).status).toBe(404);
+  });
+});

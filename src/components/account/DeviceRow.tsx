@@ -16,7 +16,7 @@ export function DeviceRow({
   onChanged: () => void;
 }) {
   const { t } = useTranslation('account', { keyPrefix: 'devices' });
-  const { formatDateTime, formatShortDate } = useFormatters();
+  const { formatDateTime, formatFullDate } = useFormatters();
   const { api } = useSession();
   const [isConfirming, setIsConfirming] = useState(false);
   const name = device.deviceName || t('unnamed');
@@ -38,10 +38,7 @@ export function DeviceRow({
         icon="cellphone"
         colorVariant="grey"
         title={name}
-        subtitle={t('activity', {
-          lastSeen: formatDateTime(device.lastSeenAt),
-          signedIn: formatShortDate(device.signedInAt),
-        })}
+        subtitle={t('lastSeen', { time: formatDateTime(device.lastSeenAt) })}
         control={
           <Button
             variant="dangerText"
@@ -63,7 +60,7 @@ export function DeviceRow({
         destructive
         icon="cellphone-remove"
         title={t('revokeTitle', { name })}
-        message={t('revokeMessage')}
+        message={t('revokeMessage', { date: formatFullDate(device.signedInAt) })}
         confirmLabel={t('revoke')}
         loading={revoke.isPending}
         onConfirm={() => revoke.mutate(undefined, { onSettled: () => onChanged() })}

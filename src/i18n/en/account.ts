@@ -20,13 +20,13 @@ export const account = {
     offline: 'You are offline. Connect to see and revoke your devices.',
     current: 'This phone',
     unnamed: 'Unnamed device',
-    activity: 'Last seen: {{lastSeen}}\nSigned in: {{signedIn}}',
+    lastSeen: 'Last seen: {{time}}',
     signInRequired: 'Needs your new password',
     revoke: 'Revoke',
     revokeNamed: 'Revoke {{name}}',
     revokeTitle: 'Revoke {{name}}?',
     revokeMessage:
-      'It loses access at once, and deletes the firm’s cases the next time it connects. Unsent work stays on it until you sign in there again.',
+      'Signed in on {{date}}. It loses access at once, and deletes the firm’s cases the next time it connects. Unsent work stays on it until you sign in there again.',
     revoked: '{{name}} no longer has access',
   },
   deletion: {

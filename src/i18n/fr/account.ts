@@ -24,13 +24,13 @@ export const account: Translation<typeof en.account> = {
     offline: 'Vous êtes hors ligne. Il faut une connexion pour voir et révoquer vos appareils.',
     current: 'Ce téléphone',
     unnamed: 'Appareil sans nom',
-    activity: 'Activité\u00A0: {{lastSeen}}\nConnexion\u00A0: {{signedIn}}',
+    lastSeen: 'Activité\u00A0: {{time}}',
     signInRequired: 'Attend le nouveau mot de passe',
     revoke: 'Révoquer',
     revokeNamed: 'Révoquer {{name}}',
     revokeTitle: 'Révoquer {{name}}\u00A0?',
     revokeMessage:
-      'Cet appareil perd aussitôt son accès et effacera les dossiers de l’étude dès sa prochaine connexion. Le travail non envoyé y reste jusqu’à ce que vous vous y reconnectiez.',
+      'Connecté le {{date}}, cet appareil perd aussitôt son accès et effacera les dossiers de l’étude dès sa prochaine connexion. Le travail non envoyé y reste jusqu’à ce que vous vous y reconnectiez.',
     revoked: '{{name}} n’a plus accès à l’étude',
   },
   deletion: {

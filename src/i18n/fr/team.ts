@@ -24,9 +24,9 @@ export const team: Translation<typeof en.team> = {
   },
   workload: {
     viewCases: 'Voir les dossiers',
-    none: 'Aucun dossier en cours',
-    open_one: '{{count, number}} dossier en cours',
-    open_other: '{{count, number}} dossiers en cours',
+    none: 'Rien en cours',
+    open_one: '{{count, number}} en cours',
+    open_other: '{{count, number}} en cours',
     overdue_one: '{{count, number}}\u00A0en\u00A0retard',
     overdue_other: '{{count, number}}\u00A0en\u00A0retard',
   },
@@ -58,7 +58,7 @@ export const team: Translation<typeof en.team> = {
     title: 'Désactiver {{name}}\u00A0?',
     message:
       'Son accès prend fin aussitôt et son téléphone efface les dossiers. Son travail non envoyé n’arrivera qu’après une réactivation.',
-    reassignNext: 'À réattribuer ensuite',
+    reassignNext: 'Dossiers à réattribuer',
     confirm: 'Désactiver',
     done: '{{name}} n’a plus accès à l’étude',
   },
