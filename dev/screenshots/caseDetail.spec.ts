@@ -63,6 +63,9 @@ test('case detail and notes', async ({ openDemoDevice, t }) => {
   await device.getByText(t('notes:retracted'), { exact: true }).hover();
   await device.mouse.wheel(0, 200);
   await captureScreen(device, 'notes');
+  await device.getByRole('tab', { name: t('caseDetail:sections.photos') }).click();
+  await expect(device.getByRole('heading', { name: 'Common parts' })).toBeInViewport();
+  await captureScreen(device, 'case-detail-sticky-tabs');
 });
 
 test('review and history', async ({ openDemoDevice, t }) => {
@@ -80,6 +83,7 @@ test('review and history', async ({ openDemoDevice, t }) => {
   await openCase(device, 'Boundary wall before works');
   await captureScreen(device, 'case-detail-conflict');
   await pressButton(device, t('caseDetail:banners.conflictAction'));
+  await expect(device.getByRole('heading', { name: 'Boundary wall' })).not.toBeInViewport();
   await captureScreen(device, 'case-detail-conflict-reports');
   await pressButton(device, t('common:actions.back'));
   await openCase(device, 'Scaffolding over garden');
@@ -156,8 +160,9 @@ test('late evidence in an offline history', async ({ firmAdmin, openMemberDevice
   await expect(device.getByRole('heading', { name: t('formats:today') })).toBeVisible();
   await device.setAirplaneMode(true);
   await pressButton(device, t('caseDetail:advanceFrom.on_site'));
-  await expect(device.getByText(t('history:notices.outdated'))).toBeVisible();
+  await expect(device.getByText(t('caseDetail:queueState.pending'), { exact: true })).toBeVisible();
   await captureScreen(device, 'history-offline');
   await device.mouse.wheel(0, 900);
+  await device.getByText('Door was locked').scrollIntoViewIfNeeded();
   await captureScreen(device, 'history-late');
 });

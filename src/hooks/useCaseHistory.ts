@@ -39,7 +39,7 @@ export function useCaseHistory(caseId: string, isShown: boolean): CaseHistory | 
     enabled: shouldDownload,
   });
   useEffect(
-    () => (shouldDownload ? subscribeToSyncEnd(syncEngine, () => void refetch()) : undefined),
+    () => (shouldDownload ? subscribeToSyncEnd(syncEngine, refetch) : undefined),
     [shouldDownload, syncEngine, refetch],
   );
 
@@ -51,6 +51,6 @@ export function useCaseHistory(caseId: string, isShown: boolean): CaseHistory | 
     isAwaitingDownload: isCaseOnServer && events.every(event => event.receivedAt === null),
     isOffline: !isOnline || error instanceof NetworkError,
     error,
-    retry: () => void refetch(),
+    retry: () => refetch(),
   };
 }

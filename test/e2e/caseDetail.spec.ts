@@ -1,3 +1,4 @@
+import { pullAll } from '../helpers/apiClient';
 import { SAMPLE_CASE_FIELDS } from '../helpers/mutationBuilders';
 import { pushCaseInStatus } from '../helpers/pushCaseInStatus';
 import type { Device } from './support/device';
@@ -36,9 +37,10 @@ test('shows the officer the comment with which a clerk sent a case back', async 
 
   await clerk.getByRole('button', { name: 'Send back' }).click();
   await clerk.getByRole('textbox', { name: 'Comment' }).fill('Add the meter reading.');
-  const pushResponse = clerk.waitForResponse('**/sync/push');
   await clerk.getByRole('button', { name: 'Send back' }).click();
-  await pushResponse;
+  await expect
+    .poll(async () => (await pullAll(firmAdmin)).changes.cases[0]?.status)
+    .toBe('drafting');
   await relaunchAndOpenCase(officer);
 
   await expect(

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import type { CaseSectionName } from '../../types/navigation';
 import { SectionTabs } from '../common';
+import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
 import { CaseHeader } from './CaseHeader';
 import type { CaseContents, CaseSectionItem } from './caseSection';
 import { CASE_SECTION_NAMES, CASE_SECTIONS } from './caseSections';
@@ -21,6 +22,7 @@ interface CaseSectionListProps {
 /** The case's header, the sticky tabs and the selected section's items, as one list. */
 export function CaseSectionList({ contents, sectionName, onSelectSection }: CaseSectionListProps) {
   const { t } = useTranslation('caseDetail');
+  const refreshControl = useSyncRefreshControl();
   const listRef = useRef<FlashListRef<CaseSectionItem>>(null);
   const [areTabsSticky, setAreTabsSticky] = useState(false);
 
@@ -73,6 +75,7 @@ export function CaseSectionList({ contents, sectionName, onSelectSection }: Case
       stickyHeaderIndices={STICKY_INDICES}
       onChangeStickyIndex={index => setAreTabsSticky(index === TABS_INDEX)}
       maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
       contentContainerStyle={styles.content}
     />
   );
