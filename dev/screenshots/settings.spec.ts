@@ -25,6 +25,19 @@ test.describe('from the Settings tab', () => {
     await captureScreen(device, 'sign-out');
   });
 
+  test('sign-out with pending work', async ({ t }) => {
+    await device.route('**/sync/push', route => route.abort());
+    await device.getByRole('tab', { name: t('navigation:Cases') }).click();
+    await pressButton(device, 'Water damage, second-floor flat');
+    await pressButton(device, t('media:addNote'));
+    await device.getByRole('textbox', { name: t('notes:editor.label') }).fill('Door was locked');
+    await pressButton(device, t('notes:editor.save'));
+    await pressButton(device, t('common:actions.back'));
+    await device.getByRole('tab', { name: t('navigation:Settings') }).click();
+    await pressButton(device, t('settings:signOut.action'));
+    await captureScreen(device, 'sign-out-pending');
+  });
+
   test('backup', async ({ t }) => {
     await pressButton(device, t('backup:title'));
     await captureScreen(device, 'backup');

@@ -11,6 +11,11 @@ const MAX_CONSECUTIVE_READ_FAILURES = 500;
 
 type TableRow = Record<string, SqlValue> & { row_id: number };
 
+/** The phone's driver reports SQLITE_CORRUPT and SQLITE_NOTADB only by their messages. */
+export function isCorruptionError(error: unknown): boolean {
+  return /malformed|not a database/i.test(String(error));
+}
+
 export async function passesQuickCheck(database: SqlExecutor): Promise<boolean> {
   const [row] = await database
     .execute<{ quick_check: string }>('PRAGMA quick_check(1)')

@@ -3,6 +3,7 @@ import { findById } from '@jurat/domain/model/rowSet';
 import { listMembers } from '../database/members';
 import { STORE_MIGRATIONS } from '../database/migrations';
 import { openDatabase } from '../database/openDatabase';
+import { isCorruptionError } from '../database/salvage';
 import { deleteSyncedRows, hasUnsyncedWork } from '../database/storeContents';
 import type { Platform } from '../platform';
 import type { SqlExecutor, SqliteConnection } from '../platform/sqlite';
@@ -94,11 +95,7 @@ export async function loadTeam(
   return { actor, members };
 }
 
-/**
- * Deletes a closed store, unless it holds work that exists nowhere else. A store that is kept
- * still loses what the server also has if `deletesSyncedData` is set.
- */
-export async function releaseLocalStore(
+async function deleteReleasedData(
   platform: Platform,
   owner: StoreOwner,
   { deletesSyncedData }: { deletesSyncedData: boolean },
@@ -139,4 +136,25 @@ export async function rebuildLocalStore(
   const { database, isSalvageComplete } = await openStoreDatabase(platform, location);
   await database.close();
   return isSalvageComplete ? 'complete' : 'partial';
+}
+
+/**
+ * Deletes a closed store, unless it holds work that exists nowhere else. A store that is kept
+ * still loses what the server also has if `deletesSyncedData` is set.
+ */
+export async function releaseLocalStore(
+  platform: Platform,
+  owner: StoreOwner,
+  options: { deletesSyncedData: boolean },
+): Promise<void> {
+  try {
+    await deleteReleasedData(platform, owner, options);
+  } catch (error) {
+    if (!options.deletesSyncedData || !isCorruptionError(error)) {
+      throw error;
+    }
+    // Rows cannot be deleted from a corrupt file, so the unsynced work moves out of it instead.
+    await rebuildLocalStore(platform, owner);
+    await deleteReleasedData(platform, owner, options);
+  }
 }

@@ -218,6 +218,20 @@ describe('the damaged file', () => {
     expect(listDamagedFiles(device)).toEqual([]);
   });
 
+  it('is deleted when Recover finds that the device is revoked', async () => {
+    const device = await restartWithDamage(await firm.createAdminDevice(), overwriteHeader);
+    firm.server.revokeDevices();
+
+    await runRecovery(device);
+    await waitForSessionTransitions(device);
+
+    expect(
+      readdirSync(device.platform.sqlite.databaseDirectory).filter(
+        name => !name.startsWith('device.'),
+      ),
+    ).toEqual([]);
+  });
+
   it('is deleted when a device with pending work is revoked', async () => {
     const { device } = await createCorruptDevice();
     await runRecovery(device);
