@@ -36,7 +36,7 @@ import { finaliseReport, resolveReportConflict, saveReport } from './reportHandl
 import type { Mutation } from './schemas';
 import { capTimestamp } from './timestamps';
 import { updateFields } from './updateFields';
-import { createVisit, endVisit, retractVisit, updateVisit } from './visitHandlers';
+import { createVisit, endVisit, locateVisit, retractVisit, updateVisit } from './visitHandlers';
 
 export interface AppliedMutation extends AcceptedResult {
   receivedAfterAccessEnded: boolean;
@@ -88,6 +88,8 @@ function runHandler(context: HandlerContext, { type, payload }: Mutation): Handl
       return updateVisit(context, payload);
     case 'visit.end':
       return endVisit(context, payload);
+    case 'visit.locate':
+      return locateVisit(context, payload);
     case 'visit.retract':
       return retractVisit(context, payload);
     case 'inventoryItem.create':

@@ -33,6 +33,7 @@ export function isEvidenceMutation({ rows, actor }: MutationContext, mutation: M
       return findById(rows.caseParties, mutation.payload.id)?.authorId === actor.id;
     case 'visit.update':
     case 'visit.end':
+    case 'visit.locate':
       return findById(rows.visits, mutation.payload.id)?.authorId === actor.id;
     case 'inventoryItem.update':
       return findById(rows.inventoryItems, mutation.payload.id)?.authorId === actor.id;

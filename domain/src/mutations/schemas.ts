@@ -129,6 +129,12 @@ const endVisitSchema = z.object({
   enteredAfterwards: z.boolean(),
 });
 
+const locateVisitSchema = z.object({
+  ...childKey,
+  field: z.enum(['arrivalCoordinates', 'departureCoordinates']),
+  coordinates: coordinatesSchema,
+});
+
 const saveReportSchema = z.object({
   ...childKey,
   body: reportBodySchema,
@@ -208,6 +214,7 @@ export const mutationSchema = z.discriminatedUnion('type', [
   defineMutation('visit.create', createVisitSchema),
   defineMutation('visit.update', visitFieldsSchema.partial().extend(childKey)),
   defineMutation('visit.end', endVisitSchema),
+  defineMutation('visit.locate', locateVisitSchema),
   defineMutation('visit.retract', z.object(childKey)),
   defineMutation('inventoryItem.create', inventoryItemFieldsSchema.extend(childKey)),
   defineMutation('inventoryItem.update', inventoryItemFieldsSchema.partial().extend(childKey)),

@@ -88,6 +88,36 @@ describe('a departure', () => {
   });
 });
 
+describe('a location fix that follows the tap', () => {
+  const coordinates = { lat: 48.85, lng: 2.35, accuracyM: 5 };
+
+  it('completes an arrival that has no coordinates', () => {
+    const visit = buildVisit({ arrivalCoordinates: null });
+
+    const { rows } = applyToVisit('visit.locate', visit, {
+      field: 'arrivalCoordinates',
+      coordinates,
+    });
+
+    expect(rows.visits).toEqual([{ ...visit, arrivalCoordinates: coordinates }]);
+  });
+
+  it.each([
+    ['that has coordinates', DEPARTURE],
+    ['that was typed later', { ...DEPARTURE, departureCoordinates: null, enteredAfterwards: true }],
+    ['that has not occurred', { leftAt: null }],
+  ])('is ignored for a departure %s', (_description, fields) => {
+    const visit = buildVisit(fields);
+
+    const { rows } = applyToVisit('visit.locate', visit, {
+      field: 'departureCoordinates',
+      coordinates,
+    });
+
+    expect(rows.visits).toEqual([visit]);
+  });
+});
+
 it('records the outcome of a service attempt', () => {
   const fields = { outcome: 'left_with_person', recipientCapacity: 'Spouse' };
 
@@ -113,6 +143,7 @@ it('keeps the facts of a retracted visit', () => {
 it.each([
   ['visit.update', { outcome: 'no_answer' }],
   ['visit.end', DEPARTURE],
+  ['visit.locate', { field: 'arrivalCoordinates', coordinates: DEPARTURE.departureCoordinates }],
   ['visit.retract', {}],
 ])("rejects a clerk's %s on an officer's visit", (type, fields) => {
   expect(applyToVisit(type, buildVisit(), fields, CLERK).code).toBe('role_forbidden');

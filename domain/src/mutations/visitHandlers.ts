@@ -105,6 +105,25 @@ export function endVisit(context: HandlerContext, payload: Payload<'visit.end'>)
   );
 }
 
+/**
+ * Completes an arrival or a departure that was saved before the phone had a location fix. It never
+ * replaces coordinates, and has no audit entry besides that of the arrival or departure.
+ */
+export function locateVisit(
+  context: HandlerContext,
+  { id, field, coordinates }: Payload<'visit.locate'>,
+): HandlerResult {
+  const { visit, rejection } = findEditableVisit(context, id);
+  if (rejection) {
+    return rejection;
+  }
+  const hasOccurred = field === 'arrivalCoordinates' || visit.leftAt !== null;
+  if (!hasOccurred || visit.enteredAfterwards || visit[field] !== null) {
+    return NO_CHANGE;
+  }
+  return acceptMutation({ visits: [{ ...visit, [field]: coordinates }] });
+}
+
 export function retractVisit(
   context: HandlerContext,
   payload: Payload<'visit.retract'>,

@@ -27,6 +27,7 @@ export function ListRow({
   title,
   subtitle,
   titleTone,
+  isStruckThrough,
   children,
   icon,
   colorVariant,
@@ -43,7 +44,12 @@ export function ListRow({
       {icon ? <IconTile icon={icon} colorVariant={colorVariant} /> : leading}
       <View style={styles.body}>
         <View style={styles.text}>
-          <RowText title={title} subtitle={subtitle} titleTone={titleTone}>
+          <RowText
+            title={title}
+            subtitle={subtitle}
+            titleTone={titleTone}
+            isStruckThrough={isStruckThrough}
+          >
             {children}
           </RowText>
         </View>
