@@ -11,6 +11,7 @@ export { cases } from './cases';
 export { common } from './common';
 export { dateRange } from './dateRange';
 export { errors } from './errors';
+export { fieldRecords } from './fieldRecords';
 export { formats } from './formats';
 export { history } from './history';
 export { lock } from './lock';
