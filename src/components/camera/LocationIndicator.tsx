@@ -73,7 +73,7 @@ export function LocationIndicator({ location }: { location: LiveLocation }) {
         title={t('media:noLocation')}
         message={`${help} ${t('location.consequence')}`}
         confirmLabel={t('common:actions.openSettings')}
-        cancelLabel={t('common:actions.close')}
+        cancelLabel={t('common:actions.continue')}
         onConfirm={openSettings}
         onCancel={() => setIsHelpVisible(false)}
       />

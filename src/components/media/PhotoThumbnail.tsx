@@ -23,6 +23,8 @@ interface PhotoThumbnailProps {
   showNumber?: boolean;
   /** Drawn in the top right corner. */
   badgeIcon?: IconName;
+  /** Displayed under the icon while there is no picture. */
+  placeholderText?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -34,7 +36,14 @@ function Badge({ style, children }: { style: ViewStyle; children: ReactNode }) {
 }
 
 /** Hidden from screen readers: the row or button around it names the photo. */
-export function PhotoThumbnail({ photo, size, showNumber, badgeIcon, style }: PhotoThumbnailProps) {
+export function PhotoThumbnail({
+  photo,
+  size,
+  showNumber,
+  badgeIcon,
+  placeholderText,
+  style,
+}: PhotoThumbnailProps) {
   const { variants } = useTheme();
   const { uri, status } = useMediaUri(photo, 'thumbnail');
   const frameStyle = { width: size, height: size, backgroundColor: variants.grey.background };
@@ -47,6 +56,16 @@ export function PhotoThumbnail({ photo, size, showNumber, badgeIcon, style }: Ph
       ) : (
         <Icon name={PLACEHOLDER_ICONS[status]} tone="muted" />
       )}
+      {!uri && placeholderText ? (
+        <AppText
+          variant="chip"
+          tone="muted"
+          align="center"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
+          {placeholderText}
+        </AppText>
+      ) : null}
       {showNumber && (
         <Badge style={styles.numberBadge}>
           <AppText

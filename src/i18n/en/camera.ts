@@ -42,7 +42,7 @@ export const camera = {
     captions_one: '{{count, number}} caption not saved.',
     captions_other: '{{count, number}} captions not saved.',
     discardTitle: 'Leave without saving?',
-    discardMessage: '{{summary}} Stay to retry, or it will be lost for good.',
+    discardMessage: '{{summary}} Stay to retry. Anything unsaved is lost when you leave.',
     stay: 'Stay',
   },
   import: {

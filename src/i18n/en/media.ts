@@ -8,7 +8,11 @@ export const media = {
   imported: 'Imported',
   accuracy: '±{{metres, number}}\u00A0m',
   failedRetry: 'Failed · Retry',
-  notDownloaded: 'Not downloaded',
+  placeholder: {
+    offline: 'Not downloaded',
+    awaiting_upload: 'Not uploaded yet',
+    failed: 'Could not load',
+  },
   uploadState: {
     pending: 'Waiting to upload',
     failed: 'Upload failed',

@@ -11,7 +11,7 @@ export const media: Translation<typeof en.media> = {
   imported: 'Importée',
   accuracy: '±{{metres, number}}\u00A0m',
   failedRetry: 'Échec · Relancer',
-  notDownloaded: 'Non téléchargée',
+  placeholder: { offline: 'Non téléchargée', awaiting_upload: 'Non reçue', failed: 'Indisponible' },
   uploadState: {
     pending: 'En attente d’envoi',
     failed: 'Échec de l’envoi',

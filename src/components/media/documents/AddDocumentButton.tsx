@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../context/SessionContext';
 import { useAction } from '../../../hooks/useAction';
 import type { InspectedDocument } from '../../../services/media/mediaImporter';
@@ -7,7 +7,7 @@ import { Button, ConfirmDialog } from '../../common';
 import { DocumentLabelSheet } from './DocumentLabelSheet';
 
 export function AddDocumentButton({ caseId }: { caseId: string }) {
-  const { t } = useTranslation(['media', 'common']);
+  const { t } = useTranslation('media');
   const { platform, mediaImporter } = useSession();
   const [file, setFile] = useState<InspectedDocument | null>(null);
   const [rejectionMessage, setRejectionMessage] = useState('');
@@ -39,7 +39,6 @@ export function AddDocumentButton({ caseId }: { caseId: string }) {
         title={t('documents.rejectedTitle')}
         message={rejectionMessage}
         confirmLabel={t('documents.pickAnother')}
-        cancelLabel={t('common:actions.close')}
         onConfirm={pickFile.mutate}
         onCancel={() => setRejectionMessage('')}
       />

@@ -32,12 +32,14 @@ export function PhotoTile({ photo, uploadState }: { photo: Photo; uploadState: U
     hasCoordinates && photo.takenAt
       ? `${formatTime(photo.takenAt)} · ${formatProvenance(photo)}`
       : formatProvenance(photo);
+  const placeholderText =
+    status === 'ready' || status === 'loading' ? undefined : t(`placeholder.${status}`);
   const labelParts = [
     name,
     photo.caption,
     provenance,
-    uploadState !== 'uploaded' && t(`uploadState.${uploadState}`),
-    (status === 'offline' || status === 'failed') && t('notDownloaded'),
+    isQueued && t(`uploadState.${uploadState}`),
+    placeholderText,
   ];
 
   const provenanceLine = (
@@ -62,6 +64,7 @@ export function PhotoTile({ photo, uploadState }: { photo: Photo; uploadState: U
         <PhotoThumbnail
           photo={photo}
           showNumber
+          placeholderText={placeholderText}
           badgeIcon={isQueued ? UPLOAD_STATE_APPEARANCE[uploadState].icon : undefined}
           style={styles.thumbnail}
         />

@@ -1,65 +1,23 @@
 import type { Photo } from '@jurat/domain/model/media';
-import { useState, type Ref } from 'react';
-import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
-import {
-  fitContainer,
-  Gallery,
-  useImageResolution,
-  type GalleryRefType,
-} from 'react-native-zoom-toolkit';
+import { createContext, useContext, useEffect, useEffectEvent, useState, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { SPACING } from '../../../constants/theme';
-import { useTheme } from '../../../context/ThemeContext';
-import { useMediaUri } from '../../../hooks/useMediaUri';
-import { IconTile } from '../../common';
-import { PLACEHOLDER_ICONS } from '../PhotoThumbnail';
-import { usePhotoTexts } from '../usePhotoTexts';
+import { PhotoPage, type PageSize } from './PhotoPage';
 
 /** The displayed photo and its two neighbours: each one takes about 20 MB once decoded. */
 const MOUNTED_PAGE_COUNT = 3;
+const UNMEASURED_SIZE: PageSize = { width: 0, height: 0 };
 
-interface PageProps {
-  photo: Photo;
-  pageSize: { width: number; height: number };
-}
+const PagesContext = createContext<{ photos: Photo[]; pageSize: PageSize }>({
+  photos: [],
+  pageSize: UNMEASURED_SIZE,
+});
 
-/** Sized to the picture itself, which is what limits panning when it is zoomed. */
-function FittedImage({ photo, pageSize, uri }: PageProps & { uri: string }) {
-  const { formatPhotoName } = usePhotoTexts();
-  const { resolution } = useImageResolution({ uri });
-  return (
-    <Image
-      source={{ uri }}
-      aria-label={formatPhotoName(photo)}
-      resizeMode="contain"
-      // Android would otherwise decode a local file at the view's size, and zooming would blur it.
-      resizeMethod="none"
-      style={resolution ? fitContainer(resolution.width / resolution.height, pageSize) : pageSize}
-    />
-  );
-}
-
-function PhotoPage({ photo, pageSize }: PageProps) {
-  const { colors } = useTheme();
-  const fullImage = useMediaUri(photo, 'full');
-  const thumbnail = useMediaUri(photo, 'thumbnail');
-  const uri = fullImage.uri ?? thumbnail.uri;
-  const isLoading = fullImage.status === 'loading';
-  return (
-    <View style={styles.page}>
-      {uri && <FittedImage photo={photo} pageSize={pageSize} uri={uri} />}
-      {!uri && !isLoading && (
-        <IconTile size="large" colorVariant="grey" icon={PLACEHOLDER_ICONS[fullImage.status]} />
-      )}
-      {isLoading && (
-        <ActivityIndicator
-          aria-hidden
-          size="large"
-          color={colors.onImageOverlay}
-          style={styles.spinner}
-        />
-      )}
-    </View>
-  );
+function GalleryPage({ index }: { index: number }) {
+  const { photos, pageSize } = useContext(PagesContext);
+  const photo = photos[index];
+  return photo && <PhotoPage photo={photo} pageSize={pageSize} />;
 }
 
 interface PhotoPagerProps {
@@ -69,9 +27,28 @@ interface PhotoPagerProps {
   onIndexChange: (index: number) => void;
 }
 
-/** Swipes between `photos`, with pinch and double-tap zoom. */
-export function PhotoPager({ photos, ...galleryProps }: PhotoPagerProps) {
-  const [pageSize, setPageSize] = useState({ width: 0, height: 0 });
+/** Swipes between `photos` and zooms. Change its key when their number or order changes. */
+export function PhotoPager({ ref, photos, initialIndex, onIndexChange }: PhotoPagerProps) {
+  const [pageSize, setPageSize] = useState(UNMEASURED_SIZE);
+  const [pageIndex, setPageIndex] = useState(initialIndex);
+  const reportIndex = useEffectEvent(onIndexChange);
+  useEffect(() => reportIndex(pageIndex), [pageIndex]);
+
+  // Created once, with the changing values passed through a context: on a phone, each render of
+  // Gallery interrupts a swipe and calls `onIndexChange` again.
+  const [gallery] = useState(() => (
+    <Gallery
+      ref={ref}
+      data={photos.map(photo => photo.id)}
+      initialIndex={initialIndex}
+      keyExtractor={photoId => photoId}
+      renderItem={(_photoId, index) => <GalleryPage index={index} />}
+      onIndexChange={setPageIndex}
+      windowSize={MOUNTED_PAGE_COUNT}
+      gap={SPACING.lg}
+      tapOnEdgeToItem={false}
+    />
+  ));
 
   return (
     <View
@@ -80,23 +57,11 @@ export function PhotoPager({ photos, ...galleryProps }: PhotoPagerProps) {
         setPageSize({ width: layout.width, height: layout.height })
       }
     >
-      <Gallery
-        // Gallery keeps an index, which would mean another photo once the list has changed.
-        key={photos.map(photo => photo.id).join()}
-        data={photos}
-        keyExtractor={photo => photo.id}
-        renderItem={photo => <PhotoPage photo={photo} pageSize={pageSize} />}
-        windowSize={MOUNTED_PAGE_COUNT}
-        gap={SPACING.lg}
-        tapOnEdgeToItem={false}
-        {...galleryProps}
-      />
+      <PagesContext value={{ photos, pageSize }}>{gallery}</PagesContext>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   pager: { flex: 1, marginVertical: SPACING.sm, overflow: 'hidden' },
-  page: { alignItems: 'center', justifyContent: 'center' },
-  spinner: { position: 'absolute' },
 });

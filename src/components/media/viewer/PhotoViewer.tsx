@@ -90,6 +90,7 @@ export function PhotoViewer({
       }
     >
       <PhotoPager
+        key={photos.map(({ id }) => id).join()}
         ref={pagerRef}
         photos={photos}
         initialIndex={index}

@@ -1,0 +1,12 @@
+import { readFile } from 'node:fs/promises';
+import { requireSuccess, uploadMedia, type ApiClient } from '../../helpers/apiClient';
+import { pushPhotoRow } from '../../helpers/mediaRows';
+import { getDemoPhotoPath } from './demoPhotos';
+
+/** Adds the demo photos named by `fileNames` to a case through the API, in that order. */
+export async function uploadDemoPhotos(client: ApiClient, caseId: string, fileNames: string[]) {
+  for (const fileName of fileNames) {
+    const upload = await pushPhotoRow(client, caseId, await readFile(getDemoPhotoPath(fileName)));
+    await requireSuccess(uploadMedia(client, upload));
+  }
+}
