@@ -10,7 +10,10 @@ import { CaseFormScreen } from '../screens/CaseFormScreen';
 import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
 import { DeletionRequestScreen } from '../screens/DeletionRequestScreen';
 import { FirmDetailsScreen } from '../screens/FirmDetailsScreen';
+import { InventoryItemFormScreen } from '../screens/InventoryItemFormScreen';
+import { InventoryScreen } from '../screens/InventoryScreen';
 import { NoteEditorScreen } from '../screens/NoteEditorScreen';
+import { PartiesScreen } from '../screens/PartiesScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
 import { SecurityScreen } from '../screens/SecurityScreen';
 import { RecoverScreen } from '../screens/RecoverScreen';
@@ -21,6 +24,7 @@ import { ReportEditorScreen } from '../screens/ReportEditorScreen';
 import { ReportViewScreen } from '../screens/ReportViewScreen';
 import { SyncQueueScreen } from '../screens/SyncQueueScreen';
 import { TeamScreen } from '../screens/TeamScreen';
+import { VisitsScreen } from '../screens/VisitsScreen';
 import type { MainStackParams } from '../types/navigation';
 import { TabNavigator } from './TabNavigator';
 import { useStackOptions } from './useStackOptions';
@@ -39,6 +43,9 @@ export function MainNavigator() {
         component={CaseDetailScreen}
         getId={({ params }) => params.caseId}
       />
+      <Stack.Screen name="Parties" component={PartiesScreen} />
+      <Stack.Screen name="Visits" component={VisitsScreen} />
+      <Stack.Screen name="Inventory" component={InventoryScreen} />
       <Stack.Screen name="ReportView" component={ReportViewScreen} />
       <Stack.Screen name="ReportChanges" component={ReportChangesScreen} />
       <Stack.Screen name="ReportConflict" component={ReportConflictScreen} />
@@ -54,6 +61,7 @@ export function MainNavigator() {
       <Stack.Group screenOptions={taskOptions}>
         <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
         <Stack.Screen name="ReportEditor" component={ReportEditorScreen} />
+        <Stack.Screen name="InventoryItemForm" component={InventoryItemFormScreen} />
         <Stack.Screen name="CaseForm" component={CaseFormScreen} />
         <Stack.Screen
           name="Camera"

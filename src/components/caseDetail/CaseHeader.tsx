@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { AppText } from '../common';
+import { FieldRecordsCard } from '../fieldRecords/FieldRecordsCard';
 import { SyncBadge } from '../sync/SyncBadge';
 import { CaseBanners } from './CaseBanners';
 import type { CaseContents } from './caseSection';
@@ -38,6 +39,7 @@ export function CaseHeader({ contents, onOpenReports }: CaseHeaderProps) {
       </View>
       <CaseBanners caseRow={caseRow} onOpenReports={onOpenReports} />
       <StatusCard {...contents} />
+      <FieldRecordsCard {...contents} />
     </View>
   );
 }

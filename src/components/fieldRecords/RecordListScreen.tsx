@@ -1,0 +1,129 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '../../constants/appearance';
+import { RADIUS, SPACING } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import { useFormatters } from '../../hooks/useFormatters';
+import {
+  Banner,
+  BottomBar,
+  CARD_PADDING,
+  Divider,
+  EmptyState,
+  Screen,
+  StackHeader,
+} from '../common';
+import { isCaseEditable, joinDetails, type FieldRecords } from './fieldRecords';
+
+interface RecordListScreenProps<Row> {
+  records: FieldRecords;
+  title: string;
+  listRows: Row[];
+  renderRow: (row: Row) => ReactNode;
+  emptyState: { icon: IconName; title: string; message: string };
+  /** Rendered above the list. */
+  summary?: ReactNode;
+  /** The buttons of the bottom bar, which an archived case does not have. */
+  actions: ReactNode;
+}
+
+/** The screen that lists a case's parties, visits or inventory items in one card. */
+export function RecordListScreen<Row extends { id: string }>({
+  records: { caseRow, queueStates },
+  title,
+  listRows,
+  renderRow,
+  emptyState,
+  summary,
+  actions,
+}: RecordListScreenProps<Row>) {
+  const { t } = useTranslation(['fieldRecords', 'caseDetail']);
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { formatFullDate } = useFormatters();
+  const archivedMessage =
+    caseRow.archivedAt &&
+    t('caseDetail:banners.archived', { date: formatFullDate(caseRow.archivedAt) });
+  const openQueue = () => navigation.navigate('SyncQueue', { caseId: caseRow.id });
+
+  const renderCell = ({ item, index }: ListRenderItemInfo<Row>) => (
+    <View
+      style={[
+        styles.cell,
+        { backgroundColor: colors.surface, borderColor: colors.border },
+        index === 0 && styles.firstCell,
+        index === listRows.length - 1 && styles.lastCell,
+      ]}
+    >
+      {index > 0 && <Divider inset={CARD_PADDING} />}
+      {renderRow(item)}
+    </View>
+  );
+
+  const listHeader = (
+    <View style={styles.listHeader}>
+      {archivedMessage && listRows.length > 0 ? (
+        <Banner
+          icon="archive-lock-outline"
+          title={t('caseDetail:banners.readOnly')}
+          message={archivedMessage}
+        />
+      ) : null}
+      {listRows.some(row => queueStates[row.id] === 'failed') && (
+        <Banner
+          colorVariant="red"
+          message={t('failed.message')}
+          action={{ label: t('failed.action'), onPress: openQueue }}
+        />
+      )}
+      {summary}
+    </View>
+  );
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={title}
+          subtitle={joinDetails([caseRow.reference, caseRow.title])}
+          onBack={navigation.goBack}
+        />
+      }
+      footer={isCaseEditable(caseRow) && <BottomBar>{actions}</BottomBar>}
+    >
+      <FlashList
+        data={listRows}
+        renderItem={renderCell}
+        keyExtractor={row => row.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={listHeader}
+        ListEmptyComponent={
+          <View style={styles.empty}>
+            <EmptyState {...emptyState} message={archivedMessage ?? emptyState.message} />
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  listHeader: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  cell: { borderLeftWidth: 1, borderRightWidth: 1 },
+  firstCell: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  lastCell: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+  empty: { paddingTop: SPACING.lg },
+});

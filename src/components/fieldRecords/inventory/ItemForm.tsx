@@ -1,0 +1,144 @@
+import type { RowSet } from '@jurat/domain/model/rowSet';
+import { useNavigation } from '@react-navigation/native';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../../constants/theme';
+import { useSession } from '../../../context/SessionContext';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import {
+  Banner,
+  BottomBar,
+  Button,
+  Columns,
+  DiscardDialog,
+  FormScreen,
+  FormTextField,
+  StackHeader,
+} from '../../common';
+import { DestructiveButton } from '../DestructiveButton';
+import { AmountQuerySheet } from './AmountQuerySheet';
+import { ItemPhotoField } from './ItemPhotoField';
+import { useInventorySummary } from './useInventorySummary';
+import { useItemForm, type ItemFormOptions } from './useItemForm';
+import { useMoneyFormat } from './useMoneyFormat';
+
+interface ItemFormProps extends ItemFormOptions {
+  rows: RowSet;
+  onAddAnother: () => void;
+}
+
+export function ItemForm({ rows, onAddAnother, ...options }: ItemFormProps) {
+  const { t } = useTranslation(['fieldRecords', 'common']);
+  const navigation = useNavigation();
+  const { writer } = useSession();
+  const { currency } = useMoneyFormat();
+  const { caseId, item } = options;
+  const summary = useInventorySummary(rows.inventoryItems);
+  const { control, isDirty, isSaving, amountQuery, closeAmountQuery, submitForm } =
+    useItemForm(options);
+  const { field: photoField } = useController({ control, name: 'photoId' });
+  const guard = useDiscardGuard(isDirty);
+
+  function closeForm() {
+    guard.disableGuard();
+    navigation.goBack();
+  }
+
+  const footer = (
+    <BottomBar>
+      <View style={styles.buttons}>
+        {!item && (
+          <Button
+            variant="tonal"
+            label={t('inventory.saveAndAdd')}
+            disabled={isSaving}
+            style={styles.button}
+            onPress={() => submitForm(onAddAnother)}
+          />
+        )}
+        <Button
+          label={t('common:actions.save')}
+          disabled={isSaving}
+          style={styles.button}
+          onPress={() => submitForm(closeForm)}
+        />
+      </View>
+    </BottomBar>
+  );
+
+  return (
+    <FormScreen
+      header={
+        <StackHeader
+          backVariant="close"
+          title={t(item ? 'inventory.edit' : 'inventory.add')}
+          subtitle={summary && `${summary.countText} · ${summary.totalText}`}
+          onBack={navigation.goBack}
+        />
+      }
+      footer={footer}
+    >
+      {rows.cases.length === 0 && (
+        <Banner colorVariant="amber" message={t('inventory.accessRemoved')} />
+      )}
+      <FormTextField
+        control={control}
+        name="description"
+        label={t('inventory.description')}
+        placeholder={t('inventory.descriptionPlaceholder')}
+        autoFocus={!item}
+      />
+      <Columns>
+        <FormTextField
+          control={control}
+          name="quantity"
+          label={t('inventory.quantity')}
+          keyboardType="number-pad"
+          selectTextOnFocus
+        />
+        <FormTextField
+          control={control}
+          name="unitValue"
+          label={t('inventory.unitValue')}
+          hint={t('inventory.unitValueHint', { currency })}
+          keyboardType="decimal-pad"
+        />
+      </Columns>
+      <FormTextField
+        control={control}
+        name="serialNumber"
+        label={t('inventory.serialNumber')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <ItemPhotoField
+        caseId={caseId}
+        photos={rows.photos}
+        value={photoField.value}
+        onChange={photoField.onChange}
+      />
+      {item && (
+        <DestructiveButton
+          icon="trash-can-outline"
+          label={t('inventory.remove.action')}
+          dialog={{
+            title: t('inventory.remove.title'),
+            message: t('inventory.remove.message'),
+            confirmLabel: t('common:actions.remove'),
+          }}
+          onConfirm={() => writer.commitMutation('inventoryItem.delete', { id: item.id, caseId })}
+          onSuccess={closeForm}
+        />
+      )}
+      {amountQuery && <AmountQuerySheet query={amountQuery} onClose={closeAmountQuery} />}
+      <DiscardDialog {...guard.dialogProps} />
+    </FormScreen>
+  );
+}
+
+// Each button is as wide as its label needs, so that both fit on one line above the keyboard.
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1 },
+});

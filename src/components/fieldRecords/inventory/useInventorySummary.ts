@@ -1,0 +1,22 @@
+import { getInventoryTotal } from '@jurat/domain/fieldRecords/inventoryTotal';
+import type { InventoryItem } from '@jurat/domain/model/fieldRecords';
+import { excludeDeleted } from '@jurat/domain/model/rowSet';
+import { useTranslation } from 'react-i18next';
+import { useMoneyFormat } from './useMoneyFormat';
+
+/** Returns `undefined` for an empty inventory. */
+export function useInventorySummary(inventoryItems: InventoryItem[]) {
+  const { t } = useTranslation('fieldRecords');
+  const { formatValue } = useMoneyFormat();
+  const items = excludeDeleted(inventoryItems);
+  if (items.length === 0) {
+    return undefined;
+  }
+  const { totalCents, unvaluedCount } = getInventoryTotal(items);
+  const isPartial = totalCents !== null && unvaluedCount > 0;
+  return {
+    countText: t('inventory.count', { count: items.length }),
+    totalText: formatValue(totalCents),
+    unvaluedText: isPartial ? t('inventory.unvaluedCount', { count: unvaluedCount }) : '',
+  };
+}

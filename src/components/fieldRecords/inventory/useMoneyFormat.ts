@@ -1,0 +1,24 @@
+import { formatMoney } from '@jurat/domain/fieldRecords/money';
+import { useTranslation } from 'react-i18next';
+import { useFirmContext } from '../../../context/SessionContext';
+import { selectLanguage } from '../../../i18n/selectLanguage';
+
+export function useMoneyFormat() {
+  const { t, i18n } = useTranslation('fieldRecords');
+  const { currency } = useFirmContext().firm;
+  const language = selectLanguage([i18n.language]);
+
+  /** "£1,250.50" or "Not valued". */
+  function formatValue(cents: number | null): string {
+    return cents === null ? t('inventory.notValued') : formatMoney(cents, currency, language);
+  }
+
+  /** "1250.50": the text of an amount field, which `parseAmount` reads without ambiguity. */
+  function formatAmountInput(cents: number | null): string {
+    return cents === null
+      ? ''
+      : (cents / 100).toFixed(2).replace('.', language === 'fr' ? ',' : '.');
+  }
+
+  return { currency, formatAmountInput, formatValue };
+}
