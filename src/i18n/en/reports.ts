@@ -30,7 +30,7 @@ export const reports = {
     ownConflict: 'Your text clashes with another change. Both are kept.',
     conflict: 'A text by {{name}} clashes with another change. Both are kept.',
     compare: 'Compare',
-    notFinalised: 'Not finalised.',
+    notFinalised: 'A finalisation failed.',
     stale_revision:
       'The report or its case changed before the sign-off by {{name}} reached the server. The approved text is kept.',
     media_changed:

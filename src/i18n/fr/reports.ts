@@ -36,7 +36,7 @@ export const reports: Translation<typeof en.reports> = {
     conflict:
       'Le texte rédigé par {{name}} est en conflit avec une autre modification. Les deux sont conservés.',
     compare: 'Comparer',
-    notFinalised: 'Non finalisé.',
+    notFinalised: 'Une finalisation a échoué.',
     stale_revision:
       'Le rapport ou son dossier a changé avant que la validation par {{name}} n’arrive au serveur. Le texte approuvé est conservé.',
     media_changed:

@@ -53,7 +53,10 @@ export function createAutosave(session: Session, state: EditorStore): Autosave {
   }
 
   async function reloadRows(): Promise<void> {
-    const { savedDraft } = state.getState();
+    const { savedDraft, isFinalising } = state.getState();
+    if (isFinalising) {
+      return;
+    }
     const rows = await store.database.runTransaction(transaction =>
       loadRowSet(transaction, [savedDraft.caseId]),
     );

@@ -28,6 +28,8 @@ export interface EditorState extends EditorText {
   /** The case's rows, which follow each sync. `cases` is empty once access has ended. */
   rows: RowSet;
   revisionStatus: RevisionStatus;
+  /** Stops `rows` from following the store, where the final report would read as a later revision. */
+  isFinalising: boolean;
 }
 
 export type EditorStore = StoreApi<EditorState>;
@@ -47,6 +49,7 @@ export function createEditorStore(draft: Draft, rows: RowSet): EditorStore {
     excessCharacterCount: countExcessCharacters(body),
     rows,
     revisionStatus: getRevisionStatus(rows.reports, draft),
+    isFinalising: false,
   }));
 }
 
@@ -58,7 +61,7 @@ export function getSaveState(state: EditorState) {
   if (state.hasUnsavedChanges) {
     return 'saving';
   }
-  if (state.revisionStatus === 'new' && state.savedDraft.body === '') {
+  if (state.savedDraft.baseRevision === null && state.savedDraft.body === '') {
     return 'new';
   }
   return state.revisionStatus === 'final' && state.excessCharacterCount === 0 ? 'final' : 'saved';

@@ -265,6 +265,15 @@ describe('finalising', () => {
     expect(await finaliseReport()).toMatchObject({ body: 'Door locked', status: 'final' });
   });
 
+  it('does not take its own final report for a change from another device', async () => {
+    editor.typeText('Door locked');
+
+    await finaliseReport();
+    await editor.saveNow();
+
+    expect(editor.state.getState().revisionStatus).toBe('current');
+  });
+
   it('finalises once on a double tap', async () => {
     editor.typeText('Door locked');
 

@@ -48,6 +48,7 @@ function createReportEditor(session: Session, state: EditorStore) {
     }
     const { id, caseId, baseRevision } = state.getState().savedDraft;
     const payload = { id, caseId, baseRevision, ...content };
+    state.setState({ isFinalising: true });
     const { changes } = await session.writer.commitMutation('report.finalise', payload);
     return changes.reports[0];
   }
@@ -125,6 +126,7 @@ function createReportEditor(session: Session, state: EditorStore) {
     finaliseReport(content: ApprovedContent): Promise<Report | undefined> {
       finalisation ??= commitFinalisation(content).catch(error => {
         finalisation = null;
+        state.setState({ isFinalising: false });
         throw error;
       });
       return finalisation;

@@ -16,7 +16,7 @@ function formatSha256(sha256: string): string {
 export function SignOff({ report }: { report: Report }) {
   const { t } = useTranslation(['reports', 'formats']);
   const { colors } = useTheme();
-  const { formatLongDate, formatTime } = useFormatters();
+  const { formatFullDate, formatTime } = useFormatters();
   const getMemberName = useMemberName();
   const { finalisedBy, finalisedAt, snapshotSha256 } = report;
   if (finalisedBy === null || finalisedAt === null) {
@@ -30,7 +30,7 @@ export function SignOff({ report }: { report: Report }) {
         <RowText
           title={t('view.signedBy', { name: getMemberName(finalisedBy) })}
           subtitle={t('formats:relativeDayAtTime', {
-            day: formatLongDate(finalisedAt),
+            day: formatFullDate(finalisedAt),
             time: formatTime(finalisedAt),
           })}
         />
