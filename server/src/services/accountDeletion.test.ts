@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import {
   computeSha256,
   createFirmWithAdmin,
@@ -10,6 +11,8 @@ import {
 } from '../../../test/helpers/apiClient';
 import { buildNoteCreate, buildReportFinalise } from '../../../test/helpers/mutationBuilders';
 import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { createSignedInDevice, waitForSessionTransitions } from '../../../test/helpers/testDevice';
+import { verifyFirm } from '../integrity/verifyFirm';
 
 const REQUEST_TIME = '2026-03-12T15:00:00.000Z';
 
@@ -187,6 +190,30 @@ describe('a completed deletion', () => {
     expect(await sendRequest(admin)).toMatchObject({
       status: 401,
       body: { error: { code: 'account_deleted' } },
+    });
+  });
+
+  it("removes the store and credentials from the user's phone at its next contact", async () => {
+    const device = await createSignedInDevice(admin);
+    const { sqlite, storage } = device.platform;
+    await deleteMember(admin);
+    expect(readdirSync(sqlite.databaseDirectory).join()).toContain(admin.member.id);
+
+    await device.session.syncEngine.runSync();
+    await waitForSessionTransitions(device);
+
+    expect(readdirSync(sqlite.databaseDirectory).join()).not.toContain(admin.member.id);
+    expect(storage.secrets.size).toBe(0);
+  });
+
+  it('leaves the audit chain and report snapshots valid', async () => {
+    await pushAcceptedMutations(admin, [buildReportFinalise({ caseId: await pushCase(admin) })]);
+
+    await deleteMember(admin);
+
+    expect(await verifyFirm(server.dependencies, admin.firm.id)).toMatchObject({
+      reportCount: 1,
+      violations: [],
     });
   });
 
