@@ -19,6 +19,7 @@ test('camera', async ({ t }) => {
   await device.getByRole('checkbox', { name: 'Flat 2' }).click();
   await getButton(t('camera:takePhoto')).click({ clickCount: 2 });
   await device.getByText(t('camera:savedCount', { count: 2 })).waitFor();
+  await getButton(t('camera:viewLastPhoto')).locator('img').waitFor();
   await captureScreen(device, 'camera');
   await getButton(t('media:area.label')).click();
   await captureScreen(device, 'camera-new-area');

@@ -13,16 +13,14 @@ function getButton(device: Page, name: string | RegExp) {
 /** Scrolls in the shortest viewport, because a taller one ends the scroll earlier. */
 async function scrollToSection(device: Page) {
   await device.setViewportSize({ width: 320, height: 568 });
-  await device
-    .getByRole('tablist')
-    .first()
-    .evaluate(tabs => tabs.scrollIntoView());
+  const tab = device.getByRole('tab', { name: 'Photos' }).first();
+  await tab.hover();
+  await tab.evaluate(element => element.scrollIntoView());
 }
 
 test('photos and viewer', async ({ openDemoDevice, t }) => {
   const device = await openDemoDevice();
   await getButton(device, /Water damage/).click();
-  await getButton(device, t('media:addPhoto')).hover();
   await scrollToSection(device);
   await getButton(device, /^Photo 8,/)
     .locator('img')
@@ -72,6 +70,7 @@ test('empty sections and upload states', async ({ firmAdmin, openMemberDevice, t
   const caseId = await pushCase(firmAdmin, { title: 'Serve notice to quit', type: 'service' });
   const device = await openMemberDevice('admin');
   await getButton(device, /Serve notice/).click();
+  await scrollToSection(device);
   await captureScreen(device, 'photos-empty');
 
   await pushPhotoRow(firmAdmin, caseId, await createJpeg());
@@ -95,5 +94,6 @@ test('empty sections and upload states', async ({ firmAdmin, openMemberDevice, t
   await scrollToSection(device);
   await captureScreen(device, 'photos-states');
   await device.getByRole('tab', { name: 'Documents' }).click();
+  await scrollToSection(device);
   await captureScreen(device, 'documents-states');
 });

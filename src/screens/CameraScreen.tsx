@@ -7,6 +7,7 @@ import { UnsavedCapturesGuard } from '../components/camera/UnsavedCapturesGuard'
 import { useCamera } from '../components/camera/useCamera';
 import { useGalleryImport } from '../components/camera/useGalleryImport';
 import { CaseUnavailable } from '../components/caseDetail/CaseUnavailable';
+import { useReturnCapturedPhoto } from '../components/fieldRecords/inventory/useReturnCapturedPhoto';
 import { DarkAppearance } from '../components/media/DarkAppearance';
 import { useSession } from '../context/SessionContext';
 import { useCaseRows } from '../hooks/useCaseRows';
@@ -22,6 +23,7 @@ export function CameraScreen({ navigation, route }: MainScreenProps<'Camera'>) {
   const permission = usePromptedPermission('camera');
   const camera = useCamera();
   const [queue] = useState(() => createCaptureQueue(session));
+  useReturnCapturedPhoto(queue, route.params.returnsPhoto);
 
   const galleryImport = useGalleryImport(caseId, ({ photos, failures }) => {
     queue.addSavedPhotos(photos);

@@ -3,7 +3,7 @@ import type { Photo } from '@jurat/domain/model/media';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { MAX_HEADER_FONT_SCALE, SIZES, SPACING } from '../../constants/theme';
 import { useFirmContext } from '../../context/SessionContext';
@@ -83,7 +83,9 @@ export function LiveCamera({ caseRow, photos, camera, queue, galleryImport }: Li
         <LocationIndicator key={location.status} location={location} />
       </Viewfinder>
       <View style={styles.panel}>
-        <CaptureFailureBanners queue={queue} />
+        <ScrollView keyboardShouldPersistTaps="handled" style={styles.banners}>
+          <CaptureFailureBanners queue={queue} />
+        </ScrollView>
         {isFinding && <AreaSelector photos={photos} value={areaLabel} onChange={setAreaLabel} />}
         {lastCapture ? (
           <LastPhotoCaption
@@ -117,6 +119,13 @@ export function LiveCamera({ caseRow, photos, camera, queue, galleryImport }: Li
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  panel: {
+    flexShrink: 1,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
+  // With large text the banners scroll, instead of pushing the shutter off the screen.
+  banners: { flexGrow: 0 },
   hint: { minHeight: SIZES.control, justifyContent: 'center' },
 });

@@ -38,7 +38,7 @@ export function Viewfinder({ camera, children }: ViewfinderProps) {
     disableReanimated: true,
     onActivate: ({ x, y }) => {
       Keyboard.dismiss();
-      camera.focusAt({ x, y });
+      void camera.focusAt({ x, y });
       setFocusPoint({ x, y });
     },
   });

@@ -55,7 +55,7 @@ export function useCamera() {
     cycleFlashMode: () => setFlashMode(NEXT_FLASH_MODES[flashMode]),
     setZoom: (factor: number) => setZoom(clampZoom(factor)),
     multiplyZoom: (ratio: number) => setZoom(factor => clampZoom(factor * ratio)),
-    focusAt: (point: { x: number; y: number }) => void ref.current?.focusAt(point),
+    focusAt: (point: { x: number; y: number }) => ref.current?.focusAt(point),
     async capturePhoto(): Promise<string> {
       if (!ref.current) {
         throw new Error('capturePhoto was called without a mounted CameraView');

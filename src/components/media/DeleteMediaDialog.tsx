@@ -38,7 +38,7 @@ export function DeleteMediaDialog({
       visible
       destructive
       icon="trash-can-outline"
-      title={t('delete.title', { name })}
+      title={t(`delete.title.${kind}`, { name })}
       message={t(`delete.${kind}`)}
       confirmLabel={t('common:actions.delete')}
       loading={deleteMedia.isPending}

@@ -67,7 +67,7 @@ export const media = {
     importedNotice: 'Imported from the gallery. Jurat cannot attest when or where it was taken.',
   },
   delete: {
-    title: 'Delete “{{name}}”?',
+    title: { photo: 'Delete {{name}}?', document: 'Delete “{{name}}”?' },
     photo:
       'It is removed from the case for everyone, and its number is not used again. This cannot be undone.',
     document: 'It is removed from the case for everyone. This cannot be undone.',

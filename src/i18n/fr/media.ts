@@ -69,7 +69,10 @@ export const media: Translation<typeof en.media> = {
       'Importée de la galerie. Jurat ne peut attester ni la date ni le lieu de la prise de vue.',
   },
   delete: {
-    title: 'Supprimer «\u00A0{{name}}\u00A0»\u00A0?',
+    title: {
+      photo: 'Supprimer la\u00A0{{name}}\u00A0?',
+      document: 'Supprimer «\u00A0{{name}}\u00A0»\u00A0?',
+    },
     photo:
       'Elle sera retirée du dossier pour tous, et son numéro ne sera pas réattribué. Cette action est définitive.',
     document: 'Il sera retiré du dossier pour tous. Cette action est définitive.',

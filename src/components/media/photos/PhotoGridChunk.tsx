@@ -1,15 +1,13 @@
 import type { Photo } from '@jurat/domain/model/media';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme';
 import type { QueueState } from '../../../database/queuedItems';
 import { getUploadState } from '../uploadState';
 import { PhotoTile } from './PhotoTile';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 /** Fills whole rows with either two or three columns. */
 export const PHOTO_CHUNK_SIZE = 6;
-
-/** In points at the default text size. Under it, a third column would clip the tiles' text. */
-const MIN_THREE_COLUMN_WIDTH = 340;
 
 interface PhotoGridChunkProps {
   photos: Photo[];
@@ -18,8 +16,7 @@ interface PhotoGridChunkProps {
 
 /** One item of the virtualised photo grid. */
 export function PhotoGridChunk({ photos, queueStates }: PhotoGridChunkProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const widthStyle = width / fontScale < MIN_THREE_COLUMN_WIDTH ? styles.half : styles.third;
+  const widthStyle = useIsNarrowLayout() ? styles.half : styles.third;
   return (
     <View style={styles.grid}>
       {photos.map((photo, index) => (

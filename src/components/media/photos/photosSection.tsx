@@ -7,6 +7,7 @@ import { groupPhotosForGrid, type PhotoGridGroup } from '../../../services/captu
 import type { CaseContents, CaseSection, CaseSectionItem } from '../../caseDetail/caseSection';
 import { Button, EmptyState, SectionLabel } from '../../common';
 import { PHOTO_CHUNK_SIZE, PhotoGridChunk } from './PhotoGridChunk';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 function GroupLabel({ group }: { group: PhotoGridGroup }) {
   const { t } = useTranslation('media');
@@ -28,6 +29,7 @@ function NoPhotos({ isArchived }: { isArchived: boolean }) {
 function PhotoActions({ caseRow }: CaseContents) {
   const { t } = useTranslation('media');
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const params = { caseId: caseRow.id };
   return (
     <View style={styles.actions}>
@@ -39,7 +41,7 @@ function PhotoActions({ caseRow }: CaseContents) {
       />
       <Button
         variant="tonal"
-        icon="note-edit-outline"
+        icon={isNarrow ? undefined : 'note-edit-outline'}
         label={t('addNote')}
         onPress={() => navigation.navigate('NoteEditor', params)}
         style={styles.secondaryAction}
