@@ -19,29 +19,38 @@ interface CaseSectionListProps {
   onSelectSection: (sectionName: CaseSectionName) => void;
 }
 
+function scrollToTabs(list: FlashListRef<CaseSectionItem> | null) {
+  list?.scrollToOffset({ offset: list.getLayout(TABS_INDEX)?.y ?? 0, animated: false });
+}
+
 /** The case's header, the sticky tabs and the selected section's items, as one list. */
 export function CaseSectionList({ contents, sectionName, onSelectSection }: CaseSectionListProps) {
   const { t } = useTranslation('caseDetail');
   const refreshControl = useSyncRefreshControl();
   const listRef = useRef<FlashListRef<CaseSectionItem>>(null);
   const [areTabsSticky, setAreTabsSticky] = useState(false);
-
-  function scrollToTabs() {
-    void listRef.current?.scrollToIndex({ index: TABS_INDEX, animated: false });
-  }
+  const [isScrollRequested, setIsScrollRequested] = useState(false);
 
   function openReports() {
     onSelectSection('reports');
-    scrollToTabs();
+    setIsScrollRequested(true);
   }
 
   // A section starts at its first item, not at the previous section's scroll offset.
   const resetSectionScroll = useEffectEvent(() => {
     if (areTabsSticky) {
-      scrollToTabs();
+      scrollToTabs(listRef.current);
     }
   });
   useEffect(() => resetSectionScroll(), [sectionName]);
+
+  // The list can scroll only as far as its content, so this waits for the reports to render.
+  useEffect(() => {
+    if (isScrollRequested && sectionName === 'reports') {
+      scrollToTabs(listRef.current);
+      setIsScrollRequested(false);
+    }
+  }, [isScrollRequested, sectionName]);
 
   const header = <CaseHeader contents={contents} onOpenReports={openReports} />;
   const tabs = (
