@@ -22,6 +22,11 @@ function buildOpenCaseCondition(assigneeId: AssigneeFilter) {
     : { sql: `${IS_OPEN_SQL} AND assignee_id IS ?`, parameters: [assigneeId] };
 }
 
+/** Without INDEXED BY, SQLite prefers an index on `list_status` and reads every open case. */
+function getVisitIndexName(assigneeId: AssigneeFilter): string {
+  return assigneeId === undefined ? 'cases_by_planned_visit' : 'assigned_by_planned_visit';
+}
+
 /** Returns the first `limit` open cases that are due on or after `startDate`. */
 export function listDeadlines(
   database: SqlExecutor,
@@ -48,10 +53,9 @@ export function listPlannedVisits(
   limit: number,
 ) {
   const condition = buildOpenCaseCondition(assigneeId);
-  // Without INDEXED BY, SQLite prefers an index on `list_status` and reads every open case.
   return database.execute<{ caseId: string; visitAt: string }>(
     `SELECT id AS caseId, planned_visit_at AS visitAt
-     FROM cases INDEXED BY cases_by_planned_visit
+     FROM cases INDEXED BY ${getVisitIndexName(assigneeId)}
      WHERE ${condition.sql} AND planned_visit_at >= ?
      ORDER BY planned_visit_at, id
      LIMIT ?`,
@@ -73,7 +77,7 @@ export function countEntriesByDay(
                SELECT 1 FROM cases WHERE ${condition.sql} AND due_date = date LIMIT ?
             )) AS deadlineCount,
             (SELECT count(*) FROM (
-               SELECT 1 FROM cases INDEXED BY cases_by_planned_visit
+               SELECT 1 FROM cases INDEXED BY ${getVisitIndexName(assigneeId)}
                WHERE ${condition.sql} AND due_date != date
                  AND planned_visit_at >= start_at AND planned_visit_at < end_at
                LIMIT ?

@@ -174,7 +174,9 @@ const CASE_LIST_INDEXES = [
 
 // Partial, so that a row without the date adds nothing to the first sync.
 const AGENDA_AND_ACTIVITY_INDEXES = [
-  `CREATE INDEX cases_by_planned_visit ON cases (planned_visit_at, id, list_status, assignee_id)
+  `CREATE INDEX cases_by_planned_visit ON cases (planned_visit_at, id, list_status)
+    WHERE planned_visit_at IS NOT NULL`,
+  `CREATE INDEX assigned_by_planned_visit ON cases (assignee_id, planned_visit_at, id, list_status)
     WHERE planned_visit_at IS NOT NULL`,
   'CREATE INDEX cases_by_closing ON cases (closed_at) WHERE closed_at IS NOT NULL',
   `CREATE INDEX reports_by_finalisation ON reports (finalised_at, case_id)
