@@ -7,13 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { CASE_STATUS_APPEARANCE } from '../../constants/appearance';
 import { useFirmContext, useSession } from '../../context/SessionContext';
 import { useAction } from '../../hooks/useAction';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useHasJustChanged } from '../../hooks/useHasJustChanged';
 import { Button, ButtonRow, ConfirmDialog } from '../common';
 import { AssignmentButtons } from './AssignmentButtons';
 import type { CaseContents } from './caseSection';
 import { CommentSheet } from './CommentSheet';
-
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 export function TransitionButtons({ caseRow: { id, status }, rows }: CaseContents) {
   const { t } = useTranslation('caseDetail');
@@ -24,8 +22,7 @@ export function TransitionButtons({ caseRow: { id, status }, rows }: CaseContent
   const transitionCase = useAction((toStatus: CaseStatus) =>
     writer.commitMutation('case.transition', { id, fromStatus: status, toStatus }),
   );
-  // The next transition's button replaces the pressed one, so a double tap would advance twice.
-  const hasJustChanged = useDebouncedValue(status, DOUBLE_TAP_INTERVAL_MS) !== status;
+  const hasJustChanged = useHasJustChanged(status);
   const toStatuses = getAllowedTransitions(status, actor.role).reverse();
   const isSendBack = (toStatus: CaseStatus) => status === 'review' && toStatus === 'drafting';
 
