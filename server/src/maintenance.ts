@@ -1,11 +1,13 @@
 import type { AppDependencies } from './dependencies';
 import { completeDueDeletionRequests } from './services/accountDeletion';
+import { deleteExpiredRows } from './services/expiredRows';
 
 const MAINTENANCE_INTERVAL_MS = 60 * 60 * 1000;
 
 /** Every instance of the server runs every job, so a job must be safe to run concurrently. */
 const MAINTENANCE_JOBS: Record<string, (dependencies: AppDependencies) => Promise<void>> = {
   completeDueDeletionRequests,
+  deleteExpiredRows,
 };
 
 /** Runs each job once. A job that fails is logged, and is tried again at the next run. */

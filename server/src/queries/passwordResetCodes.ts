@@ -40,3 +40,10 @@ export async function deleteResetCodes(
     userId,
   ]);
 }
+
+export async function deleteExpiredResetCodes(
+  database: Queryable,
+  currentTime: string,
+): Promise<void> {
+  await database.query('DELETE FROM password_reset_codes WHERE expires_at <= $1', [currentTime]);
+}

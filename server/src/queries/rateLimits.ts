@@ -9,3 +9,10 @@ export async function deleteRateLimits(
     keyPartHashes,
   ]);
 }
+
+export async function deleteExpiredRateLimits(
+  database: Queryable,
+  currentTimeMs: number,
+): Promise<void> {
+  await database.query('DELETE FROM rate_limits WHERE expire <= $1', [currentTimeMs]);
+}

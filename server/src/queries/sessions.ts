@@ -120,3 +120,17 @@ export async function markSessionRevoked(
   );
   return rowCount === 1;
 }
+
+/** Keeps revoked sessions and those of deactivated members, which tell a phone to delete its data. */
+export async function deleteAbandonedSessions(
+  database: Queryable,
+  lastSeenBefore: string,
+): Promise<void> {
+  await database.query(
+    `DELETE FROM sessions
+     WHERE last_seen_at < $1
+       AND revoked_at IS NULL
+       AND NOT EXISTS (SELECT FROM members WHERE members.user_id = sessions.user_id AND NOT active)`,
+    [lastSeenBefore],
+  );
+}
