@@ -6,7 +6,10 @@ import { constants as zlibConstants } from 'node:zlib';
 import type { AppDependencies } from './dependencies';
 import { createAuthentication } from './middleware/authentication';
 import { handleError, rejectUnknownRoute } from './middleware/errorHandler';
+import { createJsonBodyParser } from './middleware/jsonBody';
 import { createRequestLogger } from './middleware/requestLogger';
+import { createRequestRateLimit } from './middleware/requestRateLimit';
+import { requireHttps } from './middleware/requireHttps';
 import { createAccountRouter } from './routes/account';
 import { createAssistantRouter } from './routes/assistant';
 import { createAuditRouter } from './routes/audit';
@@ -17,6 +20,7 @@ import { createMediaRouter } from './routes/media';
 import { createMembersRouter } from './routes/members';
 import { createReportsRouter } from './routes/reports';
 import { createSyncRouter } from './routes/sync';
+import type { Transport } from './transport/transportSettings';
 
 /** At the default levels, compressing a pull page takes longer than reading it. */
 const FAST_COMPRESSION = {
@@ -30,7 +34,8 @@ const forbidCaching: RequestHandler = (_request, response, next) => {
   next();
 };
 
-export function createApp(dependencies: AppDependencies): Express {
+/** Without `transport`, which `main.ts` always passes, the app accepts plain HTTP. */
+export function createApp(dependencies: AppDependencies, transport?: Transport): Express {
   const app = express();
   app.disable('etag');
   app.use(createRequestLogger(dependencies.logger));
@@ -39,11 +44,16 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(forbidCaching);
 
   app.use(createHealthRouter(dependencies));
+  if (transport) {
+    app.set('trust proxy', transport.trustedProxies);
+    app.use(requireHttps);
+  }
   app.use(createAuthRouter(dependencies));
 
   // Every route below needs an access token, which is checked before the body is read.
   app.use(createAuthentication(dependencies));
-  app.use(express.json({ limit: MAX_PUSH_BYTES }));
+  app.use(createRequestRateLimit(dependencies));
+  app.use(createJsonBodyParser(MAX_PUSH_BYTES));
   app.use(createSyncRouter(dependencies));
   app.use(createAccountRouter(dependencies));
   app.use(createFirmsRouter(dependencies));

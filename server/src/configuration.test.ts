@@ -16,6 +16,9 @@ it.each([
   ['PORT', 'http'],
   ['PORT', '70000'],
   ['MAX_FIRM_COUNT', '0'],
+  ['LISTEN_ADDRESS', 'everywhere'],
+  ['TRUSTED_PROXIES', 'true'],
+  ['TRUSTED_PROXIES', '0.0.0.0/0'],
 ])('names %s when its value is %j', (name, value) => {
   expect(() => readConfiguration({ DATABASE_URL, [name]: value })).toThrow(name);
 });

@@ -1,14 +1,15 @@
 import { z } from 'zod';
 import { assistantSettingsSchema } from './assistant/assistantSettings';
 import { storageSettingsSchema } from './storage/storageSettings';
+import { transportSettingsSchema } from './transport/transportSettings';
 
 const configurationSchema = z.object({
   DATABASE_URL: z
     .string('is required')
     .regex(/^postgres(ql)?:\/\//, 'must be a URL such as postgres://user:password@host/database'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   MAX_FIRM_COUNT: z.coerce.number().int().min(1).default(1),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  ...transportSettingsSchema.shape,
   ...storageSettingsSchema.shape,
   ...assistantSettingsSchema.shape,
 });

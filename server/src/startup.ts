@@ -1,38 +1,42 @@
-import { once } from 'node:events';
-import type { Server } from 'node:http';
-import { createApp } from './app';
+import type { Pool } from 'pg';
 import { createConfiguredModel } from './assistant/assistantSettings';
 import { MODEL_TIMEOUT_MS } from './assistant/requestSuggestion';
 import type { Configuration } from './configuration';
 import { migrateDatabase } from './database/migrate';
-import { createPool } from './database/pool';
+import { createPool, getOnlyRow } from './database/pool';
 import type { AppDependencies } from './dependencies';
 import { createLogger } from './logger';
-import { startMaintenance } from './maintenance';
 import { DEFAULT_RATE_LIMITS } from './services/rateLimiter';
 import { initializeMediaStorage } from './storage/storageSettings';
 
-/** Migrates the database and builds the dependencies that `configuration` describes. */
+async function checkDatabase(pool: Pool): Promise<void> {
+  const result = await pool
+    .query<{ encoding: string }>("SELECT current_setting('server_encoding') AS encoding")
+    .catch(error => {
+      throw new Error('DATABASE_URL does not accept a connection', { cause: error });
+    });
+  const { encoding } = getOnlyRow(result);
+  if (encoding !== 'UTF8') {
+    throw new Error(`DATABASE_URL must name a UTF8 database; its encoding is ${encoding}`);
+  }
+}
+
+/** Checks and builds the dependencies that `configuration` describes, and migrates the database. */
 export async function createDependencies(configuration: Configuration): Promise<AppDependencies> {
   const logger = createLogger(configuration.LOG_LEVEL);
+  const assistantModel = createConfiguredModel(configuration);
+  const mediaStorage = await initializeMediaStorage(configuration);
+  const pool = createPool(configuration.DATABASE_URL, logger);
+  await checkDatabase(pool);
   await migrateDatabase(configuration.DATABASE_URL, logger);
   return {
-    pool: createPool(configuration.DATABASE_URL, logger),
+    pool,
     logger,
     getCurrentTime: () => new Date(),
     maxFirmCount: configuration.MAX_FIRM_COUNT,
     rateLimits: DEFAULT_RATE_LIMITS,
-    assistantModel: createConfiguredModel(configuration),
+    assistantModel,
     modelTimeoutMs: MODEL_TIMEOUT_MS,
-    mediaStorage: await initializeMediaStorage(configuration),
+    mediaStorage,
   };
-}
-
-/** Resolves once the server accepts connections. */
-export async function startServer(dependencies: AppDependencies, port: number): Promise<Server> {
-  const server = createApp(dependencies).listen(port);
-  await once(server, 'listening');
-  dependencies.logger.info({ address: server.address() }, 'Server listening');
-  server.on('close', startMaintenance(dependencies));
-  return server;
 }

@@ -11,7 +11,12 @@ function formatHelp(): string {
   const commandLines = [...ADMIN_COMMANDS].map(
     ([name, { usage, description }]) => `  ${name} ${usage}\n      ${description}`,
   );
-  return ['Usage: npm run admin -- COMMAND', '', ...commandLines].join('\n');
+  return [
+    'Usage: node server/dist/admin.js COMMAND',
+    'From source: npm run admin -- COMMAND',
+    '',
+    ...commandLines,
+  ].join('\n');
 }
 
 async function main([commandName = '', ...commandArguments]: string[]): Promise<void> {

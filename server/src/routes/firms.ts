@@ -5,6 +5,7 @@ import { getCaller, getMember } from '../middleware/authentication';
 import { createFirm, joinFirm } from '../services/firms';
 import { changeFirmDetails, renewInviteCode } from '../services/firmSettings';
 import { createRateLimiter } from '../services/rateLimiter';
+import { getClientNetwork } from '../transport/clientNetwork';
 import { parseInput } from './parseInput';
 
 export function createFirmsRouter(dependencies: AppDependencies): Router {
@@ -20,8 +21,9 @@ export function createFirmsRouter(dependencies: AppDependencies): Router {
   router.post('/firms/join', async (request, response) => {
     const caller = getCaller(request);
     const { inviteCode } = parseInput(joinFirmSchema, request.body);
+    const clientNetwork = getClientNetwork(request);
     const membership = await accountLimiter.limitFailures([caller.userId], () =>
-      ipLimiter.limitFailures([request.ip], () => joinFirm(dependencies, caller, inviteCode)),
+      ipLimiter.limitFailures([clientNetwork], () => joinFirm(dependencies, caller, inviteCode)),
     );
     response.json(membership);
   });

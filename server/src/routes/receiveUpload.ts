@@ -5,7 +5,12 @@ import { MAX_MEDIA_BYTES } from '@jurat/domain/model/media';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 
-const MULTIPART_LIMITS = { fileSize: MAX_MEDIA_BYTES, fieldSize: 1024, parts: 16 };
+const MULTIPART_LIMITS = {
+  fileSize: MAX_MEDIA_BYTES,
+  fieldSize: 1024,
+  fieldNestingDepth: 0,
+  parts: 16,
+};
 
 /** The allowance for a body's boundaries, part headers and text fields. */
 const MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024;

@@ -1,12 +1,14 @@
 import { CatalogueError } from '@jurat/domain/errors';
 import type { Pool } from 'pg';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterPostgres, RateLimiterRes, type RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Queryable } from '../database/pool';
 import { deleteRateLimits } from '../queries/rateLimits';
 import { computeSha256 } from '../sha256';
 
 /** The limits per IP address allow for a whole office behind one. */
 export const DEFAULT_RATE_LIMITS = {
+  requestsPerAccount: { maxAttemptCount: 20_000, windowSeconds: 60 },
+  refreshesPerIp: { maxAttemptCount: 5_000, windowSeconds: 15 * 60 },
   signUpsPerIp: { maxAttemptCount: 200, windowSeconds: 60 * 60 },
   failedLoginsPerAccountAndIp: { maxAttemptCount: 10, windowSeconds: 15 * 60 },
   failedLoginsPerIp: { maxAttemptCount: 200, windowSeconds: 15 * 60 },
@@ -48,6 +50,21 @@ export function clearRateLimits(database: Queryable, keyParts: KeyParts): Promis
   return deleteRateLimits(database, hashKeyParts(keyParts));
 }
 
+/** Throws `rate_limited` if this attempt exceeds the limit of `store`. */
+export async function consumeAttempt(
+  store: RateLimiterMemory | RateLimiterPostgres,
+  key: string,
+): Promise<void> {
+  try {
+    await store.consume(key);
+  } catch (error) {
+    if (error instanceof RateLimiterRes) {
+      throw new RateLimitError(Math.ceil(error.msBeforeNext / 1000));
+    }
+    throw error;
+  }
+}
+
 /** Counts attempts in PostgreSQL, so that every instance of the server shares the limit. */
 export function createRateLimiter(
   { pool, rateLimits }: { pool: Pool; rateLimits: RateLimits },
@@ -58,21 +75,15 @@ export function createRateLimiter(
     storeType: 'pool',
     tableName: 'rate_limits',
     tableCreated: true,
+    // `deleteExpiredRows` does this once for all limits.
+    clearExpiredByTimeout: false,
     keyPrefix: limitName,
     points: rateLimits[limitName].maxAttemptCount,
     duration: rateLimits[limitName].windowSeconds,
   });
 
-  /** Throws `rate_limited` if this attempt exceeds the limit. */
-  async function countAttempt(keyParts: KeyParts): Promise<void> {
-    try {
-      await store.consume(hashKey(keyParts));
-    } catch (error) {
-      if (error instanceof RateLimiterRes) {
-        throw new RateLimitError(Math.ceil(error.msBeforeNext / 1000));
-      }
-      throw error;
-    }
+  function countAttempt(keyParts: KeyParts): Promise<void> {
+    return consumeAttempt(store, hashKey(keyParts));
   }
 
   /** Counts `attempt` first and refunds it on success, so that concurrent guesses all count. */

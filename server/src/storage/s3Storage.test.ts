@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { text } from 'node:stream/consumers';
 import { createS3Storage } from './s3Storage';
+import { initializeMediaStorage } from './storageSettings';
 import { withTemporaryFile } from './temporaryFiles';
 
 const handleRequest = jest.fn();
@@ -83,4 +84,18 @@ it('reports a full store', async () => {
   await expect(storeText('firm/file', 'content')).rejects.toMatchObject({
     code: 'server_storage_full',
   });
+});
+
+it('names S3_BUCKET at start when the bucket does not exist', async () => {
+  respondWithError(404, 'NoSuchBucket');
+
+  const initialization = initializeMediaStorage({
+    MEDIA_DIRECTORY: tmpdir(),
+    S3_ENDPOINT: `http://127.0.0.1:${stubServer.address().port}`,
+    S3_BUCKET: 'evidence',
+    S3_ACCESS_KEY_ID: 'test-key',
+    S3_SECRET_ACCESS_KEY: 'test-secret',
+  });
+
+  await expect(initialization).rejects.toThrow('S3_BUCKET cannot be read and written');
 });

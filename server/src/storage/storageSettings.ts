@@ -1,9 +1,10 @@
-import { access, constants } from 'node:fs/promises';
+import { access, constants, writeFile } from 'node:fs/promises';
 import { z } from 'zod';
 import { createDirectoryStorage } from './directoryStorage';
+import { hasMarker } from './markers';
 import type { MediaStorage } from './mediaStorage';
 import { createS3Storage, type S3Settings } from './s3Storage';
-import { removeAbandonedFiles } from './temporaryFiles';
+import { removeAbandonedFiles, withTemporaryFile } from './temporaryFiles';
 
 export const storageSettingsSchema = z.object({
   /** Holds the media files; with an S3 store, only the uploads in progress. */
@@ -54,7 +55,23 @@ export function createMediaStorage(settings: StorageSettings): MediaStorage {
     : createDirectoryStorage(mediaDirectory);
 }
 
-/** Builds the storage, and prepares its temporary directory for uploads. */
+async function checkBucket(storage: MediaStorage): Promise<void> {
+  try {
+    // Without permission to list the bucket, a missing key is reported as an access error.
+    await hasMarker(storage, 'startup-check/missing');
+    await withTemporaryFile(storage, async temporaryPath => {
+      await writeFile(temporaryPath, 'ok');
+      await storage.storeFile('startup-check/written', temporaryPath);
+    });
+  } catch (error) {
+    throw new Error(
+      'S3_BUCKET cannot be read and written at S3_ENDPOINT with S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY',
+      { cause: error },
+    );
+  }
+}
+
+/** Builds the storage, checks that it is writable, and prepares its temporary directory. */
 export async function initializeMediaStorage(settings: StorageSettings): Promise<MediaStorage> {
   const mediaDirectory = readMediaDirectory(settings);
   const storage = createMediaStorage(settings);
@@ -64,6 +81,9 @@ export async function initializeMediaStorage(settings: StorageSettings): Promise
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;
     throw new Error(`MEDIA_DIRECTORY is not writable: ${mediaDirectory} (${code})`);
+  }
+  if (settings.S3_BUCKET) {
+    await checkBucket(storage);
   }
   return storage;
 }
