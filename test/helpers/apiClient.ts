@@ -196,12 +196,16 @@ interface MediaUpload {
   sha256?: string;
 }
 
-export function uploadMedia(client: ApiClient, upload: MediaUpload) {
+export function buildUploadForm(upload: MediaUpload): FormData {
   const formData = new FormData();
   formData.append('id', upload.id);
   formData.append('caseId', upload.caseId);
   formData.append('kind', upload.kind);
   formData.append('sha256', upload.sha256 ?? computeSha256(upload.content));
   formData.append('file', new Blob([new Uint8Array(upload.content)]), upload.id);
-  return client.post<{ id: string; mediaUrl: string }>('/media', formData);
+  return formData;
+}
+
+export function uploadMedia(client: ApiClient, upload: MediaUpload) {
+  return client.post<{ id: string; mediaUrl: string }>('/media', buildUploadForm(upload));
 }
