@@ -59,7 +59,7 @@ export function buildPromptContext(
   const getPartyPlaceholder = (kind: 'PERSON' | 'ADDRESS', partyId: string) =>
     formatPlaceholder(`${kind}_${rows.caseParties.findIndex(party => party.id === partyId) + 1}`);
   const listPartyPlaceholders = (partyIds: (string | null)[]) =>
-    caseParties
+    rows.caseParties
       .filter(party => partyIds.includes(party.id))
       .map(party => getPartyPlaceholder('PERSON', party.id));
 

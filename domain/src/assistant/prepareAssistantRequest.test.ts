@@ -100,6 +100,15 @@ describe('prepareAssistantRequest', () => {
     expect(prepareRequest({ caseParties }, { body: 'Qureshi' }).request.body).toBe('[PERSON_1_V1]');
   });
 
+  it('keeps a deleted party on the visit that they attended', () => {
+    const caseParties = [{ ...party, deletedAt: CREATED_AT }];
+    const visits = [buildVisit({ presentPartyIds: [party.id] })];
+
+    const { request } = prepareRequest({ caseParties, visits });
+
+    expect(request.visits).toMatchObject([{ presentParties: ['[PERSON_1]'] }]);
+  });
+
   it('trims and redacts the selection', () => {
     const { request } = prepareRequest(
       {},

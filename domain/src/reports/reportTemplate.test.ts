@@ -150,7 +150,25 @@ describe('a record of service', () => {
     ];
 
     expect(writeTemplate({ type: 'service', visits })).toMatch(
-      /Attempt 1\. On 10 March.*no answer\.\n\nAttempt 2\. On 12 March.*refused\./,
+      /Attempt 1\. On 10 March.*no answer\.\n\nAttempt 2\. On 12 March.*refused/,
+    );
+  });
+
+  it('names the person who refused the documents', () => {
+    const addressee = buildParty({ name: 'Mia Cole' });
+    const visit = buildVisit({ outcome: 'refused', recipientPartyId: addressee.id });
+
+    expect(writeTemplate({ type: 'service', caseParties: [addressee], visits: [visit] })).toContain(
+      'The documents were refused by Mia Cole.',
+    );
+  });
+
+  it('names a deleted party on the visit that they attended', () => {
+    const witness = buildParty({ name: 'Mia Cole', deletedAt: CREATED_AT });
+    const visit = buildVisit({ outcome: 'no_answer', presentPartyIds: [witness.id] });
+
+    expect(writeTemplate({ type: 'service', caseParties: [witness], visits: [visit] })).toContain(
+      'in the presence of Mia Cole',
     );
   });
 

@@ -30,6 +30,7 @@ const englishLabels = {
   departure: 'Departure',
   peoplePresent: 'People present',
   presentNames: (names: string) => `Present: ${names}`,
+  departureTime: (time: string) => `Departure: ${time}`,
   outcome: 'Outcome',
   enteredAfterwards: 'Entered afterwards',
   outcomes: {
@@ -109,6 +110,7 @@ const frenchLabels: PdfLabels = {
   departure: 'Départ',
   peoplePresent: 'Personnes présentes',
   presentNames: names => `Sur place\u00A0: ${names}`,
+  departureTime: time => `Départ\u00A0: ${time}`,
   outcome: 'Résultat',
   enteredAfterwards: 'Saisi a posteriori',
   outcomes: {

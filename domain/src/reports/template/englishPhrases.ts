@@ -62,7 +62,7 @@ export const englishPhrases = {
       `I left the documents with ${recipient} (${capacity})`,
     notice_left: () => 'I left a notice',
     no_answer: () => 'There was no answer',
-    refused: () => 'The documents were refused',
+    refused: (recipient: string) => `The documents were refused by ${recipient}`,
     not_at_address: () => 'The addressee was not to be found at this address',
   },
   datedEvent: (event: string, date: string, time: string) =>

@@ -67,10 +67,10 @@ export const frenchPhrases: TemplatePhrases = {
     left_with_person: (recipient, capacity) => `Je remets l’acte à ${recipient} (${capacity})`,
     notice_left: () => 'Je laisse un avis de passage',
     no_answer: () => 'Personne ne répond',
-    refused: () => 'L’acte est refusé',
+    refused: recipient => `L’acte est refusé par ${recipient}`,
     not_at_address: () => 'Le destinataire est introuvable à cette adresse',
   },
-  datedEvent: (event, date, time) => `${event} lors de ma visite du ${date} à ${time}`,
+  datedEvent: (event, date, time) => `${event} lors de mon passage du ${date} à ${time}`,
 
   notesIntroduction: 'Sur place, je constate ce qui suit.',
   photosIntroduction: 'Les photographies montrent ce qui suit\u00A0:',

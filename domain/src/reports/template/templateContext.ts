@@ -18,6 +18,8 @@ export interface ReportTemplateInput {
 
 export interface TemplateContext extends Omit<ReportTemplateInput, 'rows'> {
   rows: ReportableRows;
+  /** Includes deleted parties, because deleting one does not change who a visit records. */
+  allParties: RowSet['caseParties'];
   phrases: TemplatePhrases;
 }
 
@@ -25,6 +27,7 @@ export function createTemplateContext(input: ReportTemplateInput): TemplateConte
   return {
     ...input,
     rows: selectReportableRows(input.rows),
+    allParties: input.rows.caseParties,
     phrases: PHRASES[input.firm.language],
   };
 }

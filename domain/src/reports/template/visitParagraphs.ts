@@ -19,8 +19,8 @@ function describeArrival(context: TemplateContext, visit: Visit): string {
 }
 
 function formatPeoplePresent(context: TemplateContext, visit: Visit): string {
-  const names = context.rows.caseParties
-    .filter(party => visit.presentPartyIds.includes(party.id))
+  const names = visit.presentPartyIds
+    .flatMap(partyId => findById(context.allParties, partyId) ?? [])
     .map(party => formatNameAndRole(context, party));
   return formatList(names, context.firm.language);
 }
@@ -43,12 +43,12 @@ function describeProvenance(context: TemplateContext, visit: Visit): string[] {
   ];
 }
 
-function findRecipient({ rows }: TemplateContext, visit: Visit) {
+function findRecipient({ rows, allParties }: TemplateContext, visit: Visit) {
   const addressees = rows.caseParties.filter(party => party.role === 'addressee');
   const isSoleAddresseeServed = visit.outcome === 'served_in_person' && addressees.length === 1;
   return visit.recipientPartyId === null && isSoleAddresseeServed
     ? addressees[0]
-    : findById(rows.caseParties, visit.recipientPartyId);
+    : findById(allParties, visit.recipientPartyId);
 }
 
 function describeOutcome(context: TemplateContext, visit: Visit): string {

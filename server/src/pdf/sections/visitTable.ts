@@ -10,7 +10,7 @@ function buildArrivalCell(context: RenderContext, visit: SnapshotVisit): Cell {
   const provenance = visit.enteredAfterwards ? context.labels.enteredAfterwards : '';
   return {
     text: formatDateAndTime(context, visit.arrivedAt),
-    detail: `${coordinates}\n${provenance}`,
+    detail: [coordinates, provenance].filter(Boolean).join('\n'),
   };
 }
 
@@ -39,25 +39,52 @@ function buildOutcomeCell(context: RenderContext, visit: SnapshotVisit): Cell {
   };
 }
 
-/** In a record of service, the visits are attempts and the last column is their outcome. */
+/** An attempt is usually a single moment, so a departure is a line of its time cell. */
+function buildAttemptTimeCell(context: RenderContext, visit: SnapshotVisit): Cell {
+  const arrival = buildArrivalCell(context, visit);
+  if (visit.leftAt === null) {
+    return arrival;
+  }
+  const departure = context.labels.departureTime(formatDateAndTime(context, visit.leftAt));
+  return { ...arrival, detail: `${arrival.detail}\n${departure}` };
+}
+
+function buildAttemptTable(context: RenderContext): Promise<Block[]> {
+  const { pdf, snapshot, labels } = context;
+  return buildTitledTable(pdf, {
+    title: labels.attempts,
+    columns: [
+      { title: labels.rowNumber, share: 0.04 },
+      { title: labels.arrival, share: 0.48 },
+      { title: labels.outcome, share: 0.48 },
+    ],
+    rows: snapshot.visits.map((visit, index) => [
+      { text: String(index + 1) },
+      buildAttemptTimeCell(context, visit),
+      buildOutcomeCell(context, visit),
+    ]),
+  });
+}
+
+/** In a record of service, the visits are attempts. */
 export function buildVisitTable(context: RenderContext): Promise<Block[]> {
   const { pdf, snapshot, labels } = context;
-  const isService = snapshot.caseType === 'service';
+  if (snapshot.caseType === 'service') {
+    return buildAttemptTable(context);
+  }
   return buildTitledTable(pdf, {
-    title: isService ? labels.attempts : labels.visits,
+    title: labels.visits,
     columns: [
       { title: labels.rowNumber, share: 0.04 },
       { title: labels.arrival, share: 0.31 },
       { title: labels.departure, share: 0.31 },
-      { title: isService ? labels.outcome : labels.peoplePresent, share: 0.34 },
+      { title: labels.peoplePresent, share: 0.34 },
     ],
     rows: snapshot.visits.map((visit, index) => [
       { text: String(index + 1) },
       buildArrivalCell(context, visit),
       buildDepartureCell(context, visit),
-      isService
-        ? buildOutcomeCell(context, visit)
-        : { text: formatPeoplePresent(context, visit) || NO_VALUE },
+      { text: formatPeoplePresent(context, visit) || NO_VALUE },
     ]),
   });
 }
