@@ -1,7 +1,7 @@
 import type { Photo } from '@jurat/domain/model/media';
 import { excludeDeleted } from '@jurat/domain/model/rowSet';
 import { groupPhotosByArea } from '@jurat/domain/reports/photoGroups';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 export interface PhotoGridGroup {
   groupedBy: 'area' | 'day';
