@@ -83,7 +83,11 @@ export function LiveCamera({ caseRow, photos, camera, queue, galleryImport }: Li
         <LocationIndicator key={location.status} location={location} />
       </Viewfinder>
       <View style={styles.panel}>
-        <ScrollView keyboardShouldPersistTaps="handled" style={styles.banners}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.banners}
+          contentContainerStyle={styles.bannerList}
+        >
           <CaptureFailureBanners queue={queue} />
         </ScrollView>
         {isFinding && <AreaSelector photos={photos} value={areaLabel} onChange={setAreaLabel} />}
@@ -123,9 +127,10 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.sm,
+    paddingVertical: SPACING.sm,
   },
   // With large text the banners scroll, instead of pushing the shutter off the screen.
   banners: { flexGrow: 0 },
+  bannerList: { gap: SPACING.sm },
   hint: { minHeight: SIZES.control, justifyContent: 'center' },
 });
