@@ -43,7 +43,8 @@ test('crash', async ({ firmAdmin, openMemberDevice, t }) => {
 
 test('store that cannot be opened', async ({ openMemberDevice, t }) => {
   const device = await openMemberDevice('officer');
-  await relaunchWithDamagedPages(device, 'CREATE TABLE outbox');
+  // A schema page other than the first: the preview cannot rename a file that has no SQLite header.
+  await relaunchWithDamagedPages(device, 'CREATE TABLE text_drafts');
   await device.getByText(t('auth:storeDamaged.title')).waitFor();
   await captureScreen(device, 'store-damaged');
   await device.getByRole('button', { name: t('recovery:title') }).click();

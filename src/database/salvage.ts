@@ -40,6 +40,12 @@ async function readNextRow(source: SqlExecutor, table: string, minRowId: number)
 /** Reads one row at a time, so that a damaged page costs only its own rows. */
 async function readSurvivingRows(source: SqlExecutor, table: string) {
   const rows: TableRow[] = [];
+  try {
+    await source.execute(`SELECT 1 FROM ${table} LIMIT 0`);
+  } catch {
+    // The schema is unreadable, so every row would fail too.
+    return { rows, isComplete: false };
+  }
   let isComplete = true;
   let consecutiveFailureCount = 0;
   for (let rowId = 1; consecutiveFailureCount < MAX_CONSECUTIVE_READ_FAILURES; rowId += 1) {

@@ -25,6 +25,8 @@ export function RecoveryStatusScreen() {
   ];
   return (
     <ScrollScreen>
+      {repair === 'complete' && <Banner colorVariant="green" message={t('outcome.rebuilt')} />}
+      {repair === 'partial' && <Banner colorVariant="amber" message={t('outcome.partlyRebuilt')} />}
       {status === 'failed' ? (
         <EmptyState
           icon="cloud-alert-outline"
@@ -43,8 +45,6 @@ export function RecoveryStatusScreen() {
           action={{ label: t('outcome.openCases'), onPress: dismissOutcome }}
         />
       )}
-      {repair === 'complete' && <Banner colorVariant="green" message={t('outcome.rebuilt')} />}
-      {repair === 'partial' && <Banner colorVariant="amber" message={t('outcome.partlyRebuilt')} />}
     </ScrollScreen>
   );
 }
