@@ -88,3 +88,9 @@ it('returns the range of each occurrence in the suggestion', () => {
     { kind: 'time', start: 12, end: 16 },
   ]);
 });
+
+it('reports a repeated range of photos in full only once', () => {
+  const { unsupported } = validateRewrite('Photo 1', 'Photos 1-3, then again Photos 1-3');
+
+  expect(unsupported).toEqual(['Photo 2', 'Photo 3', 'Photo 2']);
+});

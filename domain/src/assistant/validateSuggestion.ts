@@ -1,6 +1,7 @@
 import type { Language } from '../model/firm';
 import type { Fact } from './facts/fact';
 import { findFacts } from './facts/findFacts';
+import { findMissingPhotoFacts } from './facts/photoFacts';
 
 export interface ValidationInput {
   /** The suggestion with its placeholders restored. */
@@ -19,17 +20,26 @@ export interface SuggestionValidation {
   droppedFacts: Fact[];
 }
 
-function listMissingFacts(facts: Fact[], referenceFacts: Fact[]): Fact[] {
-  const referenceKeys = new Set(referenceFacts.flatMap(fact => [fact.key, ...fact.impliedKeys]));
-  return facts.filter(fact => !fact.isAmbiguous && !referenceKeys.has(fact.key));
+interface ParsedText {
+  text: string;
+  facts: Fact[];
+}
+
+/** Returns the facts and cited photos that `reference` lacks, in text order. */
+function listMissingFacts({ text, facts }: ParsedText, reference: ParsedText): Fact[] {
+  const referenceKeys = new Set(reference.facts.flatMap(fact => [fact.key, ...fact.impliedKeys]));
+  return [
+    ...facts.filter(fact => !fact.isAmbiguous && !referenceKeys.has(fact.key)),
+    ...findMissingPhotoFacts(text, reference.text),
+  ].sort((first, second) => first.start - second.start);
 }
 
 export function validateSuggestion(input: ValidationInput): SuggestionValidation {
-  const { suggestion, sourceText, replacedText, language } = input;
-  const suggestedFacts = findFacts(suggestion, language);
-  const droppedFacts = listMissingFacts(findFacts(replacedText, language), suggestedFacts);
+  const parseText = (text: string) => ({ text, facts: findFacts(text, input.language) });
+  const suggestion = parseText(input.suggestion);
+  const droppedFacts = listMissingFacts(parseText(input.replacedText), suggestion);
   return {
-    unsupportedFacts: listMissingFacts(suggestedFacts, findFacts(sourceText, language)),
+    unsupportedFacts: listMissingFacts(suggestion, parseText(input.sourceText)),
     droppedFacts: [...new Map(droppedFacts.map(fact => [fact.key, fact])).values()],
   };
 }

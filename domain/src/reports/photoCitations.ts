@@ -15,24 +15,20 @@ export interface PhotoCitation {
   photoNumbers: number[];
 }
 
-function listNumbersAfter(first: number, last: number): number[] {
-  const count = last - first;
-  return count > MAX_RANGE_LENGTH ? [] : Array.from({ length: count }, (_, i) => first + i + 1);
-}
-
 /** Extends `citation` over the numbers and ranges that follow it in `body`. */
 function extendCitation(body: string, citation: PhotoCitation): PhotoCitation {
   const photoNumbers = [...citation.photoNumbers];
   let end = citation.end;
   for (let item = LIST_ITEM.exec(body.slice(end)); item; item = LIST_ITEM.exec(body.slice(end))) {
     const [itemText, rangeSeparator, digits] = item;
-    const addedNumbers = rangeSeparator
-      ? listNumbersAfter(photoNumbers.at(-1) ?? 0, Number(digits))
-      : [Number(digits)];
-    if (addedNumbers.length === 0) {
+    const lastNumber = Number(digits);
+    const firstNumber = rangeSeparator ? (photoNumbers.at(-1) ?? 0) + 1 : lastNumber;
+    if (lastNumber < firstNumber || lastNumber - firstNumber >= MAX_RANGE_LENGTH) {
       break;
     }
-    photoNumbers.push(...addedNumbers);
+    for (let photoNumber = firstNumber; photoNumber <= lastNumber; photoNumber += 1) {
+      photoNumbers.push(photoNumber);
+    }
     end += itemText.length;
   }
   return { start: citation.start, end, photoNumbers };
@@ -49,5 +45,9 @@ export function findPhotoCitations(body: string): PhotoCitation[] {
 }
 
 export function getCitedPhotoNumbers(body: string): Set<number> {
-  return new Set(findPhotoCitations(body).flatMap(citation => citation.photoNumbers));
+  const citedNumbers = new Set<number>();
+  for (const { photoNumbers } of findPhotoCitations(body)) {
+    photoNumbers.forEach(photoNumber => citedNumbers.add(photoNumber));
+  }
+  return citedNumbers;
 }

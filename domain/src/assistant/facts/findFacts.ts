@@ -9,19 +9,6 @@ import { findIdentifierFacts, findQuantityFacts } from './numberFacts';
 /** The number of a list item or heading is layout, not a fact. */
 const LIST_MARKER = /^[# ]*\d{1,2}[.)] /gm;
 
-function findPhotoFacts(text: string): Fact[] {
-  return findPhotoCitations(text).flatMap(({ start, end, photoNumbers }) =>
-    photoNumbers.map(photoNumber => ({
-      start,
-      end,
-      kind: 'photo',
-      text: `Photo ${photoNumber}`,
-      key: `photo ${photoNumber}`,
-      impliedKeys: [],
-    })),
-  );
-}
-
 /** Overwrites `ranges` with a character that no pattern matches, keeping all offsets. */
 function maskRanges(text: string, ranges: TextRange[]): string {
   const codeUnits = text.split('');
@@ -30,22 +17,17 @@ function maskRanges(text: string, ranges: TextRange[]): string {
 }
 
 /** In order of precedence: the digits of a date are not also a quantity. */
-const FACT_FINDERS = [
-  findPhotoFacts,
-  findDateFacts,
-  findTimeFacts,
-  findQuantityFacts,
-  findIdentifierFacts,
-];
+const FACT_FINDERS = [findDateFacts, findTimeFacts, findQuantityFacts, findIdentifierFacts];
 
-/** Returns the photo citations, dates, times and numbers of `text`, in text order. */
+/** Returns the dates, times and numbers of `text`, except the numbers of its photo citations. */
 export function findFacts(text: string, language: Language): Fact[] {
-  let remainingText = maskRanges(text, Array.from(text.matchAll(LIST_MARKER), getMatchRange));
+  const listMarkers = Array.from(text.matchAll(LIST_MARKER), getMatchRange);
+  let remainingText = maskRanges(text, [...listMarkers, ...findPhotoCitations(text)]);
   let facts: Fact[] = [];
   for (const findKind of FACT_FINDERS) {
     const foundFacts = findKind(remainingText, language);
     facts = facts.concat(foundFacts);
     remainingText = maskRanges(remainingText, foundFacts);
   }
-  return facts.sort((first, second) => first.start - second.start);
+  return facts;
 }
