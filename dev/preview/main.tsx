@@ -2,7 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { createRuntime } from '../../src/services/runtime';
 import type { SessionManager } from '../../src/services/session/sessionManager';
-import type { SyncEngine } from '../../src/services/sync/syncEngine';
+import { requireSync } from '../../src/services/sync/requireSync';
 import { DEVICE_READY_MESSAGE, type Credentials } from './device/deviceControls';
 import { getDeviceState, subscribeToDeviceState, updateDeviceState } from './device/deviceState';
 import { SystemOverlay } from './device/SystemOverlay';
@@ -10,14 +10,6 @@ import { runBackgroundTask } from './platform/backgroundTasks';
 import { createBrowserPlatform } from './platform/createBrowserPlatform';
 import { pressNotification } from './platform/notifications';
 import { setPermission } from './platform/permissions';
-
-async function requireSuccessfulSync(syncEngine: SyncEngine) {
-  await syncEngine.runSync();
-  const { error } = syncEngine.status.getState();
-  if (error) {
-    throw error;
-  }
-}
 
 async function switchAccount(sessionManager: SessionManager, credentials: Credentials) {
   await sessionManager.start();
@@ -27,7 +19,7 @@ async function switchAccount(sessionManager: SessionManager, credentials: Creden
   await sessionManager.signIn(credentials);
   const sessionState = sessionManager.state.getState();
   if (sessionState.status === 'ready') {
-    await requireSuccessfulSync(sessionState.session.syncEngine);
+    await requireSync(sessionState.session.syncEngine);
   }
 }
 

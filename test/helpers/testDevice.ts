@@ -5,6 +5,7 @@ import { countQueuedItems } from '../../src/database/queuedItems';
 import { loadRowSet } from '../../src/database/rowSets';
 import { createRuntime } from '../../src/services/runtime';
 import type { Session } from '../../src/services/session/session';
+import { requireSync } from '../../src/services/sync/requireSync';
 import { createTestPlatform } from '../platform/createTestPlatform';
 import type { TestStorage } from '../platform/testStorage';
 import type { TestUser } from './apiClient';
@@ -40,12 +41,8 @@ export function signInDevice(device: TestDevice, { email, password }: TestUser):
 }
 
 /** Runs a sync of a test's set-up, and throws if it fails. */
-export async function syncDevice({ session }: TestDevice): Promise<void> {
-  await session.syncEngine.runSync();
-  const { error } = session.syncEngine.status.getState();
-  if (error) {
-    throw error;
-  }
+export function syncDevice({ session }: TestDevice): Promise<void> {
+  return requireSync(session.syncEngine);
 }
 
 /** Returns a new phone on which `member` has signed in and synced. */

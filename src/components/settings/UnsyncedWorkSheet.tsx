@@ -4,6 +4,7 @@ import { useSession } from '../../context/SessionContext';
 import type { UnsyncedWorkCounts } from '../../database/storeContents';
 import { useAction } from '../../hooks/useAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { assertSyncSucceeded } from '../../services/sync/requireSync';
 import { Button, ListGroup, ListRow, Sheet } from '../common';
 
 interface UnsyncedWorkSheetProps {
@@ -27,10 +28,7 @@ export function UnsyncedWorkSheet({
   const isOnline = useIsOnline();
   const sync = useAction(async () => {
     await session.runBackgroundTasks();
-    const { error } = session.syncEngine.status.getState();
-    if (error) {
-      throw error;
-    }
+    assertSyncSucceeded(session.syncEngine);
   });
   const openQueue = () => navigation.navigate('SyncQueue', {});
 

@@ -5,6 +5,7 @@ import { useSession } from '../../context/SessionContext';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { requireSync } from '../../services/sync/requireSync';
 import { Button, Card, ListRow } from '../common';
 import { useSyncSummary } from './useSyncSummary';
 
@@ -33,13 +34,7 @@ export function SyncStatusCard({ caseId, opensQueue = true }: SyncStatusCardProp
   const { syncEngine } = useSession();
   const summary = useSyncSummary(caseId);
   const lastSyncedLabel = useLastSyncedLabel();
-  const syncAction = useAction(async () => {
-    await syncEngine.runSync();
-    const { error } = syncEngine.status.getState();
-    if (error) {
-      throw error;
-    }
-  });
+  const syncAction = useAction(() => requireSync(syncEngine));
 
   return (
     <Card padded={false}>

@@ -6,6 +6,7 @@ import type { StoreRepair } from '../localStore';
 import type { Session } from '../session/session';
 import type { SessionManager } from '../session/sessionManager';
 import { hasLocalStore } from '../session/sessionState';
+import { assertSyncSucceeded } from '../sync/requireSync';
 
 export interface RecoveryState {
   status: 'idle' | 'checking' | 'downloading' | 'succeeded' | 'failed';
@@ -51,10 +52,7 @@ export function createRecovery(platform: Platform, sessionManager: SessionManage
       state.setState({ receivedCaseCount }),
     );
     await syncEngine.runFullSync().finally(unsubscribe);
-    const { error } = syncEngine.status.getState();
-    if (error) {
-      throw error;
-    }
+    assertSyncSucceeded(syncEngine);
   }
 
   async function runRecovery(): Promise<void> {

@@ -3,8 +3,8 @@ import { downloadReportPdf } from '../../api/reportsApi';
 import { listReports } from '../../database/reports';
 import { copyForSharing } from '../media/shareFile';
 import type { Session } from '../session/session';
+import { requireSync } from '../sync/requireSync';
 import { findReportByRevision } from './draftStorage';
-import { requireSync } from './requireSync';
 
 const PDF_MIME_TYPE = 'application/pdf';
 
@@ -42,7 +42,7 @@ async function copyFinalPdf(session: Session, { report, title, signal }: PdfRequ
 
 async function copyDraftPdf(session: Session, { report, title, signal }: PdfRequest) {
   const { store, platform } = session;
-  await requireSync(session);
+  await requireSync(session.syncEngine);
   // If the sync found a conflict, the text on screen now has another id.
   const reports = await listReports(store.database, [report.caseId]);
   const { id } = findReportByRevision(reports, report.revision) ?? report;
