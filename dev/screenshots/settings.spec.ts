@@ -26,7 +26,7 @@ test.describe('from the Settings tab', () => {
   });
 
   test('sign-out with pending work', async ({ t }) => {
-    await device.route('**/sync/push', route => route.abort());
+    await device.route('**/sync/push*', route => route.abort());
     await device.getByRole('tab', { name: t('navigation:Cases') }).click();
     await pressButton(device, 'Water damage, second-floor flat');
     await pressButton(device, t('media:addNote'));
@@ -35,6 +35,8 @@ test.describe('from the Settings tab', () => {
     await pressButton(device, t('common:actions.back'));
     await device.getByRole('tab', { name: t('navigation:Settings') }).click();
     await pressButton(device, t('settings:signOut.action'));
+    await device.getByText(t('settings:signOut.unsyncedTitle')).waitFor();
+    await device.getByRole('status').waitFor({ state: 'hidden' });
     await captureScreen(device, 'sign-out-pending');
   });
 
