@@ -13,7 +13,13 @@ export function useNotificationPermission() {
   const [status, setStatus] = useState<PermissionStatus>();
 
   useEffect(() => {
-    permissions.getPermissionStatus('notifications').then(setStatus, crashReporter.recordError);
+    // On Android only a request can report `blocked`; a later check says `requestable` again.
+    function updateStatus(checkedStatus: PermissionStatus) {
+      setStatus(knownStatus =>
+        knownStatus === 'blocked' && checkedStatus === 'requestable' ? knownStatus : checkedStatus,
+      );
+    }
+    permissions.getPermissionStatus('notifications').then(updateStatus, crashReporter.recordError);
   }, [permissions, crashReporter, isFocused, lifecycleState]);
 
   const request = useAction(async () => {

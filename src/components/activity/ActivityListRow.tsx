@@ -53,6 +53,7 @@ export function ActivityListRow({ row, scope }: { row: ActivityRow; scope: Activ
           leading={<PhotoThumbnail photo={row.photo} size={THUMBNAIL_SIZE} />}
           title={t('list.photo', { photoNumber: row.photo.photoNumber })}
           subtitle={subtitle}
+          showChevron={false}
           onPress={() => navigation.navigate('PhotoViewer', { caseId, photoId: row.id })}
         >
           {date}

@@ -54,6 +54,6 @@ export function BarListCard<Scope extends ActivityScope>({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  label: { width: '33%' },
+  label: { width: '36%' },
   count: { minWidth: 28 },
 });

@@ -10,6 +10,10 @@ import type { MeasureScope } from '../../types/activity';
 const CHART_HEIGHT = 170;
 /** A lower maximum would put grid lines on fractions. */
 const MIN_AXIS_MAXIMUM = 4;
+/** A third digit is wider than a bar. */
+const MAX_LABELLED_COUNT = 99;
+/** Leaves space for the label of the tallest bar. */
+const AXIS_HEADROOM_RATIO = 1.15;
 
 interface TrendChartProps {
   /** One per month, oldest first. */
@@ -37,8 +41,9 @@ export function TrendChart({ counts, onSelect }: TrendChartProps) {
           yKey="count"
           width={width}
           height={CHART_HEIGHT}
-          yDomain={{ min: 0, max: maxCount, nice: true }}
+          yDomain={{ min: 0, max: maxCount * AXIS_HEADROOM_RATIO }}
           yTickCount={3}
+          showValuesOnTopOfBars={maxCount <= MAX_LABELLED_COUNT}
           barRadius={4}
           labelStrategy="show"
           formatXLabel={date => formatPattern(date, 'LLLLL')}

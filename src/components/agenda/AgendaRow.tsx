@@ -5,7 +5,6 @@ import { CASE_TYPE_APPEARANCE } from '../../constants/appearance';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { Assignee } from '../cases/CaseCardFooter';
-import { CaseSyncIndicator } from '../cases/CaseSyncIndicator';
 import { StatusChip } from '../cases/StatusChip';
 import { AppText, CARD_PADDING, Divider, IconTile, RowText, Touchable } from '../common';
 import type { EntryItem } from './agendaItems';
@@ -34,13 +33,12 @@ export function AgendaRow({ entry, isFirst, isLast, today }: EntryItem & { today
         <IconTile icon={icon} colorVariant={isOverdue ? 'red' : colorVariant} />
         <RowText title={summary.title}>
           <EntryDetails entry={entry} isOverdue={isOverdue} />
-          <View style={[styles.line, styles.footer]}>
+          <View style={styles.footer}>
             <StatusChip status={summary.status} />
             <AppText variant="secondary" tone="muted">
               {summary.reference ?? t('pendingReference')}
             </AppText>
-            <View style={[styles.line, styles.trailing]}>
-              <CaseSyncIndicator summary={summary} />
+            <View style={styles.assignee}>
               <Assignee assigneeId={summary.assigneeId} />
             </View>
           </View>
@@ -70,7 +68,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: SPACING.md,
   },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  footer: { marginTop: SPACING.xs, rowGap: SPACING.xs },
-  trailing: { flexShrink: 1, marginLeft: 'auto' },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    marginTop: SPACING.xs,
+  },
+  assignee: { marginLeft: 'auto' },
 });

@@ -4,19 +4,19 @@ import type { Translation } from '../translation';
 export const activity: Translation<typeof en.activity> = {
   share: 'Partager ce mois pour un tableur',
   measure: {
-    opened: 'Ouverts',
-    closed: 'Clos',
+    opened: 'Dossiers créés',
+    closed: 'Dossiers clos',
     reports: 'Rapports finalisés',
     photos: 'Photos ajoutées',
   },
   measureHint: {
-    opened: 'Dossiers, selon leur date de création',
-    closed: 'Dossiers, y compris ceux archivés depuis',
+    opened: 'Selon leur date de création',
+    closed: 'Y compris ceux archivés depuis',
     reports: 'Chaque version définitive compte une fois',
     photos: 'Les photos supprimées ne comptent pas',
   },
   event: {
-    opened: 'Dossier ouvert',
+    opened: 'Dossier créé',
     closed: 'Dossier clos',
     reports: 'Rapport finalisé',
     photos: 'Photo ajoutée',

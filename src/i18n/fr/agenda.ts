@@ -11,8 +11,8 @@ export const agenda: Translation<typeof en.agenda> = {
   overdueEarlier: 'Retards antérieurs',
   showOverdue: 'Afficher les dossiers en retard',
   showMoreOverdue: 'Afficher d’autres retards',
-  emptyDay: 'Aucune échéance ni visite ce jour.',
-  visitAt: 'Visite à {{time}}',
+  emptyDay: 'Aucune échéance ni aucun passage ce jour.',
+  visitAt: 'Passage à {{time}}',
   attempts_one: '{{count, number}} tentative · {{outcome}}, {{date}}',
   attempts_other: '{{count, number}} tentatives · Dernière\u00A0: {{outcome}}, {{date}}',
   marker: {
@@ -20,13 +20,14 @@ export const agenda: Translation<typeof en.agenda> = {
     overdue_other: 'dossiers en retard',
     deadline_one: 'une échéance',
     deadline_other: 'plusieurs échéances',
-    visit_one: 'visite prévue',
-    visit_other: 'visites prévues',
+    visit_one: 'passage prévu',
+    visit_other: 'passages prévus',
   },
   empty: {
     title: 'Rien à venir',
-    message: 'Les échéances et les visites prévues des dossiers en cours s’affichent ici.',
-    filteredMessage: 'Aucune échéance ni visite ne correspond à ce filtre à partir de ce jour.',
+    message: 'Les échéances et les passages prévus des dossiers en cours s’affichent ici.',
+    filteredMessage:
+      'Aucune échéance ni aucun passage ne correspond à ce filtre à partir de ce jour.',
     showEveryone: 'Afficher tout le monde',
   },
 };
