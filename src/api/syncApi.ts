@@ -17,6 +17,10 @@ export function pushMutations(
 }
 
 /** A `null` cursor requests the first page of everything. */
-export function fetchPullPage(api: ApiClient, cursor: string | null): Promise<PullResponse> {
-  return api.sendRequest({ method: 'GET', url: '/sync/pull', params: { since: cursor } });
+export function fetchPullPage(
+  api: ApiClient,
+  cursor: string | null,
+  maxBytes: number,
+): Promise<PullResponse> {
+  return api.sendRequest({ method: 'GET', url: '/sync/pull', params: { since: cursor, maxBytes } });
 }

@@ -138,6 +138,12 @@ describeContract(context => {
     expect(pulledIds.sort()).toEqual(pushedIds.sort());
   });
 
+  it('sends a single row when maxBytes is smaller than that row', async () => {
+    const { body } = await context.admin.get('/sync/pull?maxBytes=1');
+
+    expect(Object.values(body.changes).flat()).toHaveLength(1);
+  });
+
   it("restarts a pull that has another member's cursor", async () => {
     const clerk = await joinAsMember(context.admin, 'clerk');
     const { cursor } = await pullAll(clerk);

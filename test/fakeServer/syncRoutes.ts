@@ -1,5 +1,5 @@
 import {
-  MAX_PULL_BYTES,
+  pullMaxBytesSchema,
   pushRequestSchema,
   type MutationResult,
   type PullResponse,
@@ -74,11 +74,11 @@ function applyPush(
   return results;
 }
 
-function findFirstRowOfNextPage(rows: { id: string }[], pageSize: number) {
+function findFirstRowOfNextPage(rows: { id: string }[], pageSize: number, maxBytes: number) {
   let byteCount = 0;
   return rows.find((row, index) => {
     byteCount += Buffer.byteLength(JSON.stringify(row));
-    return index === pageSize || byteCount > MAX_PULL_BYTES;
+    return index === pageSize || (byteCount > maxBytes && index > 0);
   });
 }
 
@@ -86,6 +86,7 @@ function readPullPage(
   { fakeFirm, actor }: FakeMembership,
   cursor: string | undefined,
   pageSize: number,
+  maxBytes: number,
 ): PullResponse {
   const scope = `${actor.id}:${fakeFirm.scopeEpochByMemberId.get(actor.id) ?? 0}`;
   const [cursorScope = scope, cursorSeq = '0'] = cursor?.split('.') ?? [];
@@ -104,7 +105,7 @@ function readPullPage(
   const changedRows = [...Object.values(rows).flat(), ...firms, ...fakeFirm.members, ...removals]
     .filter(({ id }) => getChangeSeq(id) > startSeq)
     .sort((first, second) => getChangeSeq(first.id) - getChangeSeq(second.id));
-  const nextRow = findFirstRowOfNextPage(changedRows, pageSize);
+  const nextRow = findFirstRowOfNextPage(changedRows, pageSize, maxBytes);
   const endSeq = nextRow ? getChangeSeq(nextRow.id) - 1 : fakeFirm.lastChangeSeq;
   const isInPage = (id: string) => getChangeSeq(id) > startSeq && getChangeSeq(id) <= endSeq;
 
@@ -133,7 +134,8 @@ export function createSyncRoutes(state: FakeState): Router {
   router.get('/sync/pull', (request, response) => {
     const membership = requireMembership(state, request);
     const cursor = parseInput(cursorSchema.optional(), request.query.since);
-    response.json(readPullPage(membership, cursor, state.pullPageSize));
+    const maxBytes = parseInput(pullMaxBytesSchema, request.query.maxBytes);
+    response.json(readPullPage(membership, cursor, state.pullPageSize, maxBytes));
   });
 
   return router;

@@ -59,7 +59,7 @@ export const dropResponse: Interceptor = async (request, sendRequest) => {
   return dropRequest(request, sendRequest);
 };
 
-const timeOutRequest: Interceptor = async ({ config }) => {
+export const timeOutRequest: Interceptor = async ({ config }) => {
   throw new AxiosError(`timeout of ${config.timeout}ms exceeded`, AxiosError.ECONNABORTED, config);
 };
 

@@ -14,6 +14,14 @@ export const pushRequestSchema = z.object({
   mutations: z.array(z.unknown()).max(MAX_PUSH_MUTATION_COUNT),
 });
 
+/** The query parameter `maxBytes`, with which a phone on a slow connection asks for smaller pages. */
+export const pullMaxBytesSchema = z.coerce
+  .number()
+  .int()
+  .min(1)
+  .max(MAX_PULL_BYTES)
+  .default(MAX_PULL_BYTES);
+
 export type MutationOutcome = 'applied' | 'conflict' | 'rejected';
 
 export interface MutationResult {

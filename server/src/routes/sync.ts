@@ -1,4 +1,4 @@
-import { pushRequestSchema, type PushResponse } from '@jurat/domain/api/sync';
+import { pullMaxBytesSchema, pushRequestSchema, type PushResponse } from '@jurat/domain/api/sync';
 import { Router } from 'express';
 import { z } from 'zod';
 import type { AppDependencies } from '../dependencies';
@@ -9,6 +9,7 @@ import { pushMutations } from '../services/push';
 import { parseInput } from './parseInput';
 
 const cursorQuerySchema = z.object({ since: pullCursorSchema.optional() });
+const pullQuerySchema = cursorQuerySchema.extend({ maxBytes: pullMaxBytesSchema });
 
 export function createSyncRouter(dependencies: AppDependencies): Router {
   const router = Router();
@@ -26,8 +27,8 @@ export function createSyncRouter(dependencies: AppDependencies): Router {
 
   router.get('/sync/pull', async (request, response) => {
     const syncState = getMemberSyncState(request);
-    const { since } = parseInput(cursorQuerySchema, request.query);
-    response.json(await pullChanges(dependencies, syncState, since));
+    const { since, maxBytes } = parseInput(pullQuerySchema, request.query);
+    response.json(await pullChanges(dependencies, syncState, since, maxBytes));
   });
 
   return router;

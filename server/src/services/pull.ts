@@ -1,4 +1,4 @@
-import { MAX_PULL_BYTES, MAX_PULL_ROW_COUNT, type PullResponse } from '@jurat/domain/api/sync';
+import { MAX_PULL_ROW_COUNT, type PullResponse } from '@jurat/domain/api/sync';
 import { CatalogueError } from '@jurat/domain/errors';
 import type { Member } from '@jurat/domain/model/firm';
 import { createEmptyRowSet } from '@jurat/domain/model/rowSet';
@@ -26,13 +26,13 @@ import {
 /** The part of a response that is not rows: its keys, its cursor and a comma after each row. */
 const MAX_ENVELOPE_BYTES = 1024 + MAX_PULL_ROW_COUNT;
 
-/** Returns the longest prefix of `changes` that fits in one response. */
-function selectPage(changes: RowChange[]): RowChange[] {
+/** Returns the longest prefix of `changes` that fits in `maxBytes`, and at least one change. */
+function selectPage(changes: RowChange[], maxBytes: number): RowChange[] {
   const page: RowChange[] = [];
   let byteCount = MAX_ENVELOPE_BYTES;
   for (const change of changes) {
     byteCount += change.byteCount;
-    if (byteCount > MAX_PULL_BYTES) {
+    if (byteCount > maxBytes && page.length > 0) {
       break;
     }
     page.push(change);
@@ -60,7 +60,7 @@ async function readPage(
   client: Queryable,
   { userId }: Member,
   cursor: PullCursor | undefined,
-  maxRowCount: number,
+  { maxRowCount, maxBytes }: { maxRowCount: number; maxBytes: number },
 ): Promise<PullResponse> {
   const syncState = await findMemberSyncState(client, userId);
   if (!syncState?.member.active) {
@@ -70,7 +70,7 @@ async function readPage(
   const resetRequired = cursor !== undefined && !canResumeFromCursor(cursor, syncState);
   const afterChangeSeq = cursor && !resetRequired ? cursor.changeSeq : 0;
   const changes = await listVisibleChanges(client, member, afterChangeSeq, maxRowCount + 1);
-  const page = selectPage(changes.slice(0, maxRowCount));
+  const page = selectPage(changes.slice(0, maxRowCount), maxBytes);
   const nextChange = changes[page.length];
   return {
     changes: await loadChanges(client, member, page),
@@ -97,6 +97,7 @@ export async function pullChanges(
   { pool, getCurrentTime, maxPullRowCount = MAX_PULL_ROW_COUNT }: AppDependencies,
   syncState: MemberSyncState,
   cursor: PullCursor | undefined,
+  maxBytes: number,
 ): Promise<PullResponse> {
   const currentTime = getCurrentTime();
   if (isActivityTimestampStale(syncState.lastSyncedAt, currentTime)) {
@@ -106,6 +107,6 @@ export async function pullChanges(
     return createEmptyPage(syncState);
   }
   return runReadTransaction(pool, client =>
-    readPage(client, syncState.member, cursor, maxPullRowCount),
+    readPage(client, syncState.member, cursor, { maxRowCount: maxPullRowCount, maxBytes }),
   );
 }

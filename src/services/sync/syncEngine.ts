@@ -7,6 +7,7 @@ import { getSyncState, updateCursor, updateLastSyncedAt } from '../../database/s
 import type { Platform } from '../../platform';
 import { getFailureCode } from '../failureCode';
 import type { LocalStore } from '../localStore';
+import { createPageDownloader } from './pageDownloader';
 import { pullChanges } from './pullChanges';
 import { pushOutbox } from './pushOutbox';
 import { ResendRequiredError } from './resendRequired';
@@ -46,6 +47,7 @@ export async function createSyncEngine(
     lastSyncedAt: storedState.lastSyncedAt,
     error: null,
   }));
+  const downloadPage = createPageDownloader(api);
   const runLock = new Mutex();
   let queuedRun: Promise<void> | null = null;
   let isStopped = false;
@@ -62,7 +64,7 @@ export async function createSyncEngine(
 
   async function pullPages({ isFromZero }: { isFromZero: boolean }): Promise<void> {
     status.setState({ receivedCaseCount: 0 });
-    await pullChanges(store, api, {
+    await pullChanges(store, downloadPage, {
       isFromZero,
       onPageApplied: page =>
         status.setState(({ receivedCaseCount }) => ({
