@@ -21,7 +21,8 @@ export const DESCRIPTIVE_WORDS = createWordSet(`
   north south east west upper lower left right front back rear side main middle
   above behind below beside between near under
   big high large little long low new old sharp short small
-  broken clean cold cracked damaged damp dark dirty dry loose stained wet
+  broken bulging clean cold cracked cracks damaged damp dark dirty dry intact loose mounted ok painted
+  patch peeling scuffed stained stains wet
 
   arbre baie balcon barriere bois boite bureau cave carreau carrelage chaise chambre champ champs
   chateau chaudiere chemin cheminee chene cle cloison cloture compteur couloir cour cuisine eau ecole
@@ -33,22 +34,30 @@ export const DESCRIPTIVE_WORDS = createWordSet(`
   blanc blanche bleu brun brune gris grise jaune noir noire rose rouge roux vert verte
   nord sud ouest bas basse haut haute droit droite gauche cote derriere devant
   beau belle carre court fort grand grande gros grosse leger neuf petit petite rond vieux
-  abime casse fissuree humide sale sec
+  abime casse eclat fissuree humide impact sale sec trace
+`);
+
+/** Names that are also words with which any clause can start, as in "will return tomorrow". */
+const FUNCTION_WORDS = createWordSet(`
+  an are as be can do he in is just may more no said see so still to will
+  car est juste ma non on par pas sa son ton
 `);
 
 /** Other everyday words that are also names. */
 const HOMONYMS = createWordSet(`
-  an are as be bill bird can case cash child cook cross day do early fine free good grant guest he
-  in is just law list march may more neighbour no page price read rent rich said see so still strong
-  to ward way will winter young
-  avril bon bonne car cher client cousin est jeune janvier juge juste ma mai mars non on par pas sa
-  son ton voisin
+  bill bird case cash child cook cross day early fine free good grant guest law list march
+  neighbour page price read rent rich strong ward way winter young
+  avril bon bonne cher client cousin jeune janvier juge mai mars voisin
 `);
+
+export function isCommonNounOrAdjective(foldedWord: string): boolean {
+  return DESCRIPTIVE_WORDS.has(foldedWord) || HOMONYMS.has(foldedWord);
+}
 
 export function isCommonWord(foldedWord: string): boolean {
   return (
-    DESCRIPTIVE_WORDS.has(foldedWord) ||
-    HOMONYMS.has(foldedWord) ||
+    isCommonNounOrAdjective(foldedWord) ||
+    FUNCTION_WORDS.has(foldedWord) ||
     VALUES_BY_NUMBER_WORD.has(foldedWord)
   );
 }

@@ -2,16 +2,21 @@ import type { TextRange } from '../../reports/textAlignment';
 import { getMatchRange } from '../textEdits';
 
 const LETTERS = 'a-z\\u00c0-\\u024f\\u0300-\\u036f';
+const DOMAIN_LABEL = `[\\d${LETTERS}-]+`;
+const EMAIL_DOMAIN = ` ?@ ?${DOMAIN_LABEL}(?:\\.${DOMAIN_LABEL})*\\.[a-z]{2,}`;
+/** "@example" or "@example,com". */
+const MISTYPED_EMAIL_DOMAIN = `@[a-z]${DOMAIN_LABEL}(?:,[a-z]{2,3}\\b)?`;
 const EMAIL_ADDRESS = new RegExp(
   `(?<![\\w${LETTERS}])[\\w${LETTERS}][\\w${LETTERS}.%+'’-]{0,63}` +
-    `(?:@| @ )[\\d${LETTERS}-]+(?:\\.[\\d${LETTERS}-]+)*\\.[a-z]{2,}`,
+    `(?:${EMAIL_DOMAIN}|${MISTYPED_EMAIL_DOMAIN})`,
   'gi',
 );
 
-const SEPARATOR = '[ .\\u00a0\\u202f\\u2011-]';
+const SEPARATOR = '(?: {2}|[ .\\u00a0\\u202f\\u2011-])';
 const COUNTRY_PREFIX = `(?:\\(\\+|\\+ ?|00${SEPARATOR}?)`;
 const TRUNK_PREFIX = `\\)?${SEPARATOR}?(?:\\(0\\)|0)?`;
 const NOT_A_DATE = '(?!\\d\\d[.-]\\d\\d[.-](?:\\d\\d){1,2}\\s)';
+const PHONE_LABEL = '(?<=\\b(?:t[eé]l|t[eé]l[eé]phone|phone|mob|mobile)[ .:]{0,3})';
 const PHONE_FORMATS = [
   `${COUNTRY_PREFIX}33${TRUNK_PREFIX}(?:${SEPARATOR}?\\d){9}`, // +33 6 12 34 56 78
   `${COUNTRY_PREFIX}44${TRUNK_PREFIX}(?:${SEPARATOR}?\\d){10}`, // +44 (0)20 7946 0958
@@ -22,8 +27,12 @@ const PHONE_FORMATS = [
   `(?:\\(0[1-9]\\d{1,3}\\)|0[1-9]\\d{1,3})(?:${SEPARATOR}?\\d{3,4}){2}`, // (020) 7946 0958
   `0[1-9]\\d{0,2}[ /]\\d{2,3}(?:${SEPARATOR}\\d\\d){2}(?<=[\\d ./]{12})`, // 0470 12 34 56
   '(?:\\(\\d{3}\\) ?|\\d{3}[ .-])\\d{3}[.-]\\d{4}', // (514) 555-0199
+  '0[1-9](?: ?\\d){8,9}', // 06 123 456 78
+  '44 ?7\\d{3} ?\\d{3} ?\\d{3}', // 44 7700 900123
+  '(?:33 ?)?[67](?: \\d\\d){4}', // 33 6 12 34 56 78
+  `${PHONE_LABEL}${NOT_A_DATE}\\d(?:[ .,-]?\\d){8,11}`, // tel 7700 900123
 ];
-const PHONE_NUMBER = new RegExp(`(?<!\\d)(?:${PHONE_FORMATS.join('|')})(?!\\d)`, 'g');
+const PHONE_NUMBER = new RegExp(`(?<!\\d)(?:${PHONE_FORMATS.join('|')})(?!\\d)`, 'gi');
 
 /** The digits of a phone number that remain without its country code and trunk prefix. */
 const SUBSCRIBER_DIGIT_COUNT = 9;
@@ -39,6 +48,7 @@ const COORDINATE_FORMATS = [
   `\\b[NS] ?${ANGLE}${PAIR_SEPARATOR}[EWO] ?${ANGLE}`, // N 48.8566 E 2.3522
   `${SEXAGESIMAL}${PAIR_SEPARATOR}-?${SEXAGESIMAL}`, // 48°51'24" 2°21'08"
   `${DECIMAL_DEGREES}${PAIR_SEPARATOR}${DECIMAL_DEGREES}`, // 48.8566, 2.3522
+  '\\d\\d\\.\\d{3}, ?[-−]\\d{1,3}\\.\\d{3,}', // 53.003, -2.179
   `\\b(?:gps|coord[a-zé]*)[ :=]{1,3}${SHORT_DEGREES}${PAIR_SEPARATOR}${SHORT_DEGREES}`, // GPS 48.85, 2.35
   `\\b(?:lat|latitude|lng|lon|longitude)[ .:=]{0,3}${SHORT_DEGREES}`, // lat 48.85
   `\\blong[ .:=]{0,3}${DECIMAL_DEGREES}`, // long 2.3522, but not "long 2.35 m"

@@ -1,7 +1,7 @@
 import type { TextRange } from '../../reports/textAlignment';
 import { findDateFacts } from '../facts/dateFacts';
 import { isMeasurement } from './contactPatterns';
-import { followsPersonMarker, isUsedAsName } from './nameContext';
+import { followsPersonMarker, isBareSubject, isUsedAsName } from './nameContext';
 import type { Term, TermIndex } from './termIndex';
 import { tokenizeText, type Token } from './tokens';
 import { PARTICLES } from './vocabulary';
@@ -14,6 +14,14 @@ const TERM_SEPARATOR = /^[\s,.'’‘ʼ`´&/()\u00ad\u200b\u2010-\u2015-]*$/;
 /** In "the Acme van" or "près des Lilas", the particle belongs to the sentence. */
 function startsWithPreposition(tokens: Token[], startIndex: number): boolean {
   return PARTICLES.has(tokens[startIndex]?.text ?? '') && tokens[startIndex + 1]?.separator === ' ';
+}
+
+function isMention(term: Term, tokens: Token[], index: number): boolean {
+  return (
+    !term.isAmbiguous ||
+    isUsedAsName(tokens, index) ||
+    (term.kind === 'name' && isBareSubject(tokens, index))
+  );
 }
 
 function findLongestMention(tokens: Token[], startIndex: number, termIndex: TermIndex) {
@@ -30,7 +38,7 @@ function findLongestMention(tokens: Token[], startIndex: number, termIndex: Term
     }
     key += token.key;
     const term = termIndex.termsByKey.get(key);
-    if (term && (!term.isAmbiguous || isUsedAsName(tokens, index))) {
+    if (term && isMention(term, tokens, index)) {
       mention = { start, end: token.end, label: term.label };
     }
   }

@@ -1,14 +1,16 @@
-import { DESCRIPTIVE_WORDS } from './commonWords';
+import { DESCRIPTIVE_WORDS, isCommonNounOrAdjective } from './commonWords';
 import type { Token } from './tokens';
 import {
   AUXILIARY_WORDS,
+  CLAUSE_OPENERS,
+  PHRASES_BEFORE_PERSON,
   TITLES,
-  VERBS_BEFORE_PERSON,
   WORDS_AFTER_PERSON,
   WORDS_BEFORE_PERSON,
 } from './vocabulary';
 
 const SENTENCE_END = /[.!?\n]/;
+const CLAUSE_END = /[.!?,;\n]/;
 const MAX_LOOKAHEAD_TOKENS = 3;
 
 export function followsPersonMarker(tokens: Token[], index: number): boolean {
@@ -20,9 +22,9 @@ export function followsPersonMarker(tokens: Token[], index: number): boolean {
   // In "a 3 m wall", "m" is a unit and not "Monsieur".
   const isUnit = /^mm?$/.test(previous.text) && /\d/.test(tokens[index - 2]?.text ?? '');
   const isTitle = TITLES.has(previous.folded) && !isUnit;
-  const introducesPerson = /^(?:to|with|on|a|avec)$/.test(previous.folded)
-    ? VERBS_BEFORE_PERSON.has(tokens[index - 2]?.folded ?? '')
-    : WORDS_BEFORE_PERSON.has(previous.folded);
+  const introducesPerson =
+    WORDS_BEFORE_PERSON.has(previous.folded) ||
+    PHRASES_BEFORE_PERSON.has(`${tokens[index - 2]?.folded} ${previous.folded}`);
   return isTitle || (introducesPerson && !SENTENCE_END.test(separator));
 }
 
@@ -44,6 +46,26 @@ function isCapitalExpected(tokens: Token[], index: number): boolean {
   return bothWords === bothWords.toUpperCase();
 }
 
+/** "left" is excluded, because "Wall left at 10" is as likely as "Wall left of the door". */
+function isDescription(foldedWord: string): boolean {
+  return DESCRIPTIVE_WORDS.has(foldedWord) && foldedWord !== 'left';
+}
+
+/**
+ * Whether the common word at `index` starts a clause with no article and no description, as a
+ * lower-case name does: "wall let me in", but not "wall is damp" or "wall 2 m high".
+ */
+export function isBareSubject(tokens: Token[], index: number): boolean {
+  const [previous, token] = [tokens[index - 1], tokens[index]];
+  if (!token || !isCommonNounOrAdjective(token.folded)) {
+    return false;
+  }
+  const startsClause =
+    !previous || CLAUSE_END.test(token.separator) || CLAUSE_OPENERS.has(previous.folded);
+  const nextWord = getNextWord(tokens, index);
+  return startsClause && /^\D/.test(nextWord) && !isDescription(nextWord);
+}
+
 /**
  * Decides whether the common word at `index` is used as a name: "Mr Wall" and "wall said" are,
  * "the wall" and "Wall is damp" are not. A capitalised word with no other evidence is a name.
@@ -57,5 +79,5 @@ export function isUsedAsName(tokens: Token[], index: number): boolean {
   if (word === word.toLowerCase()) {
     return false;
   }
-  return !(isCapitalExpected(tokens, index) && DESCRIPTIVE_WORDS.has(nextWord));
+  return !(isCapitalExpected(tokens, index) && isDescription(nextWord));
 }

@@ -37,6 +37,9 @@ describe('names', () => {
     ['Property Services Ltd', 'Property Services'],
     ['Иван Петров', 'петров'],
     ['Rose Wall', 'rose wall'],
+    ['Sarah Brown', 'Browns'],
+    ['Joanne McAllister', 'mc allister'],
+    ['王小明', '王'],
   ])('redacts %s typed as %j', (name, spelling) => {
     expect(createClientRedactor(name).redactText(`For ${spelling}.`)).toBe('For [CLIENT_V1].');
   });
@@ -47,6 +50,12 @@ describe('names', () => {
     ['Tom Wall', 'spoke to wall re damage to wall', 'spoke to [CLIENT_V1] re damage to wall'],
     ['Tom Wall', 'Wall opened the door', '[CLIENT_V1] opened the door'],
     ['Tom Wall', 'wall said it leaks', '[CLIENT_V1] said it leaks'],
+    ['Tom Wall', 'wall opened the door', '[CLIENT_V1] opened the door'],
+    ['Tom Wall', 'Wall left at 10', '[CLIENT_V1] left at 10'],
+    ['Tom Wall', "knocked, wall wasn't home", "knocked, [CLIENT_V1] wasn't home"],
+    ['Tom Wall', 'call from wall re leak from wall', 'call from [CLIENT_V1] re leak from wall'],
+    ['Anne Petit', "petit m'ouvre la porte", "[CLIENT_V1] m'ouvre la porte"],
+    ['Anne Petit', 'en présence de petit', 'en présence de [CLIENT_V1]'],
     ['Anne Petit', 'chez petit, un petit trou', 'chez [CLIENT_V1], un petit trou'],
     ['Anne Petit', 'M. PETIT est là', 'M. [CLIENT_V1] est là'],
     ['Anne Petit', 'Mme Petit, cuisine', 'Mme [CLIENT_V1], cuisine'],
@@ -60,6 +69,9 @@ describe('names', () => {
     ['Mr Wall', 'Wall is damp. Wall behind the sofa.'],
     ['Mr Wall', 'THE WALL IS DAMP'],
     ['Mr Wall', 'a 3 m wall'],
+    ['Mr Wall', 'wall is damp, wall 2m high, party wall shows mould on wall'],
+    ['Sarah Brown', 'brown stain on ceiling, water is brown'],
+    ['Will Okafor', 'no answer, will return tomorrow'],
     ['Mme Petit', 'Je constate un petit trou. Petit trou au plafond.'],
     ['M. Le Petit', 'le petit salon'],
     ['SCI Les Trois Chênes', 'les trois marches'],
@@ -68,6 +80,10 @@ describe('names', () => {
     ['Harbourside Property Services Ltd', 'Service at the property'],
   ])('keeps ordinary words when the client is %s: %s', (name, text) => {
     expect(createClientRedactor(name).redactText(text)).toBe(text);
+  });
+
+  it('redacts a Chinese name that no space delimits', () => {
+    expect(createClientRedactor('王小明').redactText('见到王小明了')).toBe('见到[CLIENT]了');
   });
 
   it('attributes a shared surname to neither person', () => {
@@ -98,6 +114,7 @@ describe('addresses', () => {
     [FRENCH_ADDRESS, '12bis, bd St Etienne'],
     [FRENCH_ADDRESS, '75011'],
     [FRENCH_ADDRESS, '75 011'],
+    ['12 rue du Général-de-Gaulle, Brest', '12 r. du gal de gaulle'],
     ['4 avenue Foch', '4 av. Foch'],
     ['2 rue du 8 Mai 1945, Lyon', 'rue du 8 mai 1945'],
   ])('redacts %j typed as %j', (address, spelling) => {
@@ -106,6 +123,7 @@ describe('addresses', () => {
 
   it.each([
     [BRITISH_ADDRESS, 'The flat has 2 doors, 14 m from the road'],
+    ['3 Church Lane', 'church bells audible'],
     [FRENCH_ADDRESS, 'Compteur : 75011 kWh'],
     ['2 rue du 8 Mai 1945, Lyon', 'Le 8 mai 2027, dans la rue'],
   ])('keeps text that only resembles %j: %s', (address, text) => {
@@ -114,7 +132,13 @@ describe('addresses', () => {
 });
 
 describe('contact details and coordinates', () => {
-  it.each(['jane.okafor+flat@example.co.uk', 'Hélène@société.example'])('redacts %s', email => {
+  it.each([
+    'jane.okafor+flat@example.co.uk',
+    'Hélène@société.example',
+    'jo @example.org',
+    'jo@example,org',
+    'jo@example',
+  ])('redacts %s', email => {
     expect(createClientRedactor().redactText(`Write to ${email}.`)).toBe('Write to [EMAIL_1].');
   });
 
@@ -130,8 +154,16 @@ describe('contact details and coordinates', () => {
     '+32 470 12 34 56',
     '0470 12 34 56',
     '(514) 555-0199',
+    '07700  900123',
+    '44 7700 900123',
+    '06 123 456 78',
+    '33 6 12 34 56 78',
   ])('redacts the phone number %s', phoneNumber => {
     expect(createClientRedactor().redactText(`Call ${phoneNumber}.`)).toBe('Call [PHONE_1].');
+  });
+
+  it('redacts a labelled phone number in any grouping', () => {
+    expect(createClientRedactor().redactText('Tel: 7700 900123')).toBe('Tel: [PHONE_1]');
   });
 
   it('redacts a known phone number in any grouping', () => {
@@ -147,6 +179,7 @@ describe('contact details and coordinates', () => {
     '48° 51’ 24” N, 2° 21’ 08” O',
     'GPS: 48.85, 2.35',
     'lat 48.857',
+    '53.003, -2.179',
   ])('redacts the coordinates %s', coordinates => {
     expect(createClientRedactor().redactText(`At ${coordinates}.`)).toBe('At [COORDINATES_1].');
   });

@@ -101,6 +101,10 @@ export function createRedactor(entities: Entity[], knownPhoneNumbers: string[]):
     return applyEdits(excerptText, edits);
   }
 
-  entities.forEach(entity => addPlaceholder(entity.label, entity.value));
+  for (const { label, value } of entities) {
+    if (!(formatPlaceholder(label) in values)) {
+      addPlaceholder(label, value);
+    }
+  }
   return { redactText, getPlaceholderValues: () => ({ ...values }) };
 }

@@ -1,5 +1,5 @@
 import { isCommonWord } from './commonWords';
-import { joinKeys, tokenizeText, type Token } from './tokens';
+import { IDEOGRAPH, joinKeys, tokenizeText, type Token } from './tokens';
 import {
   ADDRESS_WORDS,
   COMPANY_WORDS,
@@ -9,8 +9,9 @@ import {
   TITLES,
 } from './vocabulary';
 
-/** A name or address to redact. `label` is its placeholder without brackets. */
+/** A name or address to redact. */
 export interface Entity {
+  /** The placeholder without brackets. A later entity with the same label is a former value. */
   label: string;
   kind: 'name' | 'address';
   value: string;
@@ -20,6 +21,8 @@ export interface Entity {
 export interface Term {
   /** `null` when several people share the term, as a family shares a surname. */
   label: string | null;
+  /** `name` if the term belongs to any name, even if an address has it too. */
+  kind: Entity['kind'];
   /** Whether the term is also a common word, so that only its context shows it to be a name. */
   isAmbiguous: boolean;
 }
@@ -46,6 +49,9 @@ function isParticle(token: Token): boolean {
 }
 
 function isDistinctive({ folded }: Token, kind: Entity['kind']): boolean {
+  if (kind === 'name' && IDEOGRAPH.test(folded)) {
+    return true;
+  }
   const minLength = kind === 'name' ? 2 : 3;
   return folded.length >= minLength && !/\d/.test(folded) && !GENERIC_WORDS[kind].has(folded);
 }
@@ -58,7 +64,8 @@ function isStreetName(tokens: Token[]): boolean {
 
 function isOrdinaryWord({ folded }: Token): boolean {
   const isGeneric = GENERIC_WORDS.name.has(folded) || GENERIC_WORDS.address.has(folded);
-  return isGeneric || folded.length === 1 || isCommonWord(folded);
+  const isInitial = folded.length === 1 && !IDEOGRAPH.test(folded);
+  return isGeneric || isInitial || isCommonWord(folded);
 }
 
 function isAmbiguousTerm(tokens: Token[]): boolean {
@@ -83,8 +90,16 @@ function listSurnameVariants(tokens: Token[]): Token[][] {
     return [];
   }
   const givenNames = tokens.slice(0, -1).filter(token => !TITLES.has(token.folded));
-  const plurals = isAmbiguousTerm([surname]) ? [] : [tokenizeText(`${surname.text}s`)];
-  return [[surname, ...givenNames], [surname], ...plurals];
+  // `folded` stays singular, so that the plural of a common word is ambiguous too.
+  const plural = { ...surname, key: `${surname.folded}s` };
+  return [[surname, ...givenNames], [surname], [plural]];
+}
+
+/** Returns "Mc Allister" for "McAllister". */
+function listSplitNames(tokens: Token[]): Token[][] {
+  return tokens
+    .map(token => tokenizeText(token.text.replace(/([a-z])([A-Z])/, '$1 $2')))
+    .filter(run => run.length > 1);
 }
 
 /** A five-digit postcode is split as in "75 011", which also matches "75011". */
@@ -105,7 +120,12 @@ function listPartialTerms({ kind, value }: Entity): Token[][] {
   const runs = listSubsequences(tokens);
   const distinctiveRuns = runs.filter(run => run.some(token => isDistinctive(token, kind)));
   return kind === 'name'
-    ? [...distinctiveRuns, ...listShortNames(tokens), ...listSurnameVariants(tokens)]
+    ? [
+        ...distinctiveRuns,
+        ...listShortNames(tokens),
+        ...listSurnameVariants(tokens),
+        ...listSplitNames(tokens),
+      ]
     : [...distinctiveRuns, ...runs.filter(isStreetName), ...listPostcodes(value)];
 }
 
@@ -114,20 +134,25 @@ export function buildTermIndex(entities: Entity[]): TermIndex {
   const termsByKey = new Map<string, Term>();
   const prefixKeys = new Set<string>();
 
-  function addTerm(tokens: Token[], label: string): Term {
+  function addTerm(tokens: Token[], label: string, kind: Entity['kind']): Term {
     const key = joinKeys(tokens);
-    const term = termsByKey.get(key) ?? { label, isAmbiguous: isAmbiguousTerm(tokens) };
+    const term = termsByKey.get(key) ?? { label, kind, isAmbiguous: isAmbiguousTerm(tokens) };
+    if (kind === 'name') {
+      term.kind = kind;
+    }
     termsByKey.set(key, term);
     tokens.forEach((_, index) => prefixKeys.add(joinKeys(tokens.slice(0, index + 1))));
     return term;
   }
 
-  const completeTerms = entities.map(({ value, label }) => addTerm(tokenizeText(value), label));
+  const completeTerms = entities.map(({ value, label, kind }) =>
+    addTerm(tokenizeText(value), label, kind),
+  );
   entities.forEach((entity, index) => {
     // An entity that repeats an earlier one, such as a client who is also a party, takes its label.
     const label = completeTerms[index]?.label ?? entity.label;
     for (const tokens of listPartialTerms(entity)) {
-      const term = addTerm(tokens, label);
+      const term = addTerm(tokens, label, entity.kind);
       if (entity.kind === 'name' && term.label !== label && !completeTerms.includes(term)) {
         term.label = null;
       }

@@ -11,8 +11,13 @@ export interface Token extends TextRange {
   separator: string;
 }
 
-/** Letters and digits are separate tokens, so that "12bis" equals "12 bis". */
-const TOKEN = /(?:(?!ʼ)[\p{L}\p{M}])+|\d+/gu;
+export const IDEOGRAPH = /[\u3400-\u9fff]/;
+
+/**
+ * Letters and digits are separate tokens, so that "12bis" equals "12 bis". Chinese has no spaces,
+ * so each ideograph is a token.
+ */
+const TOKEN = /[\u3400-\u9fff]|(?:(?![ʼ\u3400-\u9fff])[\p{L}\p{M}])+|\d+/gu;
 
 export function tokenizeText(text: string): Token[] {
   const tokens: Token[] = [];

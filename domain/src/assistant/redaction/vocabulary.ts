@@ -51,12 +51,14 @@ export const ABBREVIATIONS = new Map(
     cl: 'close',
     cres: 'crescent',
     ct: 'court',
-    dr: 'drive',
+    dr: 'drive docteur',
     fg: 'faubourg fbg',
+    gal: 'general gen',
     gdns: 'gardens',
     imp: 'impasse',
     ln: 'lane',
     ltd: 'limited',
+    pdt: 'president',
     pl: 'place',
     r: 'rue',
     rd: 'road',
@@ -73,11 +75,26 @@ export const ABBREVIATIONS = new Map(
 
 /** Words that show the next word to be a person. */
 export const WORDS_BEFORE_PERSON = createWordSet(`
-  asked called met phoned rang told client debtor tenant chez cliente debiteur locataire
+  asked called met per phoned rang told client debtor tenant chez cliente debiteur locataire selon
 `);
 
-/** Verbs whose preposition is followed by a person, as in "spoke to" and "remis à". */
-export const VERBS_BEFORE_PERSON = createWordSet('spoke talked handed served met parle remis');
+/** Two words that show the next word to be a person, such as "spoke to" and "remis à". */
+export const PHRASES_BEFORE_PERSON = new Set(
+  Object.entries({
+    by: 'accompanied confirmed in instructed met opened shown signed told',
+    from: 'call email instructions keys letter message',
+    on: 'served',
+    to: 'according explained given handed returned sent spoke talked',
+    with: 'agreed left met spoke talked',
+    a: 'parle remis remise remises signifie',
+    avec: 'parle rdv',
+    de: 'accompagne accompagnee appel demande presence requete',
+    par: 'accueilli accueillie ouvert ouverte recu recue remis remise remises signe',
+  }).flatMap(([preposition, words]) => words.split(' ').map(word => `${word} ${preposition}`)),
+);
+
+/** Words after which a new clause starts. */
+export const CLAUSE_OPENERS = createWordSet('but then when mais puis vu');
 
 /** Words that show the previous word to be a person. */
 export const WORDS_AFTER_PERSON = createWordSet(`
