@@ -172,6 +172,15 @@ describe('a record of service', () => {
     );
   });
 
+  it('does not say that the matter concerns somebody who only received the documents', () => {
+    const neighbour = buildParty({ role: 'other', address: '' });
+    const visit = buildVisit({ outcome: 'left_with_person', recipientPartyId: neighbour.id });
+
+    const body = writeTemplate({ type: 'service', caseParties: [neighbour], visits: [visit] });
+
+    expect(body).not.toContain('This matter also concerns');
+  });
+
   it('names the recipient and their capacity', () => {
     const spouse = buildParty({ name: 'Mia Cole' });
     const visit = buildVisit({

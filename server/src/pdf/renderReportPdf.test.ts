@@ -134,6 +134,15 @@ describe('tables', () => {
     );
   });
 
+  it('keeps a short table on one page', async () => {
+    const report = buildFinalReport({ body: 'A short paragraph.\n\n'.repeat(12) });
+    const inventoryItems = Array.from({ length: 5 }, () => buildInventoryItem());
+
+    const [, secondPage] = readPdfPages(await renderPdf({ report, inventoryItems }));
+
+    expect(secondPage).toMatch(/Schedule of goods.*Total estimated value/);
+  });
+
   it('repeats the column titles on the next page', async () => {
     const inventoryItems = Array.from({ length: 30 }, () => buildInventoryItem());
 

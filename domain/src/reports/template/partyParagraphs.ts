@@ -12,10 +12,20 @@ function appendAddress({ phrases }: TemplateContext, name: string, address: stri
   return address ? phrases.partyWithAddress(name, joinLines(address)) : name;
 }
 
+/** Somebody met on a visit, with no role or address to state, is named with that visit only. */
+function isIncidentalParty({ rows }: TemplateContext, { id, role, address }: CaseParty): boolean {
+  const isNamedByVisit = rows.visits.some(
+    visit => visit.recipientPartyId === id || visit.presentPartyIds.includes(id),
+  );
+  return isNamedByVisit && role === 'other' && address === '';
+}
+
 function writePartyList(context: TemplateContext, introduction: string, parties: CaseParty[]) {
   return writeList(
     introduction,
-    parties.map(party => appendAddress(context, formatNameAndRole(context, party), party.address)),
+    parties
+      .filter(party => !isIncidentalParty(context, party))
+      .map(party => appendAddress(context, formatNameAndRole(context, party), party.address)),
   );
 }
 

@@ -35,6 +35,8 @@ interface Table {
 
 export const ROW_LINE_HEIGHT = TEXT_STYLES.cell.lineHeight;
 const COLUMN_GAP = 10;
+/** A table of at most this many rows moves to the next page instead of breaking. */
+const MAX_UNBROKEN_ROW_COUNT = 8;
 const ROW_PADDING: Block = { height: 4.5 };
 
 function wrapCell(pdf: PdfDocument, cell: Cell, width: number) {
@@ -97,7 +99,8 @@ export async function buildTitledTable(pdf: PdfDocument, table: Table): Promise<
   const body = rows
     .flatMap((row, index) => (isBreakForbiddenAfter(index, rows.length) ? keepWithNext(row) : row))
     .map(block => ({ ...block, continuationHeader: header }));
-  return [...buildHeading(pdf, table.title), ...header, ...body];
+  const blocks = [...buildHeading(pdf, table.title), ...header, ...body];
+  return rows.length <= MAX_UNBROKEN_ROW_COUNT ? keepTogether(blocks) : blocks;
 }
 
 /** A two-column table of labels and values. */
