@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   content: {
     flexGrow: 1,
-    flexBasis: 200,
+    flexBasis: 186,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

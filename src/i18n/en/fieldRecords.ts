@@ -135,7 +135,7 @@ export const fieldRecords = {
     choosePhotoTitle: 'Choose one of the case’s photos',
     detachPhoto: 'Detach the photo',
     saveAndAdd: 'Save and add another',
-    saved: 'Item saved',
+    saved: 'The previous item is saved.',
     accessRemoved:
       'You no longer have access to this case. Save the item and it is still sent to your firm.',
     ambiguousTitle: 'Which amount do you mean?',

@@ -138,8 +138,8 @@ export const fieldRecords: Translation<typeof en.fieldRecords> = {
     choosePhoto: 'Choisir',
     choosePhotoTitle: 'Choisir une photo du dossier',
     detachPhoto: 'Détacher la photo',
-    saveAndAdd: 'Enregistrer et continuer',
-    saved: 'Bien enregistré',
+    saveAndAdd: 'Bien suivant',
+    saved: 'Le bien précédent est enregistré.',
     accessRemoved:
       'Vous n’avez plus accès à ce dossier. Enregistrez le bien\u00A0: il sera tout de même transmis à l’étude.',
     ambiguousTitle: 'De quel montant s’agit-il\u00A0?',

@@ -16,6 +16,7 @@ import {
   FormTextField,
   StackHeader,
 } from '../../common';
+import { useAnnouncement } from '../../common/useAnnouncement';
 import { DestructiveButton } from '../DestructiveButton';
 import { AmountQuerySheet } from './AmountQuerySheet';
 import { ItemPhotoField } from './ItemPhotoField';
@@ -25,10 +26,11 @@ import { useMoneyFormat } from './useMoneyFormat';
 
 interface ItemFormProps extends ItemFormOptions {
   rows: RowSet;
+  hasSavedPreviousItem: boolean;
   onAddAnother: () => void;
 }
 
-export function ItemForm({ rows, onAddAnother, ...options }: ItemFormProps) {
+export function ItemForm({ rows, hasSavedPreviousItem, onAddAnother, ...options }: ItemFormProps) {
   const { t } = useTranslation(['fieldRecords', 'common']);
   const navigation = useNavigation();
   const { writer } = useSession();
@@ -39,6 +41,8 @@ export function ItemForm({ rows, onAddAnother, ...options }: ItemFormProps) {
     useItemForm(options);
   const { field: photoField } = useController({ control, name: 'photoId' });
   const guard = useDiscardGuard(isDirty);
+  const savedMessage = hasSavedPreviousItem ? t('inventory.saved') : undefined;
+  useAnnouncement(savedMessage);
 
   function closeForm() {
     guard.disableGuard();
@@ -79,6 +83,8 @@ export function ItemForm({ rows, onAddAnother, ...options }: ItemFormProps) {
       }
       footer={footer}
     >
+      {/* Not a toast, which would cover the field that is typed in next. */}
+      {savedMessage && <Banner colorVariant="green" message={savedMessage} />}
       {rows.cases.length === 0 && (
         <Banner colorVariant="amber" message={t('inventory.accessRemoved')} />
       )}

@@ -76,6 +76,6 @@ export function DateTimeField<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  date: { flexGrow: 1, maxWidth: '100%', gap: SPACING.sm, paddingHorizontal: SPACING.md },
+  date: { flexGrow: 1, maxWidth: '100%', gap: SPACING.xs, paddingHorizontal: SPACING.md },
   dateText: { flexShrink: 1 },
 });

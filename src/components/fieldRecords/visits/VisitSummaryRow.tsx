@@ -19,32 +19,35 @@ export function VisitSummaryRow({ records }: { records: FieldRecords }) {
   const group = getVisitTextGroup(caseRow);
   const visits = excludeRetracted(rows.visits);
   const openVisit = visits.find(isVisitOpen);
-  const currentVisit = openVisit ?? visits.at(-1);
+  const lastVisit = visits.at(-1);
+  const plannedVisitAt = isCaseEditable(caseRow) ? caseRow.plannedVisitAt : null;
   const RecordButton = caseRow.type === 'service' ? AttemptButton : ArriveLeaveButton;
 
   function getTexts(): { title: string; subtitle?: string } {
-    if (!currentVisit) {
+    if (!lastVisit) {
       return { title: t(`${group}.emptyTitle`) };
     }
-    const { outcome, arrivedAt } = currentVisit;
-    return {
-      title: openVisit ? t('visit.inProgress') : t(`${group}.count`, { count: visits.length }),
-      subtitle: outcome
-        ? joinDetails([t(`common:serviceOutcome.${outcome}`), formatShortDate(arrivedAt)])
-        : formatVisitTimes(currentVisit),
-    };
+    if (openVisit) {
+      return { title: t('visit.inProgress'), subtitle: formatVisitTimes(openVisit) };
+    }
+    const title = t(`${group}.count`, { count: visits.length });
+    if (lastVisit.outcome) {
+      const outcome = t(`common:serviceOutcome.${lastVisit.outcome}`);
+      return { title, subtitle: joinDetails([outcome, formatShortDate(lastVisit.arrivedAt)]) };
+    }
+    return { title, subtitle: plannedVisitAt ? undefined : formatVisitTimes(lastVisit) };
   }
 
   return (
     <ListRow
-      {...getOutcomeAppearance(currentVisit?.outcome ?? null)}
+      {...getOutcomeAppearance(lastVisit?.outcome ?? null)}
       {...getTexts()}
       control={isCaseEditable(caseRow) && <RecordButton records={records} size="small" />}
       onPress={() => navigation.navigate('Visits', { caseId: caseRow.id })}
     >
-      {caseRow.plannedVisitAt !== null && isCaseEditable(caseRow) && (
+      {plannedVisitAt !== null && (
         <AppText variant="secondary" tone="accent">
-          {t('plan.summary', { time: formatDateTime(caseRow.plannedVisitAt) })}
+          {t('plan.summary', { time: formatDateTime(plannedVisitAt) })}
         </AppText>
       )}
     </ListRow>
