@@ -8,7 +8,14 @@ import { files } from './files';
 const DATABASE_LOCATION = 'databases';
 const DATABASE_DIRECTORY = `${DocumentDirectoryPath}/${DATABASE_LOCATION}`;
 const FILE_SUFFIXES = ['', '-wal', '-shm', '-journal'];
-const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON'];
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  // The library gives SQLite no directory for temporary files, and Android does not guarantee one.
+  // VACUUM, large sorts and large statement journals would fail with a disk I/O error.
+  'temp_store = MEMORY',
+];
 
 const fileNamesOpenedByThisRuntime = new Set<string>();
 
