@@ -14,6 +14,16 @@ it('names the device by its model', () => {
   );
 });
 
+it('does not name a tablet as a phone', () => {
+  jest
+    .spyOn(Platform, 'constants', 'get')
+    .mockReturnValueOnce({ Model: 'Pixel Tablet', interfaceIdiom: 'pad' });
+
+  expect(createDeviceInfo().deviceName).toBe(
+    Platform.select({ ios: 'iPad', android: 'Pixel Tablet' }),
+  );
+});
+
 it('lists language tags in order of preference', () => {
   expect(createDeviceInfo().getLanguageTags()).toEqual(['fr-BE', 'en-GB']);
 });
