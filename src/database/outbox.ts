@@ -18,6 +18,8 @@ export interface OutboxStateChange {
   receivedAt?: string;
   errorCode?: ErrorCode;
   errorMessage?: string;
+  /** Omitting it keeps the stored value. */
+  waitingSinceMs?: number;
 }
 
 export interface OutboxEntry {
@@ -27,6 +29,8 @@ export interface OutboxEntry {
   state: OutboxState;
   errorCode: ErrorCode | null;
   errorMessage: string | null;
+  /** When the server first answered that the mutation's case or item has not arrived. */
+  waitingSinceMs: number | null;
   sizeBytes: number;
   mutation: Mutation;
 }
@@ -38,8 +42,8 @@ async function selectEntries(
 ): Promise<OutboxEntry[]> {
   const rows = await database.execute<Omit<OutboxEntry, 'mutation'> & { mutation: string }>(
     `SELECT sequence, case_id AS caseId, state, error_code AS errorCode,
-            error_message AS errorMessage, octet_length(mutation_json) AS sizeBytes,
-            mutation_json AS mutation
+            error_message AS errorMessage, waiting_since_ms AS waitingSinceMs,
+            octet_length(mutation_json) AS sizeBytes, mutation_json AS mutation
      FROM outbox ${clauses}`,
     parameters,
   );
@@ -117,7 +121,8 @@ export async function updateOutboxStates(
   await database.execute(
     `UPDATE outbox
      SET state = value ->> 'state', error_code = value ->> 'errorCode',
-         error_message = value ->> 'errorMessage', received_at = value ->> 'receivedAt'
+         error_message = value ->> 'errorMessage', received_at = value ->> 'receivedAt',
+         waiting_since_ms = coalesce(value ->> 'waitingSinceMs', waiting_since_ms)
      FROM json_each(?)
      WHERE sequence = value ->> 'sequence'`,
     [JSON.stringify(changes)],
@@ -138,7 +143,7 @@ export async function confirmAcknowledgedEntries(
 export async function requeueAcceptedEntries(database: SqlExecutor): Promise<void> {
   await database.execute(
     `UPDATE outbox
-     SET state = 'sent',
+     SET state = 'sent', waiting_since_ms = NULL,
          mutation_json = json_set(mutation_json, '$.resend', json_object(
            'firstReceivedAt', received_at,
            'reference', (SELECT reference FROM cases WHERE id = target_id)

@@ -200,6 +200,7 @@ const SYNC_BOOKKEEPING = [
     state TEXT NOT NULL,
     error_code TEXT,
     error_message TEXT,
+    waiting_since_ms INTEGER,
     received_at TEXT,
     confirmed_at TEXT,
     mutation_json TEXT NOT NULL

@@ -3,6 +3,7 @@ import {
   MAX_PUSH_MUTATION_COUNT,
   type MutationResult,
 } from '@jurat/domain/api/sync';
+import { millisecondsInWeek } from 'date-fns/constants';
 import type { ApiClient } from '../../api/apiClient';
 import { pushMutations } from '../../api/syncApi';
 import {
@@ -21,6 +22,9 @@ import { ResendRequiredError } from './resendRequired';
 
 /** Small enough to be sent within the request timeout on a weak connection. */
 const TARGET_BATCH_BYTES = 256 * 1024;
+
+/** A mutation that has waited this long for its case or item fails, and can then be discarded. */
+const DEPENDENCY_TIMEOUT_MS = millisecondsInWeek;
 
 interface Batch {
   entries: OutboxEntry[];
@@ -58,19 +62,21 @@ async function takeBatch(transaction: SqlExecutor, afterSequence: number): Promi
   return batch;
 }
 
-function getStateChange({ sequence }: OutboxEntry, result?: MutationResult): OutboxStateChange {
+function getStateChange(entry: OutboxEntry, result?: MutationResult): OutboxStateChange {
+  const { sequence } = entry;
   if (!result) {
     return { sequence, state: 'sent' };
   }
   if (result.outcome !== 'rejected') {
     return { sequence, state: 'acknowledged', receivedAt: result.receivedAt };
   }
-  return {
-    sequence,
-    state: isMissingDependency(result.error?.code) ? 'sent' : 'rejected',
-    errorCode: result.error?.code,
-    errorMessage: result.error?.message,
-  };
+  const failure = { sequence, errorCode: result.error?.code, errorMessage: result.error?.message };
+  if (!isMissingDependency(failure.errorCode)) {
+    return { ...failure, state: 'rejected' };
+  }
+  const waitingSinceMs = entry.waitingSinceMs ?? Date.now();
+  const hasTimedOut = Date.now() - waitingSinceMs > DEPENDENCY_TIMEOUT_MS;
+  return { ...failure, state: hasTimedOut ? 'rejected' : 'sent', waitingSinceMs };
 }
 
 async function sendBatch(store: LocalStore, api: ApiClient, entries: OutboxEntry[]): Promise<void> {

@@ -7,6 +7,7 @@ import {
   type OutboxEntry,
 } from '../../database/outbox';
 import { deleteUploads } from '../../database/uploads';
+import type { SqlExecutor } from '../../platform/sqlite';
 import type { Session } from '../session/session';
 import { targetsRow } from './mutationDependencies';
 import { rebuildCases } from './rebuildCases';
@@ -26,11 +27,44 @@ function findRejectedEntry(entries: OutboxEntry[], sequence: number): OutboxEntr
   return entries.find(entry => entry.sequence === sequence && entry.state === 'rejected');
 }
 
+/** Whether it is certain that the server has not applied the entry. */
+function isUnapplied({ state, errorCode }: OutboxEntry): boolean {
+  return state !== 'sent' || errorCode !== null;
+}
+
 function isBasedOnRevision({ payload }: Mutation, revision: string): boolean {
   return 'baseRevision' in payload && payload.baseRevision === revision;
 }
 
-/** Queues a rejected mutation again. It needs a new id, or the server would replay the rejection. */
+/**
+ * Gives `entry` a new mutation id, or the server would replay the rejection. That id is also a
+ * report's revision, so the report mutation that builds on `entry` is rebased on it.
+ */
+async function requeueEntry(
+  transaction: SqlExecutor,
+  queuedEntries: OutboxEntry[],
+  entry: OutboxEntry,
+  createUuid: () => string,
+): Promise<void> {
+  const newId = createUuid();
+  await replaceOutboxEntry(transaction, entry.sequence, { ...entry.mutation, id: newId });
+
+  const nextEntry = queuedEntries.find(
+    other => isUnapplied(other) && isBasedOnRevision(other.mutation, entry.mutation.id),
+  );
+  if (!nextEntry) {
+    return;
+  }
+  const payload = { ...nextEntry.mutation.payload, baseRevision: newId };
+  const mutation = mutationSchema.parse({ ...nextEntry.mutation, payload });
+  if (nextEntry.state === 'rejected') {
+    await requeueEntry(transaction, queuedEntries, { ...nextEntry, mutation }, createUuid);
+  } else {
+    await replaceOutboxEntry(transaction, nextEntry.sequence, mutation);
+  }
+}
+
+/** Queues a rejected mutation again, with the rejected report mutations that build on it. */
 export async function retryMutation(session: Session, sequence: number): Promise<void> {
   const { store, platform } = session;
   await store.runWrite(async transaction => {
@@ -39,18 +73,7 @@ export async function retryMutation(session: Session, sequence: number): Promise
     if (!rejectedEntry) {
       return;
     }
-    const newId = platform.createUuid();
-    await replaceOutboxEntry(transaction, sequence, { ...rejectedEntry.mutation, id: newId });
-
-    const nextSave = queuedEntries.find(
-      entry =>
-        entry.state === 'pending' && isBasedOnRevision(entry.mutation, rejectedEntry.mutation.id),
-    );
-    if (nextSave) {
-      const payload = { ...nextSave.mutation.payload, baseRevision: newId };
-      const rebasedSave = mutationSchema.parse({ ...nextSave.mutation, payload });
-      await replaceOutboxEntry(transaction, nextSave.sequence, rebasedSave);
-    }
+    await requeueEntry(transaction, queuedEntries, rejectedEntry, platform.createUuid);
     await rebuildCases(transaction, store.memberId, [rejectedEntry.caseId]);
   });
   session.syncScheduler.requestSync();
