@@ -7,7 +7,7 @@ export type ReportStatus = 'draft' | 'final';
  */
 export type DraftState = 'current' | 'conflict' | 'superseded';
 
-export type FinaliseFailure = 'stale_revision' | 'media_changed';
+export type FinaliseFailure = 'stale_revision' | 'media_changed' | 'visit_retracted';
 
 export interface Report {
   id: string;

@@ -4,12 +4,14 @@ import {
   CLERK,
   OCCURRED_AT,
   OFFICER,
+  RECEIVED_AT,
 } from '../../../test/helpers/applyTestMutation';
 import { buildReportFinalise, buildReportSave } from '../../../test/helpers/mutationBuilders';
 import {
   buildDocument,
   buildPhoto,
   buildReport,
+  buildVisit,
   CASE_ID,
   CREATED_AT,
 } from '../../../test/helpers/rowBuilders';
@@ -94,6 +96,24 @@ it.each([
 
 it('finalises although an uncited photo was renumbered', () => {
   const { rows } = finaliseDraft({}, { photos: [citedPhoto, { ...uncitedPhoto, photoNumber: 3 }] });
+
+  expect(rows.reports[0].status).toBe('final');
+});
+
+it('keeps the approved text as the draft when a visit was retracted before the sign-off', () => {
+  const visit = buildVisit({ retractedAt: CREATED_AT });
+
+  const { rows } = finaliseDraft({ visitIds: [visit.id] }, { visits: [visit] });
+
+  expect(rows.reports).toMatchObject([
+    { status: 'draft', body, finaliseFailure: 'visit_retracted' },
+  ]);
+});
+
+it('finalises although a visit was retracted after the sign-off', () => {
+  const visit = buildVisit({ retractedAt: RECEIVED_AT });
+
+  const { rows } = finaliseDraft({ visitIds: [visit.id] }, { visits: [visit] });
 
   expect(rows.reports[0].status).toBe('final');
 });

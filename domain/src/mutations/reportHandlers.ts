@@ -158,6 +158,20 @@ function hasApprovedMediaChanged(
   );
 }
 
+/**
+ * Whether an approved visit was retracted before the sign-off. A later retraction leaves the report
+ * as it was signed, whether it reaches the server before the finalisation or after it.
+ */
+function includesRetractedVisit(
+  { rows, effectiveAt }: HandlerContext,
+  { visitIds }: Payload<'report.finalise'>,
+): boolean {
+  return rows.visits.some(
+    ({ id, retractedAt }) =>
+      visitIds.includes(id) && retractedAt !== null && retractedAt <= effectiveAt,
+  );
+}
+
 function keepAsDraft(
   context: HandlerContext,
   draft: Report,
@@ -186,6 +200,9 @@ export function finaliseReport(
   }
   if (hasApprovedMediaChanged(context, payload)) {
     return keepAsDraft(context, draft, 'media_changed');
+  }
+  if (includesRetractedVisit(context, payload)) {
+    return keepAsDraft(context, draft, 'visit_retracted');
   }
   const finalReport: Report = {
     ...draft,

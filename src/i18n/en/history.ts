@@ -48,6 +48,8 @@ export const history = {
         '{{actor}} saved a conflicting draft of report v{{version}}. Both were kept',
       conflict_resolved: '{{actor}} resolved the conflict in report v{{version}}',
       finalise_failed: '{{actor}} could not finalise report v{{version}}, as its text had changed',
+      finalise_failed_visit_retracted:
+        '{{actor}} could not finalise report v{{version}}, as one of its visits was marked as entered in error',
       finalise_failed_media_changed:
         '{{actor}} could not finalise report v{{version}}, as its photos or documents had changed',
       finalised: '{{actor}} finalised report v{{version}}',

@@ -33,6 +33,8 @@ export const reports = {
     notFinalised: 'A finalisation failed.',
     stale_revision:
       'The report or its case changed before the sign-off by {{name}} reached the server. The approved text is kept.',
+    visit_retracted:
+      'A visit in this report had been marked as entered in error before the sign-off by {{name}}. Check the draft and finalise it again.',
     media_changed:
       'A photo or document was deleted or renumbered before the sign-off by {{name}} reached the server. Check the draft and finalise it again.',
   },

@@ -52,6 +52,8 @@ export const history: Translation<typeof en.history> = {
       conflict_resolved: '{{actor}} a résolu le conflit du rapport v{{version}}',
       finalise_failed:
         '{{actor}} n’a pas pu finaliser le rapport v{{version}}, car son texte avait changé',
+      finalise_failed_visit_retracted:
+        '{{actor}} n’a pas pu finaliser le rapport v{{version}}, car un de ses passages était marqué comme saisi par erreur',
       finalise_failed_media_changed:
         '{{actor}} n’a pas pu finaliser le rapport v{{version}}, car ses photos ou documents avaient changé',
       finalised: '{{actor}} a finalisé le rapport v{{version}}',

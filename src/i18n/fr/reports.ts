@@ -39,6 +39,8 @@ export const reports: Translation<typeof en.reports> = {
     notFinalised: 'Une finalisation a échoué.',
     stale_revision:
       'Le rapport ou son dossier a changé avant que la validation par {{name}} n’arrive au serveur. Le texte approuvé est conservé.',
+    visit_retracted:
+      'Un passage de ce rapport avait été marqué comme saisi par erreur avant la validation par {{name}}. Vérifiez le brouillon et finalisez-le à nouveau.',
     media_changed:
       'Une photo ou un document a été supprimé ou renuméroté avant que la validation par {{name}} n’arrive au serveur. Vérifiez le brouillon et finalisez-le à nouveau.',
   },

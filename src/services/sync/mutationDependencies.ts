@@ -11,10 +11,14 @@ export function targetsRow(mutation: Mutation, rowId: string): boolean {
   return mutation.payload.id === rowId || getMutationCaseId(mutation) === rowId;
 }
 
-function finalisesWithMedia({ type, payload }: Mutation, mediaId: string): boolean {
+function finalisesWithRow({ type, payload }: Mutation, rowId: string): boolean {
   return (
     type === 'report.finalise' &&
-    (payload.documentIds.includes(mediaId) || payload.photos.some(photo => photo.id === mediaId))
+    [
+      ...payload.photos.map(photo => photo.id),
+      ...payload.documentIds,
+      ...payload.visitIds,
+    ].includes(rowId)
   );
 }
 
@@ -22,6 +26,6 @@ function finalisesWithMedia({ type, payload }: Mutation, mediaId: string): boole
 export function dependsOnMutation(mutation: Mutation, blocker: Mutation): boolean {
   const rowId = blocker.payload.id;
   return (
-    hasNewContent(blocker) && (targetsRow(mutation, rowId) || finalisesWithMedia(mutation, rowId))
+    hasNewContent(blocker) && (targetsRow(mutation, rowId) || finalisesWithRow(mutation, rowId))
   );
 }
