@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '../platform/sqlite';
 
-/** Typed text that is not a mutation yet: an unsaved note, or a report past its length limit. */
+/** Typed text that is not a mutation yet: a note, or a report not autosaved or past its limit. */
 export interface TextDraftKey {
   caseId: string;
   kind: 'note' | 'report';

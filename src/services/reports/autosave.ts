@@ -5,7 +5,12 @@ import { loadRowSet } from '../../database/rowSets';
 import type { Unsubscribe } from '../../platform/subscription';
 import { getFailureCode } from '../failureCode';
 import type { Session } from '../session/session';
-import { countExcessCharacters, getRevisionStatus, writeDraft } from './draftStorage';
+import {
+  countExcessCharacters,
+  getRevisionStatus,
+  writeDraft,
+  writeUnsavedDraft,
+} from './draftStorage';
 import type { EditorStore } from './editorState';
 
 const DEBOUNCE_MS = 500;
@@ -13,10 +18,11 @@ const MAX_WAIT_MS = 2000;
 const RETRY_DELAY_MS = 5000;
 
 export interface Autosave {
+  /** Stores the text on the phone at once, and queues its mutation after a pause in typing. */
   scheduleSave(): void;
   /** Saves at once. Resolves `false`, and never rejects, if the text could not be stored. */
   saveNow(): Promise<boolean>;
-  /** Follows the local store and the app's lifecycle. Stopping saves one last time. */
+  /** Follows the local store and the app's lifecycle. Starting and stopping both save. */
   start(): Unsubscribe;
 }
 
@@ -27,6 +33,21 @@ export function createAutosave(session: Session, state: EditorStore): Autosave {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let saveDeadlineMs: number | null = null;
   let isStarted = false;
+  let isTypedTextQueued = false;
+
+  /** Skips `store.runWrite`, whose subscribers would read the store again on each keystroke. */
+  async function writeTypedText(): Promise<void> {
+    isTypedTextQueued = false;
+    const { savedDraft, body, photoIdsByNumber, aiAssisted, hasUnsavedChanges } = state.getState();
+    if (hasUnsavedChanges) {
+      await writeUnsavedDraft(store.database, {
+        ...savedDraft,
+        body,
+        photoIdsByNumber,
+        aiAssisted,
+      });
+    }
+  }
 
   async function writeChanges(): Promise<void> {
     const { savedDraft, rows, ...text } = state.getState();
@@ -38,11 +59,7 @@ export function createAutosave(session: Session, state: EditorStore): Autosave {
     state.setState({ photoIdsByNumber });
 
     const draft = { ...savedDraft, body, photoIdsByNumber, aiAssisted: text.aiAssisted };
-    const baseRevision = await writeDraft(session, {
-      draft,
-      previousDraft: savedDraft,
-      reports: rows.reports,
-    });
+    const baseRevision = await writeDraft(session, draft);
     state.setState(current => ({
       savedDraft: { ...draft, baseRevision },
       excessCharacterCount: countExcessCharacters(body),
@@ -93,6 +110,11 @@ export function createAutosave(session: Session, state: EditorStore): Autosave {
   return {
     saveNow,
     scheduleSave() {
+      if (!isTypedTextQueued) {
+        isTypedTextQueued = true;
+        // The save that follows fails for the same reason, and reports it.
+        lock.runExclusive(writeTypedText).catch(() => undefined);
+      }
       saveDeadlineMs ??= Date.now() + MAX_WAIT_MS;
       startTimer(Math.min(DEBOUNCE_MS, Math.max(0, saveDeadlineMs - Date.now())));
     },
@@ -104,6 +126,7 @@ export function createAutosave(session: Session, state: EditorStore): Autosave {
       const unsubscribeFromStore = store.subscribe(queueReload);
       const unsubscribeFromLifecycle = platform.lifecycle.subscribe(saveAndSync);
       queueReload();
+      void saveNow();
       return () => {
         isStarted = false;
         unsubscribeFromStore();

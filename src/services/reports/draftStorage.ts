@@ -4,7 +4,9 @@ import type { CitingText } from '@jurat/domain/reports/citationTracking';
 import { findLatestReport, listConflictDrafts } from '@jurat/domain/reports/reportSelectors';
 import { MAX_REPORT_BODY_LENGTH } from '@jurat/domain/validation/limits';
 import { countCharacters } from '@jurat/domain/validation/text';
+import { listReports } from '../../database/reports';
 import { deleteTextDraft, findTextDraft, upsertTextDraft } from '../../database/textDrafts';
+import type { SqlExecutor } from '../../platform/sqlite';
 import type { Session } from '../session/session';
 
 /** The editor's text, with the revision on which its next save builds. */
@@ -59,17 +61,13 @@ export function buildDraft({ platform }: Session, caseId: string, reports: Repor
   };
 }
 
-/** Prefers a text that was left over the length limit, which exists only on this phone. */
-export async function loadDraft(
-  session: Session,
-  caseId: string,
-  reports: Report[],
-): Promise<Draft> {
-  const oversizedDraft = await findTextDraft<Draft>(session.store.database, {
-    caseId,
-    kind: 'report',
-  });
-  return oversizedDraft ?? buildDraft(session, caseId, reports);
+/** Returns text that exists only on this phone: it is too long, or the app closed before a save. */
+export function findUnsavedDraft(database: SqlExecutor, caseId: string): Promise<Draft | null> {
+  return findTextDraft(database, { caseId, kind: 'report' });
+}
+
+export function writeUnsavedDraft(database: SqlExecutor, draft: Draft): Promise<void> {
+  return upsertTextDraft(database, { caseId: draft.caseId, kind: 'report' }, draft);
 }
 
 function isSameText(first: CitingText, second: CitingText): boolean {
@@ -79,32 +77,22 @@ function isSameText(first: CitingText, second: CitingText): boolean {
   );
 }
 
-interface DraftWrite {
-  draft: Draft;
-  previousDraft: Draft;
-  reports: Report[];
-}
-
 /** Stores `draft` and returns its new `baseRevision`. An unchanged text queues no mutation. */
-export async function writeDraft(
-  { store, writer }: Session,
-  { draft, previousDraft, reports }: DraftWrite,
-): Promise<string | null> {
-  const textDraftKey = { caseId: draft.caseId, kind: 'report' } as const;
-  if (countExcessCharacters(draft.body) > 0) {
-    await store.runWrite(transaction => upsertTextDraft(transaction, textDraftKey, draft));
-    return draft.baseRevision;
-  }
-  if (countExcessCharacters(previousDraft.body) > 0) {
-    const baseText = findReportByRevision(reports, draft.baseRevision) ?? EMPTY_CONTENT;
-    return writer.commitMutations(async (queueMutation, transaction) => {
-      await deleteTextDraft(transaction, textDraftKey);
-      return isSameText(draft, baseText)
-        ? draft.baseRevision
+export function writeDraft({ writer }: Session, draft: Draft): Promise<string | null> {
+  const { caseId, baseRevision } = draft;
+  return writer.commitMutations(
+    async (queueMutation, transaction) => {
+      if (countExcessCharacters(draft.body) > 0) {
+        await writeUnsavedDraft(transaction, draft);
+        return baseRevision;
+      }
+      await deleteTextDraft(transaction, { caseId, kind: 'report' });
+      const reports = await listReports(transaction, [caseId]);
+      return isSameText(draft, findReportByRevision(reports, baseRevision) ?? EMPTY_CONTENT)
+        ? baseRevision
         : (await queueMutation('report.save', draft)).mutationId;
-    });
-  }
-  return isSameText(draft, previousDraft)
-    ? draft.baseRevision
-    : (await writer.commitMutation('report.save', draft)).mutationId;
+    },
+    // Autosaves wait for the periodic sync, so that they coalesce.
+    { requestsSync: false },
+  );
 }

@@ -34,7 +34,11 @@ export interface EditorState extends EditorText {
 
 export type EditorStore = StoreApi<EditorState>;
 
-export function createEditorStore(draft: Draft, rows: RowSet): EditorStore {
+export function createEditorStore(
+  draft: Draft,
+  rows: RowSet,
+  hasUnsavedChanges: boolean,
+): EditorStore {
   const { body, photoIdsByNumber, aiAssisted } = draft;
   return createStore<EditorState>(() => ({
     body,
@@ -43,7 +47,7 @@ export function createEditorStore(draft: Draft, rows: RowSet): EditorStore {
     selection: { start: body.length, end: body.length },
     requestedSelection: undefined,
     undoSteps: [],
-    hasUnsavedChanges: false,
+    hasUnsavedChanges,
     saveError: null,
     savedDraft: draft,
     excessCharacterCount: countExcessCharacters(body),

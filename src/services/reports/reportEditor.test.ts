@@ -8,7 +8,7 @@ import {
 } from '../../../test/helpers/mutationBuilders';
 import { setUpFakeServer } from '../../../test/helpers/setUpFakeServer';
 import { readCaseRows, syncDevice } from '../../../test/helpers/testDevice';
-import { findTextDraft } from '../../database/textDrafts';
+import { findUnsavedDraft } from './draftStorage';
 import { getSaveState, isReadyToFinalise } from './editorState';
 import { openReportEditor } from './reportEditor';
 
@@ -130,6 +130,27 @@ describe('autosave', () => {
   });
 });
 
+describe('after the app was killed before a save', () => {
+  beforeEach(async () => {
+    await typeAndSave('Door');
+    await closeEditor();
+    // An editor that is not started has no save timer.
+    editor.typeText('Door locked');
+    await new Promise(setImmediate);
+    await openEditor();
+  });
+
+  it('restores the last keystroke', () => {
+    expect(editor.state.getState().body).toBe('Door locked');
+  });
+
+  it('saves the restored text into the same draft', async () => {
+    await editor.saveNow();
+
+    expect(await readReports()).toMatchObject([{ body: 'Door locked', draftState: 'current' }]);
+  });
+});
+
 describe('past the length limit', () => {
   beforeEach(async () => {
     await typeAndSave('Short');
@@ -149,9 +170,7 @@ describe('past the length limit', () => {
     await typeAndSave('Shortened');
 
     expect(await readReports()).toMatchObject([{ body: 'Shortened', draftState: 'current' }]);
-    expect(
-      await findTextDraft(device.session.store.database, { caseId, kind: 'report' }),
-    ).toBeNull();
+    expect(await findUnsavedDraft(device.session.store.database, caseId)).toBeNull();
   });
 });
 

@@ -8,7 +8,7 @@ import { loadRowSet } from '../../database/rowSets';
 import type { ReviewedSuggestion } from '../assistant/requestSuggestion';
 import type { Session } from '../session/session';
 import { createAutosave } from './autosave';
-import { loadDraft } from './draftStorage';
+import { buildDraft, findUnsavedDraft } from './draftStorage';
 import { createEditorStore, type EditorStore, type EditorText } from './editorState';
 import { createCursor, findNextPlaceholder, type SelectedText } from './textEdits';
 
@@ -139,6 +139,7 @@ export async function openReportEditor(session: Session, caseId: string): Promis
   const rows = await session.store.database.runTransaction(transaction =>
     loadRowSet(transaction, [caseId]),
   );
-  const draft = await loadDraft(session, caseId, rows.reports);
-  return createReportEditor(session, createEditorStore(draft, rows));
+  const unsavedDraft = await findUnsavedDraft(session.store.database, caseId);
+  const draft = unsavedDraft ?? buildDraft(session, caseId, rows.reports);
+  return createReportEditor(session, createEditorStore(draft, rows, unsavedDraft !== null));
 }

@@ -41,6 +41,7 @@ export interface MutationWriter {
   /** Commits several mutations, and any related SQL, in one transaction. */
   commitMutations<Result>(
     callback: (queueMutation: QueueMutation, transaction: SqlExecutor) => Promise<Result>,
+    options?: { requestsSync: boolean },
   ): Promise<Result>;
 }
 
@@ -146,21 +147,17 @@ export function createMutationWriter({
     return { mutationId: parsed.data.id, changes };
   }
 
-  return {
-    async commitMutation(type, payload) {
-      const queued = await store.runWrite(transaction => queueMutation(transaction, type, payload));
-      // Autosaves wait for the periodic sync, so that they coalesce.
-      if (type !== 'report.save') {
-        requestSync();
-      }
-      return queued;
-    },
-    async commitMutations(callback) {
+  const writer: MutationWriter = {
+    commitMutation: (type, payload) => writer.commitMutations(queue => queue(type, payload)),
+    async commitMutations(callback, { requestsSync } = { requestsSync: true }) {
       const result = await store.runWrite(transaction =>
         callback((type, payload) => queueMutation(transaction, type, payload), transaction),
       );
-      requestSync();
+      if (requestsSync) {
+        requestSync();
+      }
       return result;
     },
   };
+  return writer;
 }
