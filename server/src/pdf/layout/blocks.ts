@@ -1,6 +1,7 @@
+import { mapWithYield } from './mapWithYield';
 import type { Block } from './pagination';
 import { COLORS, CONTENT_LEFT, CONTENT_WIDTH, TEXT_STYLES, type TextStyle } from './styles';
-import { drawLine, wrapText, type Column, type PdfDocument } from './textLines';
+import { drawLine, wrapText, type Column, type PdfDocument, type TextLine } from './textLines';
 
 export const FULL_WIDTH: Column = { left: CONTENT_LEFT, width: CONTENT_WIDTH };
 
@@ -31,6 +32,14 @@ export function isBreakForbiddenAfter(index: number, count: number): boolean {
   return count > 1 && (index === 0 || index === count - 2);
 }
 
+function buildLineBlocks(pdf: PdfDocument, lines: TextLine[], column: Column): Block[] {
+  return lines.map((line, index) => ({
+    height: line.style.lineHeight,
+    keepWithNext: isBreakForbiddenAfter(index, lines.length),
+    draw: top => drawLine(pdf, line, column, top + line.style.lineHeight / 2),
+  }));
+}
+
 /** Returns one block per line. */
 export function buildParagraph(
   pdf: PdfDocument,
@@ -38,12 +47,17 @@ export function buildParagraph(
   style: TextStyle,
   column: Column = FULL_WIDTH,
 ): Block[] {
-  const lines = wrapText(pdf, text, style, column.width);
-  return lines.map((line, index) => ({
-    height: style.lineHeight,
-    keepWithNext: isBreakForbiddenAfter(index, lines.length),
-    draw: top => drawLine(pdf, line, column, top + style.lineHeight / 2),
-  }));
+  return buildLineBlocks(pdf, [...wrapText(pdf, text, style, column.width)], column);
+}
+
+/** Yields to the event loop after each line, because one paragraph can fill the whole report. */
+export async function buildBodyParagraph(
+  pdf: PdfDocument,
+  text: string,
+  column: Column = FULL_WIDTH,
+): Promise<Block[]> {
+  const lines = wrapText(pdf, text, TEXT_STYLES.body, column.width);
+  return buildLineBlocks(pdf, await mapWithYield(lines, line => line), column);
 }
 
 export function buildHeading(pdf: PdfDocument, text: string): Block[] {

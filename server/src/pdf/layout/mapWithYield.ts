@@ -2,12 +2,12 @@ import { setImmediate } from 'node:timers/promises';
 
 /** Yields to the event loop after each item. Shaping a long report's text takes over a second. */
 export async function mapWithYield<Item, Result>(
-  items: Item[],
-  transform: (item: Item, index: number) => Result,
+  items: Iterable<Item>,
+  transform: (item: Item, index: number) => Result | Promise<Result>,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (const [index, item] of items.entries()) {
-    results.push(transform(item, index));
+  for (const item of items) {
+    results.push(await transform(item, results.length));
     await setImmediate();
   }
   return results;

@@ -29,38 +29,36 @@ function measureText(pdf: PdfDocument, text: string, style: TextStyle): number {
   );
 }
 
-function wrapParagraph(pdf: PdfDocument, text: string, style: TextStyle, width: number): string[] {
-  const fitsWidth = (line: string) => measureText(pdf, line.trimEnd(), style) <= width;
-  const segments = [...new LineBreaker(text)].flatMap(({ substring }) =>
-    fitsWidth(substring) ? [substring] : [...substring],
-  );
-  const lines: string[] = [];
+function* wrapParagraph(pdf: PdfDocument, text: string, style: TextStyle, width: number) {
+  const measureVisibleText = (segment: string) => measureText(pdf, segment.trimEnd(), style);
   let line = '';
   let lineWidth = 0;
-  for (const segment of segments) {
-    if (line !== '' && lineWidth + measureText(pdf, segment.trimEnd(), style) > width) {
-      lines.push(line);
-      line = '';
-      lineWidth = 0;
+  for (const { substring: word } of new LineBreaker(text)) {
+    for (const segment of measureVisibleText(word) <= width ? [word] : [...word]) {
+      if (line !== '' && lineWidth + measureVisibleText(segment) > width) {
+        yield line;
+        line = '';
+        lineWidth = 0;
+      }
+      line += segment;
+      lineWidth += measureText(pdf, segment, style);
     }
-    line += segment;
-    lineWidth += measureText(pdf, segment, style);
   }
-  return [...lines, line];
+  yield line;
 }
 
 /** Wraps `text` to `width`. A word that is wider breaks between characters. '' has no lines. */
-export function wrapText(
+export function* wrapText(
   pdf: PdfDocument,
   text: string,
   style: TextStyle,
   width: number,
-): TextLine[] {
-  return toPrintableText(text)
-    .split('\n')
-    .filter(Boolean)
-    .flatMap(paragraph => wrapParagraph(pdf, paragraph, style, width))
-    .map(line => ({ text: line.trimEnd(), style }));
+): Generator<TextLine> {
+  for (const paragraph of toPrintableText(text).split('\n').filter(Boolean)) {
+    for (const line of wrapParagraph(pdf, paragraph, style, width)) {
+      yield { text: line.trimEnd(), style };
+    }
+  }
 }
 
 export function drawLine(

@@ -1,6 +1,7 @@
 import { parseReportBody, type BodyBlock } from '@jurat/domain/reports/reportBody';
 import {
   addSpaceBefore,
+  buildBodyParagraph,
   buildHeading,
   buildParagraph,
   buildSubheading,
@@ -15,32 +16,32 @@ import type { RenderContext } from './renderContext';
 const LIST_INDENT = 14;
 const LIST_COLUMN = { left: CONTENT_LEFT + LIST_INDENT, width: CONTENT_WIDTH - LIST_INDENT };
 
-function buildListItem(pdf: PdfDocument, text: string): Block[] {
+async function buildListItem(pdf: PdfDocument, text: string): Promise<Block[]> {
   const [dash] = buildParagraph(pdf, '–', TEXT_STYLES.body);
   // With no height of its own, the dash is drawn beside the first line.
   return [
     { ...dash, height: 0, keepWithNext: true },
-    ...buildParagraph(pdf, text, TEXT_STYLES.body, LIST_COLUMN),
+    ...(await buildBodyParagraph(pdf, text, LIST_COLUMN)),
   ];
 }
 
-function buildBodyBlock(pdf: PdfDocument, { kind, text }: BodyBlock): Block[] {
+async function buildBodyBlock(pdf: PdfDocument, { kind, text }: BodyBlock): Promise<Block[]> {
   switch (kind) {
     case 'heading':
       return buildHeading(pdf, text);
     case 'subheading':
       return buildSubheading(pdf, text);
     case 'listItem':
-      return addSpaceBefore(3, buildListItem(pdf, text));
+      return addSpaceBefore(3, await buildListItem(pdf, text));
     case 'paragraph':
-      return addSpaceBefore(6, buildParagraph(pdf, text, TEXT_STYLES.body));
+      return addSpaceBefore(6, await buildBodyParagraph(pdf, text));
   }
 }
 
 export async function buildBodyText({ pdf, snapshot }: RenderContext): Promise<Block[]> {
   const bodyBlocks = parseReportBody(snapshot.body);
-  const blockLists = await mapWithYield(bodyBlocks, (bodyBlock, index) => {
-    const blocks = buildBodyBlock(pdf, bodyBlock);
+  const blockLists = await mapWithYield(bodyBlocks, async (bodyBlock, index) => {
+    const blocks = await buildBodyBlock(pdf, bodyBlock);
     const introducesList =
       bodyBlock.kind === 'paragraph' && bodyBlocks[index + 1]?.kind === 'listItem';
     return introducesList ? keepLastWithNext(blocks) : blocks;
