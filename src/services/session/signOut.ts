@@ -1,0 +1,112 @@
+import { requestDeletion } from '../../api/accountApi';
+import type { SessionEndCode } from '../../api/apiClient';
+import { logOut } from '../../api/authApi';
+import type { Platform } from '../../platform';
+import { releaseLocalStore } from '../localStore';
+import { clearTemporaryDirectory } from '../temporaryDirectory';
+import {
+  deleteCredentials,
+  loadCredentials,
+  saveCredentials,
+  type Credentials,
+} from './credentials';
+import { fetchSessionEndCode } from './expiredSession';
+import type { ServerConnection } from './serverConnection';
+import type { ForcedSignOut } from './sessionState';
+import { getConnection, setSessionState, type TransitionContext } from './transitionContext';
+
+async function leaveSession(
+  context: TransitionContext,
+  forcedSignOut: ForcedSignOut | null,
+): Promise<void> {
+  const { crashReporter, files, notifications } = context.platform;
+  const previousState = context.state.getState();
+  context.connection = null;
+  setSessionState(context, { status: 'signed_out', forcedSignOut });
+  if (previousState.status === 'ready') {
+    await previousState.session.close();
+  }
+  await clearTemporaryDirectory(files).catch(crashReporter.recordError);
+  await notifications.cancelAllNotifications().catch(crashReporter.recordError);
+}
+
+export async function releaseStore(
+  platform: Platform,
+  { serverUrl, memberId }: Credentials,
+  options: { deletesSyncedData: boolean },
+): Promise<void> {
+  if (memberId !== null) {
+    await releaseLocalStore(platform, { serverUrl, memberId }, options).catch(
+      platform.crashReporter.recordError,
+    );
+  }
+}
+
+async function endSession(
+  context: TransitionContext,
+  credentials: Credentials,
+  code: SessionEndCode,
+): Promise<void> {
+  const { platform } = context;
+  const isExpired = code === 'unauthenticated';
+  const isAccountDeleted = code === 'account_deleted';
+  await leaveSession(context, { code, email: isAccountDeleted ? '' : credentials.email });
+  // The tokens go last: if the app is killed before that, the next contact repeats the deletion.
+  if (!isExpired) {
+    await releaseStore(platform, credentials, { deletesSyncedData: true });
+  }
+  if (isAccountDeleted) {
+    await deleteCredentials(platform.secureStorage);
+  } else {
+    const expiredAccessToken = isExpired ? credentials.tokens?.accessToken : undefined;
+    await saveCredentials(platform.secureStorage, {
+      ...credentials,
+      tokens: null,
+      expiredAccessToken,
+    });
+  }
+}
+
+export async function forceSignOut(
+  context: TransitionContext,
+  endedConnection: ServerConnection,
+  code: SessionEndCode,
+): Promise<void> {
+  if (endedConnection !== context.connection) {
+    return;
+  }
+  endedConnection.close();
+  await endSession(context, endedConnection.getCredentials(), code);
+}
+
+/** Takes `transitionLock` itself, after its request, so that a slow server delays no sign-in. */
+export async function checkExpiredSession(context: TransitionContext): Promise<void> {
+  const { network, secureStorage } = context.platform;
+  const credentials = await loadCredentials(secureStorage);
+  if (!credentials?.expiredAccessToken) {
+    return;
+  }
+  const code = await fetchSessionEndCode(network, credentials);
+  await context.transitionLock.runExclusive(async () => {
+    if (code && code !== 'unauthenticated' && !context.connection) {
+      await endSession(context, credentials, code);
+    }
+  });
+}
+
+export async function signOut(context: TransitionContext): Promise<void> {
+  const { platform } = context;
+  const endedConnection = getConnection(context);
+  endedConnection.close();
+  await deleteCredentials(platform.secureStorage);
+  await leaveSession(context, null);
+  await releaseStore(platform, endedConnection.getCredentials(), { deletesSyncedData: false });
+  // Offline, the server's session is left to expire; this phone no longer has its tokens.
+  await logOut(endedConnection.api).catch(() => undefined);
+}
+
+export async function deleteAccount(context: TransitionContext, password: string): Promise<void> {
+  const connection = getConnection(context);
+  await requestDeletion(connection.api, password);
+  await forceSignOut(context, connection, 'account_deleted');
+}
