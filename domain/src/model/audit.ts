@@ -40,6 +40,7 @@ export type AuditEntry =
   | { action: 'report.suggestion_accepted'; reportId: string; version: number }
   | { action: 'report.conflict_detected'; reportId: string; version: number }
   | { action: 'report.conflict_resolved'; reportId: string; version: number }
+  | { action: 'report.discarded'; reportId: string; version: number }
   | { action: 'report.finalise_failed'; reportId: string; version: number; cause: FinaliseFailure }
   | { action: 'report.finalised'; reportId: string; version: number; snapshotSha256: string | null }
   | { action: 'party.created'; partyId: string; name: string }

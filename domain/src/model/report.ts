@@ -3,7 +3,7 @@ export type ReportStatus = 'draft' | 'final';
 /**
  * - `current`: the draft that the editor opens. A case has at most one.
  * - `conflict`: text saved concurrently with another report, waiting to be resolved.
- * - `superseded`: text that a resolution replaced, kept for retrieval.
+ * - `superseded`: text that a resolution replaced or that was discarded, kept for retrieval.
  */
 export type DraftState = 'current' | 'conflict' | 'superseded';
 

@@ -29,10 +29,10 @@ import {
   deletePhoto,
   updatePhoto,
 } from './mediaHandlers';
-import { hasDuplicateId, isEvidenceMutation } from './mutationKinds';
+import { hasDuplicateId, isAllowedWhenArchived, isEvidenceMutation } from './mutationKinds';
 import { createNote, retractNote } from './noteHandlers';
 import { createParty, deleteParty, updateParty } from './partyHandlers';
-import { finaliseReport, resolveReportConflict, saveReport } from './reportHandlers';
+import { discardDraft, finaliseReport, resolveReportConflict, saveReport } from './reportHandlers';
 import type { Mutation } from './schemas';
 import { capTimestamp } from './timestamps';
 import { updateFields } from './updateFields';
@@ -74,6 +74,8 @@ function runHandler(context: HandlerContext, { type, payload }: Mutation): Handl
       return saveReport(context, payload);
     case 'report.resolve':
       return resolveReportConflict(context, payload);
+    case 'report.discard':
+      return discardDraft(context, payload);
     case 'report.finalise':
       return finaliseReport(context, payload);
     case 'party.create':
@@ -105,10 +107,11 @@ function runHandler(context: HandlerContext, { type, payload }: Mutation): Handl
 function updateDerivedFields(context: HandlerContext, changes: Partial<RowSet>): Partial<RowSet> {
   const { photos, documents, reports } = context.rows;
   const rows = mergeRowSets([{ photos, documents, reports }, changes]);
-  const derived = updateFields(changes.cases?.[0] ?? context.caseRow, {
+  const caseRow = changes.cases?.[0] ?? context.caseRow;
+  const derived = updateFields(caseRow, {
     photoCount: excludeDeleted(rows.photos).length,
     docCount: excludeDeleted(rows.documents).length,
-    hasConflict: hasReportConflict(rows.reports),
+    hasConflict: hasReportConflict(rows.reports, caseRow.status),
   });
   if (!changes.cases && derived.changes.length === 0) {
     return changes;
@@ -138,8 +141,7 @@ export function applyMutation(
     if (!canViewCase(context.actor, caseRow)) {
       return rejectMutation('case_forbidden');
     }
-    // Archiving twice changes nothing, like any other repeated transition.
-    if (mutation.type !== 'case.transition' || mutation.payload.toStatus !== 'archived') {
+    if (!isAllowedWhenArchived(context.rows, mutation)) {
       return rejectMutation('case_archived');
     }
   }

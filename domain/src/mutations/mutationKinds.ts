@@ -1,4 +1,5 @@
 import { findById, hasRowId, type RowSet } from '../model/rowSet';
+import { isLatestBody } from '../reports/reportSelectors';
 import type { MutationContext } from './handlerContext';
 import type { Mutation } from './schemas';
 
@@ -18,6 +19,14 @@ export function hasDuplicateId(rows: RowSet, mutation: Mutation): boolean {
     return hasRowId(rows, mutation.id) || rows.reports.some(row => row.revision === mutation.id);
   }
   return isCreateMutation(mutation) && hasRowId(rows, mutation.payload.id);
+}
+
+/** Whether `mutation` leaves the content of an archived case as it is, and so has no deadline. */
+export function isAllowedWhenArchived(rows: RowSet, { type, payload }: Mutation): boolean {
+  return (
+    (type === 'case.transition' && payload.toStatus === 'archived') ||
+    (type === 'report.resolve' && isLatestBody(rows.reports, payload.body))
+  );
 }
 
 /** Whether `mutation` adds evidence or completes the actor's own, which `evidence_only` allows. */

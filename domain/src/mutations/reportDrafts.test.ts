@@ -5,7 +5,11 @@ import {
   CLERK,
   OCCURRED_AT,
 } from '../../../test/helpers/applyTestMutation';
-import { buildReportResolve, buildReportSave } from '../../../test/helpers/mutationBuilders';
+import {
+  buildMutation,
+  buildReportResolve,
+  buildReportSave,
+} from '../../../test/helpers/mutationBuilders';
 import {
   buildFinalReport,
   buildReport,
@@ -190,5 +194,48 @@ describe('report.resolve', () => {
     const { rows } = resolveConflict({ body: 'Current text' }, { caseFields });
 
     expect(rows.cases[0].hasConflict).toBe(false);
+  });
+
+  describe('long after the case was archived', () => {
+    const caseFields = {
+      status: 'archived',
+      archivedAt: '2025-01-01T09:00:00.000Z',
+      hasConflict: true,
+    };
+
+    it('clears the conflict when the latest text is kept', () => {
+      const { rows } = resolveConflict({ body: 'Current text' }, { caseFields });
+
+      expect(rows.cases[0].hasConflict).toBe(false);
+    });
+
+    it('rejects any other text', () => {
+      expect(resolveConflict({ body: 'Other text' }, { caseFields }).code).toBe('case_archived');
+    });
+  });
+});
+
+describe('report.discard', () => {
+  function discardReport(report, baseRevision = report.revision) {
+    const mutation = buildMutation('report.discard', { id: report.id, caseId, baseRevision });
+    return applyTestMutation(mutation, { reports: [report] });
+  }
+
+  it('keeps the text as a superseded draft', () => {
+    expect(listDrafts(discardReport(draft).rows)).toEqual([['superseded', 'Current text']]);
+  });
+
+  it('is audited', () => {
+    expect(discardReport(draft).auditEntries).toMatchObject([{ action: 'report.discarded' }]);
+  });
+
+  it('leaves a draft that has changed since baseRevision', () => {
+    expect(discardReport(draft, randomUUID()).rows.reports).toEqual([draft]);
+  });
+
+  it('leaves a final report', () => {
+    const finalReport = buildFinalReport();
+
+    expect(discardReport(finalReport).rows.reports).toEqual([finalReport]);
   });
 });

@@ -8,6 +8,7 @@ import {
   findCurrentDraft,
   findLatestReport,
   getNextVersion,
+  isLatestBody,
   listConflictDrafts,
 } from '../reports/reportSelectors';
 import type { HandlerContext } from './handlerContext';
@@ -116,8 +117,7 @@ export function resolveReportConflict(
 ): HandlerResult {
   const { reports } = context.rows;
   const currentDraft = findCurrentDraft(reports);
-  const isLatestTextChosen = payload.body === (findLatestReport(reports)?.body ?? '');
-  const saveResult = isLatestTextChosen ? NO_CHANGE : saveReport(context, payload);
+  const saveResult = isLatestBody(reports, payload.body) ? NO_CHANGE : saveReport(context, payload);
   if (!canViewCase(context.actor, context.caseRow)) {
     // A member who has lost the case can still deliver text, but settles nothing.
     return saveResult;
@@ -135,6 +135,21 @@ export function resolveReportConflict(
     auditEntries.push({ action: 'report.conflict_resolved', reportId, version });
   }
   return { outcome: saveResult.outcome, changes: { reports: changedReports }, auditEntries };
+}
+
+/** Keeps the draft as a superseded one. A draft edited since `baseRevision` stays as it is. */
+export function discardDraft(
+  { rows }: HandlerContext,
+  { baseRevision }: Payload<'report.discard'>,
+): HandlerResult {
+  const draft = rows.reports.find(report => report.revision === baseRevision);
+  if (draft?.draftState !== 'current' && draft?.draftState !== 'conflict') {
+    return NO_CHANGE;
+  }
+  return acceptMutation(
+    { reports: [{ ...draft, draftState: 'superseded' }] },
+    { action: 'report.discarded', reportId: draft.id, version: draft.version },
+  );
 }
 
 function listCitedPhotos({ body, photos }: Payload<'report.finalise'>) {

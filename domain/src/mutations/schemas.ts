@@ -207,6 +207,7 @@ export const mutationSchema = z.discriminatedUnion('type', [
   defineMutation('document.delete', z.object(childKey)),
   defineMutation('report.save', saveReportSchema),
   defineMutation('report.resolve', saveReportSchema.extend({ conflictReportId: idSchema })),
+  defineMutation('report.discard', z.object({ ...childKey, baseRevision: idSchema })),
   defineMutation('report.finalise', finaliseReportSchema),
   defineMutation('party.create', partyFieldsSchema.extend(childKey)),
   defineMutation('party.update', partyFieldsSchema.partial().extend(childKey)),

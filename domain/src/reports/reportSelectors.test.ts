@@ -25,5 +25,11 @@ it.each([
   [false, { draftState: 'current' }],
   [false, { draftState: 'superseded', finaliseFailure: 'stale_revision' }],
 ])('hasReportConflict returns %s for %j', (expected, fields) => {
-  expect(hasReportConflict([buildReport(fields)])).toBe(expected);
+  expect(hasReportConflict([buildReport(fields)], 'drafting')).toBe(expected);
+});
+
+it('does not flag an archived case for a failed finalisation', () => {
+  const draft = buildReport({ finaliseFailure: 'media_changed' });
+
+  expect(hasReportConflict([draft], 'archived')).toBe(false);
 });

@@ -1,3 +1,4 @@
+import type { CaseStatus } from '../model/case';
 import type { Report } from '../model/report';
 
 export function findCurrentDraft(reports: Report[]): Report | undefined {
@@ -20,13 +21,19 @@ export function findLatestReport(reports: Report[]): Report | undefined {
   return findCurrentDraft(reports) ?? listFinalReports(reports)[0];
 }
 
+export function isLatestBody(reports: Report[], body: string): boolean {
+  return body === (findLatestReport(reports)?.body ?? '');
+}
+
 export function getNextVersion(reports: Report[]): number {
   return (listFinalReports(reports)[0]?.version ?? 0) + 1;
 }
 
-export function hasReportConflict(reports: Report[]): boolean {
+/** A failed finalisation does not count on an archived case, where it cannot be repeated. */
+export function hasReportConflict(reports: Report[], caseStatus: CaseStatus): boolean {
+  const hasFinaliseFailure = Boolean(findCurrentDraft(reports)?.finaliseFailure);
   return (
-    listConflictDrafts(reports).length > 0 || Boolean(findCurrentDraft(reports)?.finaliseFailure)
+    listConflictDrafts(reports).length > 0 || (hasFinaliseFailure && caseStatus !== 'archived')
   );
 }
 

@@ -1,23 +1,37 @@
 import { findCurrentDraft, getNextVersion } from '@jurat/domain/reports/reportSelectors';
 import { useTranslation } from 'react-i18next';
-import { findTextDraft } from '../../database/textDrafts';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useReportNavigation } from '../../hooks/useReportNavigation';
+import { countExcessCharacters, findUnsavedDraft } from '../../services/reports/draftStorage';
 import type { CaseContents } from '../caseDetail/caseSection';
 import { Banner, Button } from '../common';
+import { DiscardDraftButton } from './DiscardDraftButton';
 
 export function ReportsActions({ caseRow: { id: caseId }, rows }: CaseContents) {
   const { t } = useTranslation('reports');
   const { openEditor } = useReportNavigation(caseId);
-  const hasOversizedDraft = useLocalQuery(['hasOversizedDraft', caseId], async database =>
-    Boolean(await findTextDraft(database, { caseId, kind: 'report' })),
+  const unsavedDraft = useLocalQuery(['unsavedDraft', caseId], database =>
+    findUnsavedDraft(database, caseId),
+  );
+  const draft = findCurrentDraft(rows.reports);
+  const continueButton = (
+    <Button icon="pencil-outline" label={t('section.continueDraft')} onPress={openEditor} />
   );
 
-  if (hasOversizedDraft || findCurrentDraft(rows.reports)) {
+  if (unsavedDraft) {
+    const reason = countExcessCharacters(unsavedDraft.body) > 0 ? 'oversized' : 'interrupted';
     return (
       <>
-        {hasOversizedDraft && <Banner colorVariant="amber" message={t('section.oversized')} />}
-        <Button icon="pencil-outline" label={t('section.continueDraft')} onPress={openEditor} />
+        <Banner colorVariant="amber" message={t(`section.${reason}`)} />
+        {continueButton}
+      </>
+    );
+  }
+  if (draft) {
+    return (
+      <>
+        {continueButton}
+        {draft.version > 1 && <DiscardDraftButton draft={draft} />}
       </>
     );
   }

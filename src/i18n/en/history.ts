@@ -47,6 +47,7 @@ export const history = {
       conflict_detected:
         '{{actor}} saved a conflicting draft of report v{{version}}. Both were kept',
       conflict_resolved: '{{actor}} resolved the conflict in report v{{version}}',
+      discarded: '{{actor}} discarded the draft of report v{{version}}',
       finalise_failed: '{{actor}} could not finalise report v{{version}}, as its text had changed',
       finalise_failed_visit_retracted:
         '{{actor}} could not finalise report v{{version}}, as one of its visits was marked as entered in error',

@@ -25,6 +25,13 @@ export const reports = {
     continueDraft: 'Continue draft',
     earlierTexts: 'Earlier texts',
     oversized: 'Your latest text is too long to sync. It is kept on this phone.',
+    interrupted: 'Your latest text is only on this phone. Continue the draft to sync it.',
+  },
+  discard: {
+    action: 'Discard draft v{{version}}',
+    title: 'Discard draft v{{version}}?',
+    message:
+      'Version {{version}} is the latest again. The draft’s changes stay under Earlier texts.',
   },
   alerts: {
     ownConflict: 'Your text clashes with another change. Both are kept.',

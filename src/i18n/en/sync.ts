@@ -63,7 +63,12 @@ export const sync = {
     note: { create: 'Note', retract: 'Note retracted' },
     photo: { create: '{{photo}}', update: '{{photo}} edited', delete: '{{photo}} deleted' },
     document: { create: 'Document', delete: 'Document deleted' },
-    report: { save: 'Report draft', resolve: 'Conflict resolved', finalise: 'Report finalised' },
+    report: {
+      save: 'Report draft',
+      resolve: 'Conflict resolved',
+      discard: 'Draft discarded',
+      finalise: 'Report finalised',
+    },
     party: { create: 'Person added', update: 'Person edited', delete: 'Person removed' },
     visit: {
       create: 'Visit recorded',

@@ -50,6 +50,7 @@ export const history: Translation<typeof en.history> = {
       conflict_detected:
         '{{actor}} a enregistré un brouillon en conflit avec le rapport v{{version}}. Les deux sont conservés',
       conflict_resolved: '{{actor}} a résolu le conflit du rapport v{{version}}',
+      discarded: '{{actor}} a abandonné le brouillon du rapport v{{version}}',
       finalise_failed:
         '{{actor}} n’a pas pu finaliser le rapport v{{version}}, car son texte avait changé',
       finalise_failed_visit_retracted:

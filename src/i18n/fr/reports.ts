@@ -30,6 +30,14 @@ export const reports: Translation<typeof en.reports> = {
     earlierTexts: 'Textes antérieurs',
     oversized:
       'Votre dernier texte est trop long pour être synchronisé. Il reste sur ce téléphone.',
+    interrupted:
+      'Votre dernier texte n’est que sur ce téléphone. Reprenez le brouillon pour le synchroniser.',
+  },
+  discard: {
+    action: 'Abandonner le brouillon v{{version}}',
+    title: 'Abandonner le brouillon v{{version}}\u00A0?',
+    message:
+      'La version {{version}} redevient la plus récente. Les modifications restent dans les textes antérieurs.',
   },
   alerts: {
     ownConflict: 'Votre texte est en conflit avec une autre modification. Les deux sont conservés.',

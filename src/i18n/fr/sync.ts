@@ -71,6 +71,7 @@ export const sync: Translation<typeof en.sync> = {
     report: {
       save: 'Brouillon de rapport',
       resolve: 'Conflit résolu',
+      discard: 'Brouillon abandonné',
       finalise: 'Rapport finalisé',
     },
     party: { create: 'Personne ajoutée', update: 'Personne modifiée', delete: 'Personne retirée' },
