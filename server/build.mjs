@@ -16,6 +16,7 @@ buildSync({
   absWorkingDir: serverDirectory,
   entryPoints: { main: 'src/main.ts', admin: 'src/admin/main.ts' },
   outdir: process.argv[2] ?? 'dist',
+  tsconfig: 'tsconfig.json',
   bundle: true,
   platform: 'node',
   target: 'node20',

@@ -31,6 +31,7 @@ it.each([
   ['NUL', 'a\0b'],
   ['a lone high surrogate', 'a\uD83Cb'],
   ['a lone low surrogate', 'a\uDFE0b'],
+  ['31 combining marks in a row', `a${'\u0301'.repeat(31)}`],
 ])('rejects text with %s', (_description, text) => {
   expect(storableTextSchema.safeParse(text).error.issues[0].message).toBe('unsupportedCharacter');
 });

@@ -7,8 +7,11 @@ import {
   MIN_TITLE_LENGTH,
 } from './limits';
 
-/** NUL and unpaired surrogates, which PostgreSQL cannot store. */
-const UNSUPPORTED_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
+/**
+ * NUL and unpaired surrogates, which PostgreSQL cannot store, and runs of combining marks longer
+ * than any language uses, which take quadratic time to normalise.
+ */
+const UNSUPPORTED_CHARACTERS = /[\0\uD800-\uDFFF]|\p{M}{31,}/gu;
 
 export function removeUnsupportedCharacters(text: string): string {
   return text.replace(UNSUPPORTED_CHARACTERS, '');
@@ -25,7 +28,10 @@ function hasLengthAtMost(maxLength: number) {
 
 export const storableTextSchema = z
   .string()
-  .refine(text => removeUnsupportedCharacters(text) === text, 'unsupportedCharacter');
+  .refine(text => removeUnsupportedCharacters(text) === text, {
+    error: 'unsupportedCharacter',
+    abort: true,
+  });
 
 const singleLineSchema = storableTextSchema
   .normalize('NFC')
