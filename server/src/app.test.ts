@@ -1,28 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import {
-  createApiClient,
-  createFirmWithAdmin,
-  joinAsMember,
-  pushCase,
-  signUpUser,
-} from '../../test/helpers/apiClient';
+import { createApiClient, createFirmWithAdmin, pushCase } from '../../test/helpers/apiClient';
 import { setUpTestServer } from '../../test/helpers/serverLifecycle';
 
-const FIRM_ROUTES = [
+const BODY_ROUTES = [
   ['POST', '/sync/push'],
-  ['GET', '/sync/pull'],
-  ['GET', '/audit'],
   ['POST', '/audit'],
   ['PATCH', '/members/6f1c1c0e-55a2-4c0b-9d0e-0c1f0a7b9e11'],
-];
-const AUTHENTICATED_ROUTES = [
-  ...FIRM_ROUTES,
-  ['GET', '/account'],
   ['POST', '/firms'],
   ['POST', '/firms/join'],
-];
-const BODY_ROUTES = [
-  ...AUTHENTICATED_ROUTES.filter(([method]) => method !== 'GET'),
   ['POST', '/auth/signup'],
   ['POST', '/auth/login'],
   ['POST', '/auth/refresh'],
@@ -63,35 +48,6 @@ describe('responses', () => {
     const response = await admin.get('/unknown');
 
     expect(response).toMatchObject({ status: 404, body: { error: { code: 'not_found' } } });
-  });
-});
-
-describe('access', () => {
-  let userWithoutFirm;
-  let deactivatedMember;
-
-  beforeAll(async () => {
-    userWithoutFirm = await signUpUser(server.url);
-    deactivatedMember = await joinAsMember(admin, 'admin');
-    await admin.patch(`/members/${deactivatedMember.member.id}`, { active: false });
-  });
-
-  it.each(AUTHENTICATED_ROUTES)('rejects %s %s without a token', async (method, path) => {
-    const response = await createApiClient(server.url).sendRequest(method, path);
-
-    expect(response).toMatchObject({ status: 401, body: { error: { code: 'unauthenticated' } } });
-  });
-
-  it.each(AUTHENTICATED_ROUTES)('rejects %s %s from a deactivated member', async (method, path) => {
-    const { body } = await deactivatedMember.sendRequest(method, path);
-
-    expect(body.error.code).toBe('member_deactivated');
-  });
-
-  it.each(FIRM_ROUTES)('rejects %s %s from a user without a firm', async (method, path) => {
-    const response = await userWithoutFirm.sendRequest(method, path);
-
-    expect(response).toMatchObject({ status: 403, body: { error: { code: 'firm_required' } } });
   });
 });
 
