@@ -1,5 +1,6 @@
 import type { CaseParty } from '@jurat/domain/model/fieldRecords';
 import type { SqlExecutor } from '../platform/sqlite';
+import { insertRows } from './insertRows';
 import { normaliseSearchText } from './searchText';
 
 export async function listCaseParties(
@@ -20,18 +21,22 @@ export async function upsertCaseParties(
   database: SqlExecutor,
   parties: CaseParty[],
 ): Promise<void> {
-  const rows = parties.map(row => ({
-    ...row,
-    searchText: normaliseSearchText(row.name, row.address, row.phone),
-  }));
-  await database.execute(
+  await insertRows(
+    database,
     `INSERT OR REPLACE INTO case_parties (
        id, case_id, name, role, address, phone, author_id, created_at, deleted_at, search_text
-     )
-     SELECT value ->> 'id', value ->> 'caseId', value ->> 'name', value ->> 'role',
-            value ->> 'address', value ->> 'phone', value ->> 'authorId', value ->> 'createdAt',
-            value ->> 'deletedAt', value ->> 'searchText'
-     FROM json_each(?)`,
-    [JSON.stringify(rows)],
+     )`,
+    parties.map(row => [
+      row.id,
+      row.caseId,
+      row.name,
+      row.role,
+      row.address,
+      row.phone,
+      row.authorId,
+      row.createdAt,
+      row.deletedAt,
+      normaliseSearchText(row.name, row.address, row.phone),
+    ]),
   );
 }

@@ -1,5 +1,6 @@
 import type { Case } from '@jurat/domain/model/case';
 import type { SqlExecutor } from '../platform/sqlite';
+import { insertRows } from './insertRows';
 import type { StoredRow } from './rowFormat';
 import { normaliseSearchText } from './searchText';
 
@@ -23,28 +24,44 @@ export async function listCases(database: SqlExecutor, caseIds: string[]): Promi
 }
 
 export async function upsertCases(database: SqlExecutor, cases: Case[]): Promise<void> {
-  const rows = cases.map(row => ({
-    ...row,
-    searchText: normaliseSearchText(row.reference, row.title, row.clientName, row.address),
-  }));
-  await database.execute(
+  await insertRows(
+    database,
     `INSERT OR REPLACE INTO cases (
        id, firm_id, reference, title, client_name, address, type, description, due_date,
        planned_visit_at, assignee_id, assigned_at, assigned_by, status, review_comment,
        review_comment_by, photo_count, doc_count, has_conflict, created_by, creation_date,
        created_at, updated_at, closed_at, archived_at, withdrawn_at, withdrawal_reason,
        search_text
-     )
-     SELECT value ->> 'id', value ->> 'firmId', value ->> 'reference', value ->> 'title',
-            value ->> 'clientName', value ->> 'address', value ->> 'type',
-            value ->> 'description', value ->> 'dueDate', value ->> 'plannedVisitAt',
-            value ->> 'assigneeId', value ->> 'assignedAt', value ->> 'assignedBy',
-            value ->> 'status', value ->> 'reviewComment', value ->> 'reviewCommentBy',
-            value ->> 'photoCount', value ->> 'docCount', value ->> 'hasConflict',
-            value ->> 'createdBy', value ->> 'creationDate', value ->> 'createdAt',
-            value ->> 'updatedAt', value ->> 'closedAt', value ->> 'archivedAt',
-            value ->> 'withdrawnAt', value ->> 'withdrawalReason', value ->> 'searchText'
-     FROM json_each(?)`,
-    [JSON.stringify(rows)],
+     )`,
+    cases.map(row => [
+      row.id,
+      row.firmId,
+      row.reference,
+      row.title,
+      row.clientName,
+      row.address,
+      row.type,
+      row.description,
+      row.dueDate,
+      row.plannedVisitAt,
+      row.assigneeId,
+      row.assignedAt,
+      row.assignedBy,
+      row.status,
+      row.reviewComment,
+      row.reviewCommentBy,
+      row.photoCount,
+      row.docCount,
+      Number(row.hasConflict),
+      row.createdBy,
+      row.creationDate,
+      row.createdAt,
+      row.updatedAt,
+      row.closedAt,
+      row.archivedAt,
+      row.withdrawnAt,
+      row.withdrawalReason,
+      normaliseSearchText(row.reference, row.title, row.clientName, row.address),
+    ]),
   );
 }

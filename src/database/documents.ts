@@ -1,5 +1,6 @@
 import type { CaseDocument } from '@jurat/domain/model/media';
 import type { SqlExecutor } from '../platform/sqlite';
+import { insertRows } from './insertRows';
 
 export async function listDocuments(
   database: SqlExecutor,
@@ -20,15 +21,23 @@ export async function upsertDocuments(
   database: SqlExecutor,
   documents: CaseDocument[],
 ): Promise<void> {
-  await database.execute(
+  await insertRows(
+    database,
     `INSERT OR REPLACE INTO documents (
        id, case_id, label, mime_type, size_bytes, sha256, media_url, author_id, created_at,
        deleted_at
-     )
-     SELECT value ->> 'id', value ->> 'caseId', value ->> 'label', value ->> 'mimeType',
-            value ->> 'sizeBytes', value ->> 'sha256', value ->> 'mediaUrl',
-            value ->> 'authorId', value ->> 'createdAt', value ->> 'deletedAt'
-     FROM json_each(?)`,
-    [JSON.stringify(documents)],
+     )`,
+    documents.map(row => [
+      row.id,
+      row.caseId,
+      row.label,
+      row.mimeType,
+      row.sizeBytes,
+      row.sha256,
+      row.mediaUrl,
+      row.authorId,
+      row.createdAt,
+      row.deletedAt,
+    ]),
   );
 }

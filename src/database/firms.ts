@@ -1,5 +1,6 @@
 import type { Firm } from '@jurat/domain/model/firm';
 import type { SqlExecutor } from '../platform/sqlite';
+import { insertRows } from './insertRows';
 
 export async function listFirms(database: SqlExecutor): Promise<Firm[]> {
   return database.execute<Firm>(`SELECT id, name, address, phone, email, language, time_zone AS timeZone, currency,
@@ -8,14 +9,22 @@ export async function listFirms(database: SqlExecutor): Promise<Firm[]> {
 }
 
 export async function upsertFirms(database: SqlExecutor, firms: Firm[]): Promise<void> {
-  await database.execute(
+  await insertRows(
+    database,
     `INSERT OR REPLACE INTO firms (
        id, name, address, phone, email, language, time_zone, currency, invite_code, created_at
-     )
-     SELECT value ->> 'id', value ->> 'name', value ->> 'address', value ->> 'phone',
-            value ->> 'email', value ->> 'language', value ->> 'timeZone', value ->> 'currency',
-            value ->> 'inviteCode', value ->> 'createdAt'
-     FROM json_each(?)`,
-    [JSON.stringify(firms)],
+     )`,
+    firms.map(row => [
+      row.id,
+      row.name,
+      row.address,
+      row.phone,
+      row.email,
+      row.language,
+      row.timeZone,
+      row.currency,
+      row.inviteCode,
+      row.createdAt,
+    ]),
   );
 }

@@ -1,5 +1,6 @@
 import type { InventoryItem } from '@jurat/domain/model/fieldRecords';
 import type { SqlExecutor } from '../platform/sqlite';
+import { insertRows } from './insertRows';
 
 export async function listInventoryItems(
   database: SqlExecutor,
@@ -20,15 +21,23 @@ export async function upsertInventoryItems(
   database: SqlExecutor,
   items: InventoryItem[],
 ): Promise<void> {
-  await database.execute(
+  await insertRows(
+    database,
     `INSERT OR REPLACE INTO inventory_items (
        id, case_id, description, quantity, serial_number, unit_value_cents, photo_id, author_id,
        created_at, deleted_at
-     )
-     SELECT value ->> 'id', value ->> 'caseId', value ->> 'description', value ->> 'quantity',
-            value ->> 'serialNumber', value ->> 'unitValueCents', value ->> 'photoId',
-            value ->> 'authorId', value ->> 'createdAt', value ->> 'deletedAt'
-     FROM json_each(?)`,
-    [JSON.stringify(items)],
+     )`,
+    items.map(row => [
+      row.id,
+      row.caseId,
+      row.description,
+      row.quantity,
+      row.serialNumber,
+      row.unitValueCents,
+      row.photoId,
+      row.authorId,
+      row.createdAt,
+      row.deletedAt,
+    ]),
   );
 }

@@ -1,5 +1,6 @@
 import type { Member } from '@jurat/domain/model/firm';
 import type { SqlExecutor } from '../platform/sqlite';
+import { insertRows } from './insertRows';
 import type { StoredRow } from './rowFormat';
 
 type StoredMember = StoredRow<Member, 'active'>;
@@ -14,13 +15,19 @@ export async function listMembers(database: SqlExecutor): Promise<Member[]> {
 }
 
 export async function upsertMembers(database: SqlExecutor, members: Member[]): Promise<void> {
-  await database.execute(
+  await insertRows(
+    database,
     `INSERT OR REPLACE INTO members (
        id, firm_id, user_id, display_name, role, active, deleted_at
-     )
-     SELECT value ->> 'id', value ->> 'firmId', value ->> 'userId', value ->> 'displayName',
-            value ->> 'role', value ->> 'active', value ->> 'deletedAt'
-     FROM json_each(?)`,
-    [JSON.stringify(members)],
+     )`,
+    members.map(row => [
+      row.id,
+      row.firmId,
+      row.userId,
+      row.displayName,
+      row.role,
+      Number(row.active),
+      row.deletedAt,
+    ]),
   );
 }

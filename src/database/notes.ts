@@ -1,5 +1,6 @@
 import type { Note } from '@jurat/domain/model/note';
 import type { SqlExecutor } from '../platform/sqlite';
+import { insertRows } from './insertRows';
 import type { StoredRow } from './rowFormat';
 import { normaliseSearchText } from './searchText';
 
@@ -18,15 +19,20 @@ export async function listNotes(database: SqlExecutor, caseIds: string[]): Promi
 }
 
 export async function upsertNotes(database: SqlExecutor, notes: Note[]): Promise<void> {
-  const rows = notes.map(row => ({ ...row, searchText: normaliseSearchText(row.text) }));
-  await database.execute(
+  await insertRows(
+    database,
     `INSERT OR REPLACE INTO notes (
        id, case_id, text, site_observation, author_id, created_at, retracted_at, search_text
-     )
-     SELECT value ->> 'id', value ->> 'caseId', value ->> 'text', value ->> 'siteObservation',
-            value ->> 'authorId', value ->> 'createdAt', value ->> 'retractedAt',
-            value ->> 'searchText'
-     FROM json_each(?)`,
-    [JSON.stringify(rows)],
+     )`,
+    notes.map(row => [
+      row.id,
+      row.caseId,
+      row.text,
+      Number(row.siteObservation),
+      row.authorId,
+      row.createdAt,
+      row.retractedAt,
+      normaliseSearchText(row.text),
+    ]),
   );
 }

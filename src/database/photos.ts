@@ -1,5 +1,6 @@
 import type { Photo } from '@jurat/domain/model/media';
 import type { SqlExecutor } from '../platform/sqlite';
+import { insertRows } from './insertRows';
 import { normaliseSearchText } from './searchText';
 
 export async function listPhotos(database: SqlExecutor, caseIds: string[]): Promise<Photo[]> {
@@ -16,21 +17,30 @@ export async function listPhotos(database: SqlExecutor, caseIds: string[]): Prom
 }
 
 export async function upsertPhotos(database: SqlExecutor, photos: Photo[]): Promise<void> {
-  const rows = photos.map(row => ({
-    ...row,
-    searchText: normaliseSearchText(row.caption, row.areaLabel),
-  }));
-  await database.execute(
+  await insertRows(
+    database,
     `INSERT OR REPLACE INTO photos (
        id, case_id, photo_number, caption, area_label, capture_source, taken_at, lat, lng,
        accuracy_m, size_bytes, sha256, media_url, author_id, created_at, deleted_at, search_text
-     )
-     SELECT value ->> 'id', value ->> 'caseId', value ->> 'photoNumber', value ->> 'caption',
-            value ->> 'areaLabel', value ->> 'captureSource', value ->> 'takenAt',
-            value ->> 'lat', value ->> 'lng', value ->> 'accuracyM', value ->> 'sizeBytes',
-            value ->> 'sha256', value ->> 'mediaUrl', value ->> 'authorId',
-            value ->> 'createdAt', value ->> 'deletedAt', value ->> 'searchText'
-     FROM json_each(?)`,
-    [JSON.stringify(rows)],
+     )`,
+    photos.map(row => [
+      row.id,
+      row.caseId,
+      row.photoNumber,
+      row.caption,
+      row.areaLabel,
+      row.captureSource,
+      row.takenAt,
+      row.lat,
+      row.lng,
+      row.accuracyM,
+      row.sizeBytes,
+      row.sha256,
+      row.mediaUrl,
+      row.authorId,
+      row.createdAt,
+      row.deletedAt,
+      normaliseSearchText(row.caption, row.areaLabel),
+    ]),
   );
 }

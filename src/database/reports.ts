@@ -1,5 +1,6 @@
 import type { Report } from '@jurat/domain/model/report';
 import type { SqlExecutor } from '../platform/sqlite';
+import { insertRows } from './insertRows';
 import type { StoredRow } from './rowFormat';
 
 type StoredReport = StoredRow<Report, 'aiAssisted', 'photoIdsByNumber' | 'includedMediaIds'>;
@@ -26,18 +27,30 @@ export async function listReports(database: SqlExecutor, caseIds: string[]): Pro
 }
 
 export async function upsertReports(database: SqlExecutor, reports: Report[]): Promise<void> {
-  await database.execute(
+  await insertRows(
+    database,
     `INSERT OR REPLACE INTO reports (
        id, case_id, version, body, status, draft_state, ai_assisted, photo_ids_by_number,
        revision, updated_by, updated_at, finalise_failure, finalised_by, finalised_at,
        included_media_ids, snapshot_sha256
-     )
-     SELECT value ->> 'id', value ->> 'caseId', value ->> 'version', value ->> 'body',
-            value ->> 'status', value ->> 'draftState', value ->> 'aiAssisted',
-            value -> 'photoIdsByNumber', value ->> 'revision', value ->> 'updatedBy',
-            value ->> 'updatedAt', value ->> 'finaliseFailure', value ->> 'finalisedBy',
-            value ->> 'finalisedAt', value -> 'includedMediaIds', value ->> 'snapshotSha256'
-     FROM json_each(?)`,
-    [JSON.stringify(reports)],
+     )`,
+    reports.map(row => [
+      row.id,
+      row.caseId,
+      row.version,
+      row.body,
+      row.status,
+      row.draftState,
+      Number(row.aiAssisted),
+      JSON.stringify(row.photoIdsByNumber),
+      row.revision,
+      row.updatedBy,
+      row.updatedAt,
+      row.finaliseFailure,
+      row.finalisedBy,
+      row.finalisedAt,
+      JSON.stringify(row.includedMediaIds),
+      row.snapshotSha256,
+    ]),
   );
 }

@@ -1,9 +1,4 @@
-/**
- * A row as SQLite returns it: `BooleanField`s are 0 or 1, and `JsonField`s are JSON text.
- *
- * Writes pass all their rows as one JSON parameter to `json_each`, so that a page of thousands of
- * rows crosses the native bridge once.
- */
+/** A row as SQLite returns it: `BooleanField`s are 0 or 1, and `JsonField`s are JSON text. */
 export type StoredRow<
   Row,
   BooleanField extends keyof Row,

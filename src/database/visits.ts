@@ -1,5 +1,6 @@
 import type { Visit } from '@jurat/domain/model/fieldRecords';
 import type { SqlExecutor } from '../platform/sqlite';
+import { insertRows } from './insertRows';
 import type { StoredRow } from './rowFormat';
 
 type StoredVisit = StoredRow<
@@ -31,18 +32,28 @@ export async function listVisits(database: SqlExecutor, caseIds: string[]): Prom
 }
 
 export async function upsertVisits(database: SqlExecutor, visits: Visit[]): Promise<void> {
-  await database.execute(
+  await insertRows(
+    database,
     `INSERT OR REPLACE INTO visits (
        id, case_id, arrived_at, arrival_coordinates, left_at, departure_coordinates,
        present_party_ids, entered_afterwards, outcome, recipient_party_id, recipient_capacity,
        author_id, created_at, retracted_at
-     )
-     SELECT value ->> 'id', value ->> 'caseId', value ->> 'arrivedAt',
-            value -> 'arrivalCoordinates', value ->> 'leftAt', value -> 'departureCoordinates',
-            value -> 'presentPartyIds', value ->> 'enteredAfterwards', value ->> 'outcome',
-            value ->> 'recipientPartyId', value ->> 'recipientCapacity', value ->> 'authorId',
-            value ->> 'createdAt', value ->> 'retractedAt'
-     FROM json_each(?)`,
-    [JSON.stringify(visits)],
+     )`,
+    visits.map(row => [
+      row.id,
+      row.caseId,
+      row.arrivedAt,
+      JSON.stringify(row.arrivalCoordinates),
+      row.leftAt,
+      JSON.stringify(row.departureCoordinates),
+      JSON.stringify(row.presentPartyIds),
+      Number(row.enteredAfterwards),
+      row.outcome,
+      row.recipientPartyId,
+      row.recipientCapacity,
+      row.authorId,
+      row.createdAt,
+      row.retractedAt,
+    ]),
   );
 }
