@@ -3,7 +3,6 @@ import {
   buildDocument,
   buildFirm,
   buildInventoryItem,
-  buildMember,
   buildNote,
   buildParty,
   buildPhoto,
@@ -18,14 +17,11 @@ import { findUnresolvedPlaceholders, parseReportBody } from './reportBody';
 import { listReportSections } from './reportSections';
 import { buildReportTemplate } from './reportTemplate';
 
-const COLLEAGUE = buildMember({ id: 'colleague', displayName: 'Tom Finch' });
-
 function writeTemplate({ type = 'finding', language = 'en', caseFields = {}, ...rows }) {
   return buildReportTemplate({
     caseRow: buildCase({ type, ...caseFields }),
     rows: buildRowSet(rows),
     firm: buildFirm({ language, timeZone: 'Europe/Paris' }),
-    members: [buildMember(), COLLEAGUE],
     officerId: MEMBER_ID,
   }).replace(/[\u00A0\u202F]/g, ' ');
 }
@@ -110,7 +106,7 @@ describe('a report of findings', () => {
   it.each([
     [{ leftAt: '2026-03-10T23:15:00.000Z' }, 'I left on 11 March 2026 at 00:15.'],
     [{ enteredAfterwards: true }, 'The times of this visit were entered afterwards.'],
-    [{ authorId: COLLEAGUE.id }, 'Recorded by Tom Finch.'],
+    [{ authorId: 'colleague' }, 'Recorded by another member of the firm.'],
   ])('qualifies a visit that has %j', (visitFields, expected) => {
     expect(writeTemplate({ visits: [buildVisit(visitFields)] })).toContain(expected);
   });

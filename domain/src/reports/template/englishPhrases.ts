@@ -34,7 +34,6 @@ export const englishPhrases = {
     value: '[estimated value]',
     outcome: '[outcome of the enforcement]',
   },
-  formerMember: 'a former member',
   imported: 'imported from the gallery',
 
   instructedBy: (client: string) => `I am instructed by ${client}`,
@@ -53,7 +52,7 @@ export const englishPhrases = {
   departure: (time: string) => `I left at ${time}`,
   laterDayDeparture: (date: string, time: string) => `I left on ${date} at ${time}`,
   enteredAfterwards: 'The times of this visit were entered afterwards',
-  recordedBy: (name: string) => `Recorded by ${name}`,
+  recordedByColleague: 'Recorded by another member of the firm',
 
   attempt: (attemptNumber: number) => `Attempt ${attemptNumber}`,
   outcomes: {

@@ -41,7 +41,6 @@ export const frenchPhrases: TemplatePhrases = {
     value: '[valeur estimée]',
     outcome: '[issue des opérations]',
   },
-  formerMember: 'un ancien membre',
   imported: 'import depuis la galerie',
 
   instructedBy: client => `J’agis à la requête ${prefixWithDe(client)}`,
@@ -59,7 +58,7 @@ export const frenchPhrases: TemplatePhrases = {
   departure: time => `Je quitte les lieux à ${time}`,
   laterDayDeparture: (date, time) => `Je quitte les lieux le ${date} à ${time}`,
   enteredAfterwards: 'Les horaires de ce passage ont été saisis a posteriori',
-  recordedBy: name => `Consigné par ${name}`,
+  recordedByColleague: 'Consigné par un autre membre de l’étude',
 
   attempt: attemptNumber => `Passage n°\u00A0${attemptNumber}`,
   outcomes: {

@@ -1,6 +1,6 @@
 import type { Case } from '../../model/case';
-import type { Language, Letterhead, Member } from '../../model/firm';
-import { findById, type RowSet } from '../../model/rowSet';
+import type { Language, Letterhead } from '../../model/firm';
+import type { RowSet } from '../../model/rowSet';
 import { selectReportableRows, type ReportableRows } from '../reportableRows';
 import { englishPhrases, type TemplatePhrases } from './englishPhrases';
 import { frenchPhrases } from './frenchPhrases';
@@ -11,7 +11,6 @@ export interface ReportTemplateInput {
   caseRow: Case;
   rows: RowSet;
   firm: Pick<Letterhead, 'language' | 'timeZone' | 'currency'>;
-  members: Member[];
   /** The member in whose first person the report is written. */
   officerId: string;
 }
@@ -32,11 +31,13 @@ export function createTemplateContext(input: ReportTemplateInput): TemplateConte
   };
 }
 
-/** Names the author of a visit or note, unless it is the officer, for whom it returns ''. */
-export function describeOtherAuthor(context: TemplateContext, authorId: string): string {
-  const { members, officerId, phrases } = context;
-  if (authorId === officerId) {
-    return '';
-  }
-  return phrases.recordedBy(findById(members, authorId)?.displayName || phrases.formerMember);
+/**
+ * Marks a visit or note that the officer did not record; returns '' for their own. It omits the
+ * author's name, which would stay in the body after the deletion of their account.
+ */
+export function describeOtherAuthor(
+  { officerId, phrases }: TemplateContext,
+  authorId: string,
+): string {
+  return authorId === officerId ? '' : phrases.recordedByColleague;
 }

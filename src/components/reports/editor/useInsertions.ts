@@ -9,7 +9,7 @@ import type { EditorView } from './useEditorView';
 
 /** Inserted text is in the firm's language, whatever the phone's. */
 export function useInsertions({ editor, caseRow, rows }: EditorView) {
-  const { firm, actor, members } = useFirmContext();
+  const { firm, actor } = useFirmContext();
   const { correctIfRenumbered } = useCitationCorrection(editor);
 
   return {
@@ -28,7 +28,7 @@ export function useInsertions({ editor, caseRow, rows }: EditorView) {
       const officerId = canFinaliseReports(actor.role)
         ? actor.id
         : (caseRow.assigneeId ?? actor.id);
-      const template = buildReportTemplate({ caseRow, rows, firm, members, officerId });
+      const template = buildReportTemplate({ caseRow, rows, firm, officerId });
       correctIfRenumbered();
       editor.applyEdit(text => insertParagraphs(text, template));
     },
