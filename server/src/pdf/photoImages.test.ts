@@ -11,11 +11,30 @@ async function loadImage(content, storedFile = { stream: Readable.from([content]
   return images.get(photo.id);
 }
 
+async function loadImages(contents) {
+  const photos = contents.map(content => buildPhoto({ sha256: computeSha256(content) }));
+  const streams = contents.map(content => Readable.from([content]));
+  const storage = { openFile: async () => ({ stream: streams.shift() }) };
+  const images = await loadPhotoImages(storage, FIRM_ID, photos);
+  return photos.map(photo => images.get(photo.id));
+}
+
 describe('loadPhotoImages', () => {
   it('reduces a full-size photo', async () => {
     const image = await loadImage(await createJpeg({ width: 2560, height: 1920 }));
 
     expect(await sharp(image.jpeg).metadata()).toMatchObject({ width: 1024, height: 768 });
+  });
+
+  it('lowers the quality of a detailed photo so that 150 fit in 20 MB', async () => {
+    const noise = { type: 'gaussian', mean: 128, sigma: 20 };
+    const create = { width: 1024, height: 768, channels: 3, background: 'grey', noise };
+    const detailedJpeg = await sharp({ create }).jpeg({ quality: 95 }).toBuffer();
+    const otherJpegs = Array(149).fill(await createJpeg());
+
+    const [image] = await loadImages([detailedJpeg, ...otherJpegs]);
+
+    expect(image.jpeg.length).toBeLessThan(20_000_000 / 150);
   });
 
   it('applies the EXIF orientation', async () => {

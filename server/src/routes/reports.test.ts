@@ -111,6 +111,16 @@ describe('GET /reports/:id/pdf for a final report', () => {
     expect((await admin.get(path)).status).toBe(500);
   });
 
+  it('answers 500 if the snapshot does not match its hash', async () => {
+    const path = await pushReport(buildReportFinalise);
+    await server.pool.query('UPDATE reports SET snapshot_sha256 = $1 WHERE case_id = $2', [
+      '0'.repeat(64),
+      caseId,
+    ]);
+
+    expect((await admin.get(path)).status).toBe(500);
+  });
+
   it('is audited as an export of the case', async () => {
     await admin.get(await pushReport(buildReportFinalise));
 
@@ -162,6 +172,18 @@ describe('access to GET /reports/:id/pdf', () => {
     const response = await client.get(await pushReport(buildReportFinalise));
 
     expect(response.status).toBe(expectedStatus);
+  });
+
+  it('answers 429 past the rate limit of a member', async () => {
+    const rateLimits = { reportPdfsPerMember: { maxAttemptCount: 1, windowSeconds: 900 } };
+    const limitedServer = await startTestServer({ pool: server.pool, rateLimits });
+    const member = await createFirmWithAdmin(limitedServer.url);
+    const path = `/reports/${randomUUID()}/pdf`;
+    await member.get(path);
+
+    const response = await member.get(path).finally(() => limitedServer.close());
+
+    expect(response.status).toBe(429);
   });
 
   it('answers 404 for an unknown report', async () => {

@@ -20,12 +20,17 @@ const SERIF = openFontFile('source-serif-4/400Regular/SourceSerif4_400Regular.tt
 const SERIF_BOLD = openFontFile('source-serif-4/600SemiBold/SourceSerif4_600SemiBold.ttf');
 const SANS = openFontFile('inter/400Regular/Inter_400Regular.ttf');
 const SANS_BOLD = openFontFile('inter/600SemiBold/Inter_600SemiBold.ttf');
+const OTHER_SCRIPTS = [
+  'noto-naskh-arabic/400Regular/NotoNaskhArabic_400Regular.ttf',
+  'noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf',
+  'noto-emoji/400Regular/NotoEmoji_400Regular.ttf',
+].map(openFontFile);
 
 const FONT_STACKS = {
-  serif: { primary: SERIF, fallback: SANS },
-  serifBold: { primary: SERIF_BOLD, fallback: SANS_BOLD },
-  sans: { primary: SANS, fallback: SERIF },
-  sansBold: { primary: SANS_BOLD, fallback: SERIF_BOLD },
+  serif: [SERIF, SANS, ...OTHER_SCRIPTS],
+  serifBold: [SERIF_BOLD, SANS_BOLD, ...OTHER_SCRIPTS],
+  sans: [SANS, SERIF, ...OTHER_SCRIPTS],
+  sansBold: [SANS_BOLD, SERIF_BOLD, ...OTHER_SCRIPTS],
 };
 
 export type FontName = keyof typeof FONT_STACKS;
@@ -40,7 +45,7 @@ function hasGlyph({ font }: FontFile, character: string): boolean {
 }
 
 function isPrintable(character: string): boolean {
-  return hasGlyph(SERIF, character) || hasGlyph(SANS, character);
+  return FONT_STACKS.serif.some(fontFile => hasGlyph(fontFile, character));
 }
 
 function formatCodePoint(character: string): string {
@@ -67,12 +72,12 @@ export function toPrintableText(text: string): string {
   );
 }
 
-/** Splits printable `text` wherever it needs the other font of the stack. */
+/** Splits printable `text` wherever it needs another font of the stack. */
 export function splitFontRuns(text: string, fontName: FontName): FontRun[] {
-  const { primary, fallback } = FONT_STACKS[fontName];
   const runs: FontRun[] = [];
   for (const character of text) {
-    const fontPath = hasGlyph(primary, character) ? primary.path : fallback.path;
+    const { path: fontPath } =
+      FONT_STACKS[fontName].find(fontFile => hasGlyph(fontFile, character)) ?? SERIF;
     const lastRun = runs.at(-1);
     if (lastRun?.fontPath === fontPath) {
       lastRun.text += character;

@@ -1,12 +1,14 @@
 import { LineBreaker } from 'linebreak';
-import { splitFontRuns, toPrintableText } from './fonts';
+import { splitFontRuns, toPrintableText, type FontRun } from './fonts';
 import type { TextStyle } from './styles';
+import { toVisualOrder } from './visualOrder';
 
 // Lines are wrapped here because pdfkit's own wrapping has no font fallback or widow control.
 
 export type PdfDocument = PDFKit.PDFDocument;
 
 export interface TextLine {
+  /** In visual order, from left to right. */
   text: string;
   style: TextStyle;
 }
@@ -22,11 +24,21 @@ const ALIGNMENT_FACTORS = { left: 0, center: 0.5, right: 1 };
 /** The distance from the middle of a line down to its baseline, as a share of the font size. */
 const BASELINE_OFFSET = 0.33;
 
-function measureText(pdf: PdfDocument, text: string, style: TextStyle): number {
-  return splitFontRuns(text, style.font).reduce(
+function measureRuns(pdf: PdfDocument, runs: FontRun[], style: TextStyle): number {
+  return runs.reduce(
     (width, run) => width + pdf.font(run.fontPath, style.size).widthOfString(run.text),
     0,
   );
+}
+
+function measureText(pdf: PdfDocument, text: string, style: TextStyle): number {
+  return measureRuns(pdf, splitFontRuns(text, style.font), style);
+}
+
+/** fontkit expects Arabic in logical order: it joins the letters, then reverses them itself. */
+function restoreLogicalOrder(run: FontRun): FontRun {
+  const isArabic = /\p{Script=Arabic}/u.test(run.text);
+  return isArabic ? { ...run, text: [...run.text].reverse().join('') } : run;
 }
 
 function* wrapParagraph(pdf: PdfDocument, text: string, style: TextStyle, width: number) {
@@ -55,7 +67,7 @@ export function* wrapText(
   width: number,
 ): Generator<TextLine> {
   for (const paragraph of toPrintableText(text).split('\n').filter(Boolean)) {
-    for (const line of wrapParagraph(pdf, paragraph, style, width)) {
+    for (const line of toVisualOrder(paragraph, wrapParagraph(pdf, paragraph, style, width))) {
       yield { text: line.trimEnd(), style };
     }
   }
@@ -67,11 +79,12 @@ export function drawLine(
   column: Column,
   middle: number,
 ) {
-  const unusedWidth = column.width - measureText(pdf, text, style);
+  const runs = splitFontRuns(text, style.font).map(restoreLogicalOrder);
+  const unusedWidth = column.width - measureRuns(pdf, runs, style);
   const baseline = middle + style.size * BASELINE_OFFSET;
   let left = column.left + unusedWidth * ALIGNMENT_FACTORS[column.align ?? 'left'];
   pdf.fillColor(style.color);
-  for (const run of splitFontRuns(text, style.font)) {
+  for (const run of runs) {
     pdf.font(run.fontPath, style.size);
     pdf.text(run.text, left, baseline, { lineBreak: false, baseline: 'alphabetic' });
     left += pdf.widthOfString(run.text);
