@@ -42,7 +42,7 @@ test('departures', async ({ firmAdmin, openMemberDevice, t }) => {
   await device.getByRole('button', { name: t('team:deactivation.action') }).click();
   await captureScreen(device, 'team-deactivate');
   await device.getByRole('button', { name: t('team:deactivation.confirm'), exact: true }).click();
-  await device.getByText(t('team:reassignment.hint')).waitFor();
+  await device.getByText(t('team:reassignment.title', { count: 1 })).waitFor();
   await captureScreen(device, 'team-reassign');
   await device.getByRole('radio', { name: firmAdmin.member.displayName }).click();
   await captureScreen(device, 'team-sections');

@@ -2,13 +2,10 @@ import type { MemberStatus } from '@jurat/domain/api/account';
 import type { Member } from '@jurat/domain/model/firm';
 import { findById } from '@jurat/domain/model/rowSet';
 import { useFirmContext } from '../context/SessionContext';
-import { listWorkloads, type Workload } from '../database/workloads';
-import { useLocalQuery } from './useLocalQuery';
+import type { Workload } from '../database/workloads';
 import { useMemberName } from './useMemberName';
 import { useMemberStatuses } from './useMemberStatuses';
-import { useToday } from './useToday';
-
-const EMPTY_WORKLOAD: Workload = { openCount: 0, overdueCount: 0 };
+import { useWorkloads } from './useWorkloads';
 
 export interface TeamMember extends Member {
   /** The display name, or "Former member". */
@@ -23,16 +20,15 @@ export function useTeamMembers(): TeamMember[] | undefined {
   const { actor, members } = useFirmContext();
   const getMemberName = useMemberName();
   const { statuses } = useMemberStatuses();
-  const today = useToday();
-  const workloads = useLocalQuery(['workloads', today], database => listWorkloads(database, today));
-  if (!workloads) {
+  const getWorkload = useWorkloads();
+  if (!getWorkload) {
     return undefined;
   }
   const colleagues = members.filter(member => member.id !== actor.id);
   return [actor, ...colleagues].map(member => ({
     ...member,
     name: getMemberName(member.id),
-    workload: workloads.find(({ memberId }) => memberId === member.id) ?? EMPTY_WORKLOAD,
+    workload: getWorkload(member.id),
     status: findById(statuses, member.id),
   }));
 }

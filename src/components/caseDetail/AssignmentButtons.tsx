@@ -23,12 +23,13 @@ export function AssignmentButtons({ caseId }: { caseId: string }) {
           <Button variant="tonal" label={t('assign')} onPress={() => setIsSheetVisible(true)} />
         )}
       </ButtonRow>
-      <AssigneeSheet
-        visible={isSheetVisible}
-        allowUnassigned={false}
-        onSelect={assignCase}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      {isSheetVisible && (
+        <AssigneeSheet
+          allowUnassigned={false}
+          onSelect={assignCase}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
     </>
   );
 }

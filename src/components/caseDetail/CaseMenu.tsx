@@ -76,12 +76,9 @@ export function CaseMenu({ caseRow }: { caseRow: Case }) {
         actions={actions.filter(action => action.isAvailable)}
         onClose={closeOverlay}
       />
-      <AssigneeSheet
-        visible={overlay === 'assignee'}
-        value={assigneeId}
-        onSelect={assignCase}
-        onClose={closeOverlay}
-      />
+      {overlay === 'assignee' && (
+        <AssigneeSheet value={assigneeId} onSelect={assignCase} onClose={closeOverlay} />
+      )}
       {overlay === 'withdraw' && (
         <CommentSheet
           purpose="withdraw"

@@ -24,13 +24,14 @@ export function AssigneeField({ control, allowUnassigned }: AssigneeFieldProps) 
         placeholder={t('common:unassigned')}
         onPress={() => setIsSheetVisible(true)}
       />
-      <AssigneeSheet
-        visible={isSheetVisible}
-        value={field.value}
-        allowUnassigned={allowUnassigned}
-        onSelect={field.onChange}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      {isSheetVisible && (
+        <AssigneeSheet
+          value={field.value}
+          allowUnassigned={allowUnassigned}
+          onSelect={field.onChange}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
     </>
   );
 }

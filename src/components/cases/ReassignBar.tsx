@@ -19,12 +19,13 @@ export function ReassignBar({ selection }: { selection: CaseSelection }) {
         loading={reassignCases.isPending}
         onPress={() => setIsSheetVisible(true)}
       />
-      <AssigneeSheet
-        visible={isSheetVisible}
-        title={t('selection.sheetTitle', { count: caseIds.length })}
-        onSelect={assigneeId => reassignCases.mutate({ caseIds, assigneeId })}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      {isSheetVisible && (
+        <AssigneeSheet
+          title={t('selection.sheetTitle', { count: caseIds.length })}
+          onSelect={assigneeId => reassignCases.mutate({ caseIds, assigneeId })}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
     </BottomBar>
   );
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { completeDeletion } from '../../api/membersApi';
 import { useSession } from '../../context/SessionContext';
-import { showToast } from '../../context/toast';
 import { useAction } from '../../hooks/useAction';
 import { useMemberStatuses } from '../../hooks/useMemberStatuses';
 import type { TeamMember } from '../../hooks/useTeamMembers';
@@ -25,7 +24,6 @@ export function CompleteDeletionDialog({
     onSuccess() {
       syncScheduler.requestSync();
       void refetch();
-      showToast({ type: 'success', message: t('deletion.done') });
       onDeleted();
     },
   });

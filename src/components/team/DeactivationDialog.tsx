@@ -1,7 +1,6 @@
 import { findById } from '@jurat/domain/model/rowSet';
 import { useTranslation } from 'react-i18next';
 import { updateMember } from '../../api/membersApi';
-import { showToast } from '../../context/toast';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMembershipAction } from '../../hooks/useMembershipAction';
 import { useMemberStatuses } from '../../hooks/useMemberStatuses';
@@ -34,10 +33,7 @@ export function DeactivationDialog({ member, onDeactivated, onClose }: Deactivat
   const { name, workload } = member;
   const lastSyncText = useLastSyncText(member.id);
   const deactivate = useMembershipAction(api => updateMember(api, member.id, { active: false }), {
-    onSuccess() {
-      showToast({ type: 'success', message: t('deactivation.done', { name }) });
-      onDeactivated();
-    },
+    onSuccess: onDeactivated,
   });
 
   return (

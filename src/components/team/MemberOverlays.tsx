@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../context/toast';
 import type { TeamMember } from '../../hooks/useTeamMembers';
 import { CompleteDeletionDialog } from './CompleteDeletionDialog';
 import { DeactivationDialog } from './DeactivationDialog';
@@ -14,8 +16,18 @@ interface MemberOverlaysProps {
 
 /** Shows the member's sheet, or the overlay of the task that was started from it. */
 export function MemberOverlays({ member, onOpenCases, onClose }: MemberOverlaysProps) {
+  const { t } = useTranslation('team');
   const [task, setTask] = useState<MemberTask | null>(null);
-  const offerReassignment = member.workload.openCount > 0 ? () => setTask('reassign') : onClose;
+
+  function finishDeparture(message: string) {
+    if (member.workload.openCount > 0) {
+      // A toast would cover the title of the sheet, which confirms the departure itself.
+      setTask('reassign');
+    } else {
+      showToast({ type: 'success', message });
+      onClose();
+    }
+  }
 
   switch (task) {
     case null:
@@ -29,11 +41,19 @@ export function MemberOverlays({ member, onOpenCases, onClose }: MemberOverlaysP
       );
     case 'deactivate':
       return (
-        <DeactivationDialog member={member} onDeactivated={offerReassignment} onClose={onClose} />
+        <DeactivationDialog
+          member={member}
+          onDeactivated={() => finishDeparture(t('deactivation.done', { name: member.name }))}
+          onClose={onClose}
+        />
       );
     case 'completeDeletion':
       return (
-        <CompleteDeletionDialog member={member} onDeleted={offerReassignment} onClose={onClose} />
+        <CompleteDeletionDialog
+          member={member}
+          onDeleted={() => finishDeparture(t('deletion.done'))}
+          onClose={onClose}
+        />
       );
     case 'reassign':
       return <ReassignmentSheet member={member} onClose={onClose} />;

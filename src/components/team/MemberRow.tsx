@@ -10,14 +10,14 @@ export function MemberRow({ member, onPress }: { member: TeamMember; onPress: ()
   const { t } = useTranslation(['team', 'common']);
   const { formatFullDate } = useFormatters();
   const { actor } = useFirmContext();
-  const workloadText = useWorkloadText(member.workload);
+  const formatWorkload = useWorkloadText();
   const { name, role, active, status } = member;
 
   return (
     <ListRow
       leading={<Avatar name={member.displayName || null} />}
       title={member.id === actor.id ? t('self', { name }) : name}
-      subtitle={workloadText}
+      subtitle={formatWorkload(member.workload)}
       trailing={
         <Chip
           label={t(`common:role.${role}`)}

@@ -26,7 +26,8 @@ export function MemberSheet({ member, onStartTask, onOpenCases, onClose }: Membe
   const isOnline = useIsOnline();
   const { name, active, status, workload } = member;
   const isActiveColleague = useFirmContext().actor.id !== member.id && active;
-  const workloadText = useWorkloadText(workload);
+  const isDeactivated = !active && !member.deletedAt;
+  const formatWorkload = useWorkloadText();
   const reactivate = useMembershipAction(api => updateMember(api, member.id, { active: true }), {
     onSuccess() {
       showToast({ type: 'success', message: t('reactivation.done', { name }) });
@@ -59,7 +60,7 @@ export function MemberSheet({ member, onStartTask, onOpenCases, onClose }: Membe
         <ListRow
           icon="briefcase-outline"
           title={t('workload.viewCases')}
-          subtitle={workloadText}
+          subtitle={formatWorkload(workload)}
           onPress={onOpenCases}
         />
         {!active && workload.openCount > 0 && (
@@ -89,12 +90,20 @@ export function MemberSheet({ member, onStartTask, onOpenCases, onClose }: Membe
           onPress={() => onStartTask('deactivate')}
         />
       )}
-      {!active && !member.deletedAt && (
+      {isDeactivated && (
         <Button
           label={t('reactivation.action')}
           disabled={!isOnline}
           loading={reactivate.isPending}
           onPress={() => reactivate.mutate()}
+        />
+      )}
+      {isDeactivated && !status?.deletionDeadlineAt && (
+        <Button
+          variant="dangerText"
+          label={t('deletion.actionWithoutRequest')}
+          disabled={!isOnline}
+          onPress={() => onStartTask('completeDeletion')}
         />
       )}
     </Sheet>

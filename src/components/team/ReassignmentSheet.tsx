@@ -26,9 +26,8 @@ export function ReassignmentSheet({
 
   return (
     <AssigneeSheet
-      visible
       title={t('title', { count: openCount })}
-      subtitle={t('hint')}
+      subtitle={t('hint', { name: member.name })}
       excludedMemberId={member.id}
       onSelect={reassignOpenCases.mutate}
       onClose={onClose}

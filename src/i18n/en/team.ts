@@ -31,7 +31,7 @@ export const team = {
     description: {
       officer: 'Own cases; signs off reports',
       clerk: 'All cases; assigns and closes',
-      admin: 'Everything, and the team',
+      admin: 'All cases; manages the team',
     },
     changed: {
       officer: '{{name}} is now an officer',
@@ -61,7 +61,7 @@ export const team = {
   reassignment: {
     title_one: 'Reassign {{count, number}} open case',
     title_other: 'Reassign {{count, number}} open cases',
-    hint: 'Choose who takes over, or close this and decide later.',
+    hint: '{{name}} no longer has access. Choose who takes over, now or later.',
   },
   resetCode: {
     action: 'Reset password',
@@ -85,6 +85,7 @@ export const team = {
     notice:
       '{{name}} has asked for their account to be deleted. This happens automatically by {{date}}.',
     action: 'Complete deletion now',
+    actionWithoutRequest: 'Delete account',
     title: 'Delete the account of {{name}}?',
     message:
       'Their name, e-mail address and password are erased for good, and work they have not sent can no longer arrive. Their records stay with the firm, under “Former member”.',

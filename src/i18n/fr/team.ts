@@ -11,7 +11,7 @@ export const team: Translation<typeof en.team> = {
   },
   invite: {
     title: 'Code d’invitation',
-    hint: 'Ceux qui l’utilisent arrivent comme commissaires.',
+    hint: 'Il donne le rôle de commissaire.',
     renew: 'Nouveau code',
     renewTitle: 'Remplacer le code d’invitation\u00A0?',
     renewMessage:
@@ -35,7 +35,7 @@ export const team: Translation<typeof en.team> = {
     description: {
       officer: 'Ses dossiers\u00A0; finalise les rapports',
       clerk: 'Tous les dossiers\u00A0; attribue et clôture',
-      admin: 'Tout, y compris l’équipe',
+      admin: 'Tous les dossiers\u00A0; gère l’équipe',
     },
     changed: {
       officer: '{{name}} est désormais commissaire',
@@ -66,7 +66,7 @@ export const team: Translation<typeof en.team> = {
   reassignment: {
     title_one: 'Réattribuer {{count, number}} dossier en cours',
     title_other: 'Réattribuer {{count, number}} dossiers en cours',
-    hint: 'Choisissez qui prend le relais, ou fermez pour décider plus tard.',
+    hint: '{{name}} n’a plus accès à l’étude. Choisissez qui prend le relais, maintenant ou plus tard.',
   },
   resetCode: {
     action: 'Réinitialiser le mot de passe',
@@ -90,6 +90,7 @@ export const team: Translation<typeof en.team> = {
     notice:
       '{{name}} a demandé la suppression de son compte. Elle aura lieu automatiquement d’ici le {{date}}.',
     action: 'Supprimer maintenant',
+    actionWithoutRequest: 'Supprimer le compte',
     title: 'Supprimer le compte de {{name}}\u00A0?',
     message:
       'Son nom, son adresse e-mail et son mot de passe sont effacés définitivement, et son travail non envoyé ne pourra plus arriver. Ses contributions restent à l’étude, sous «\u00A0Ancien membre\u00A0».',
