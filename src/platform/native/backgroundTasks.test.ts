@@ -1,4 +1,6 @@
+import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
+import { createTestLifecycle } from '../../../test/platform/testLifecycle';
 import { createBackgroundTasks } from './backgroundTasks';
 
 jest.mock('react-native-background-fetch', () => ({
@@ -10,7 +12,7 @@ jest.mock('react-native-background-fetch', () => ({
 const crashReporter = { recordError: jest.fn() };
 
 function registerTask(task) {
-  createBackgroundTasks(crashReporter).registerTask(task);
+  createBackgroundTasks(crashReporter, createTestLifecycle()).registerTask(task);
   const [config, emitFetch, emitTimeout] = BackgroundFetch.configure.mock.lastCall;
   const [emitHeadlessEvent] = BackgroundFetch.registerHeadlessTask.mock.lastCall;
   return { config, emitFetch, emitTimeout, emitHeadlessEvent };
@@ -22,6 +24,30 @@ it('asks to run after termination and after a reboot', () => {
   const { config } = registerTask(async () => {});
 
   expect(config).toMatchObject({ enableHeadless: true, stopOnTerminate: false, startOnBoot: true });
+});
+
+describe('after a launch in the background', () => {
+  let lifecycle;
+
+  beforeEach(() => {
+    lifecycle = createTestLifecycle();
+    lifecycle.setState('background');
+    createBackgroundTasks(crashReporter, lifecycle).registerTask(async () => {});
+  });
+
+  it('configures the library only on iOS', () => {
+    expect(BackgroundFetch.configure).toHaveBeenCalledTimes(
+      Platform.select({ ios: 1, android: 0 }),
+    );
+  });
+
+  it('has configured the library once after two returns to the foreground', () => {
+    lifecycle.setState('active');
+    lifecycle.setState('background');
+    lifecycle.setState('active');
+
+    expect(BackgroundFetch.configure).toHaveBeenCalledTimes(1);
+  });
 });
 
 it('does not finish an event while the task is running', async () => {

@@ -1,5 +1,6 @@
+import { Platform } from 'react-native';
 import BackgroundFetch, { type BackgroundFetchConfig } from 'react-native-background-fetch';
-import type { BackgroundTasks, CrashReporter } from '../system';
+import type { BackgroundTasks, CrashReporter, Lifecycle } from '../system';
 
 const FETCH_CONFIG: BackgroundFetchConfig = {
   // In minutes. Neither OS allows less.
@@ -10,7 +11,23 @@ const FETCH_CONFIG: BackgroundFetchConfig = {
   stopOnTerminate: false,
 };
 
-export function createBackgroundTasks(crashReporter: CrashReporter): BackgroundTasks {
+function runWhenActive(lifecycle: Lifecycle, callback: () => void): void {
+  if (lifecycle.getState() === 'active') {
+    callback();
+    return;
+  }
+  const unsubscribe = lifecycle.subscribe(state => {
+    if (state === 'active') {
+      unsubscribe();
+      callback();
+    }
+  });
+}
+
+export function createBackgroundTasks(
+  crashReporter: CrashReporter,
+  lifecycle: Lifecycle,
+): BackgroundTasks {
   return {
     registerTask(task) {
       // The OS throttles an app that leaves a task unfinished.
@@ -19,13 +36,21 @@ export function createBackgroundTasks(crashReporter: CrashReporter): BackgroundT
         await task().catch(error => crashReporter.recordError(error));
         finishTask(taskId);
       };
+      const scheduleTask = () => {
+        BackgroundFetch.configure(FETCH_CONFIG, runTask, finishTask).catch(() => {
+          // Background App Refresh is switched off. The app still syncs in the foreground.
+        });
+      };
 
       BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
         timeout ? finishTask(taskId) : runTask(taskId),
       );
-      BackgroundFetch.configure(FETCH_CONFIG, runTask, finishTask).catch(() => {
-        // Background App Refresh is switched off. The app still syncs in the foreground.
-      });
+      if (Platform.OS === 'android') {
+        // `configure` cancels a running job, so a headless launch must not call it.
+        runWhenActive(lifecycle, scheduleTask);
+      } else {
+        scheduleTask();
+      }
     },
   };
 }

@@ -26,7 +26,7 @@ import { zipArchiver } from './zipArchiver';
 export function createNativePlatform(): Platform {
   const crashReporter = createCrashReporter();
   return {
-    backgroundTasks: createBackgroundTasks(crashReporter),
+    backgroundTasks: createBackgroundTasks(crashReporter, lifecycle),
     CameraView,
     connectivity: createConnectivity(),
     crashReporter,
