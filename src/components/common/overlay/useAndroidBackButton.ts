@@ -1,16 +1,19 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** While `isEnabled`, Android's back button calls `onBack` instead of leaving the screen. */
 export function useAndroidBackButton(isEnabled: boolean, onBack: () => void): void {
+  // The newest subscription receives the press, so a render must not subscribe again.
+  const handleBack = useEffectEvent(onBack);
+
   useEffect(() => {
     if (!isEnabled || Platform.OS !== 'android') {
       return;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled, onBack]);
+  }, [isEnabled]);
 }
