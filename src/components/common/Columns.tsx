@@ -18,6 +18,7 @@ export function Columns({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  halfCell: { flexGrow: 1, flexBasis: '40%' },
+  // Not `flexBasis`, which React Native does not recompute when the window or the style changes.
+  halfCell: { flexGrow: 1, width: '40%' },
   fullCell: { width: '100%' },
 });

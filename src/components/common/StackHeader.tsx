@@ -31,7 +31,7 @@ export function StackHeader({
 
   return (
     <View style={styles.header}>
-      <View style={[styles.left, { flexBasis: rightWidth }]}>
+      <View style={[styles.left, { width: rightWidth }]}>
         <IconButton
           icon={backVariant === 'back' ? 'arrow-left' : 'close'}
           label={t(`actions.${backVariant}`)}
