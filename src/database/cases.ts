@@ -23,6 +23,22 @@ export async function listCases(database: SqlExecutor, caseIds: string[]): Promi
   return rows.map(row => ({ ...row, hasConflict: row.hasConflict === 1 }));
 }
 
+/** Returns up to `limit` distinct client names, starting with that of the newest case. */
+export async function listRecentClientNames(
+  database: SqlExecutor,
+  limit: number,
+): Promise<string[]> {
+  const rows = await database.execute<{ clientName: string }>(
+    `SELECT client_name AS clientName
+     FROM cases
+     GROUP BY client_name
+     ORDER BY max(created_at) DESC
+     LIMIT ?`,
+    [limit],
+  );
+  return rows.map(row => row.clientName);
+}
+
 export async function upsertCases(database: SqlExecutor, cases: Case[]): Promise<void> {
   await insertRows(
     database,

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { pushAcceptedMutations } from '../../test/helpers/apiClient';
+import { joinAsMember, pushAcceptedMutations, pushCase } from '../../test/helpers/apiClient';
 import { buildMutation } from '../../test/helpers/mutationBuilders';
+import { pushCaseInStatus } from '../../test/helpers/pushCaseInStatus';
 import { renderApp } from '../../test/helpers/renderApp';
 import { setUpFakeServer } from '../../test/helpers/setUpFakeServer';
 import { addSyncedCase, readCaseRows, syncDevice } from '../../test/helpers/testDevice';
@@ -48,6 +49,48 @@ it('keeps a field that a colleague changed while the edit form was open', async 
 
   const { cases } = await readCaseRows(device, caseId);
   expect(cases).toMatchObject([{ title: 'Garden wall', clientName: 'Elm Court' }]);
+});
+
+it('completes a client name from an earlier case, ignoring accents', async () => {
+  const device = await firm.createMemberDevice('clerk');
+  await addSyncedCase(device, { clientName: 'Société Martin' });
+  await renderApp(device);
+  await pressButton('New case');
+  fireEvent.changeText(await screen.findByLabelText('Client name'), 'societe');
+
+  await pressButton('Société Martin');
+
+  expect(screen.getByLabelText('Client name')).toHaveDisplayValue('Société Martin');
+});
+
+it('marks an open case whose assignee was deactivated', async () => {
+  const { member } = await joinAsMember(firm.admin);
+  await pushCase(firm.admin, { assigneeId: member.id });
+  await firm.admin.patch(`/members/${member.id}`, { active: false });
+
+  await renderApp(await firm.createMemberDevice('clerk'));
+
+  expect(await screen.findByText('To reassign')).toBeOnTheScreen();
+});
+
+it('shows each member’s workload in the assignee sheet', async () => {
+  const { member } = await joinAsMember(firm.admin);
+  await pushCase(firm.admin, { assigneeId: member.id });
+  await renderApp(await firm.createMemberDevice('clerk'));
+  await pressButton('New case');
+
+  await pressButton(/^Assignee/);
+
+  expect(await screen.findByText('Officer · 1 open case')).toBeOnTheScreen();
+});
+
+it('opens a case in review on its reports', async () => {
+  await pushCaseInStatus(firm.admin, 'review', { title: 'Party wall' });
+  await renderApp(await firm.createMemberDevice('clerk'));
+
+  await pressButton(/Party wall/);
+
+  expect(await screen.findByRole('tab', { name: 'Reports' })).toBeSelected();
 });
 
 it('selects every listed case', async () => {

@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CASE_TYPE_APPEARANCE } from '../../constants/appearance';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
-import { Assignee } from '../cases/CaseCardFooter';
+import { CaseAssignee } from '../cases/CaseAssignee';
 import { StatusChip } from '../cases/StatusChip';
+import { useOpenCase } from '../cases/useOpenCase';
 import { AppText, CARD_PADDING, Divider, IconTile, RowText, Touchable } from '../common';
 import type { EntryItem } from './agendaItems';
 import { EntryDetails } from './EntryDetails';
@@ -13,7 +13,7 @@ import { EntryDetails } from './EntryDetails';
 /** Draws its own part of the day's card, so that a day of any length stays virtualised. */
 export function AgendaRow({ entry, isFirst, isLast, today }: EntryItem & { today: string }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openCase = useOpenCase();
   const { colors, variants } = useTheme();
   const { summary } = entry;
   const { icon, colorVariant } = CASE_TYPE_APPEARANCE[summary.type];
@@ -26,10 +26,7 @@ export function AgendaRow({ entry, isFirst, isLast, today }: EntryItem & { today
   return (
     <View style={[styles.frame, frameColors, isFirst && styles.first, isLast && styles.last]}>
       {!isFirst && <Divider inset={CARD_PADDING} />}
-      <Touchable
-        onPress={() => navigation.navigate('CaseDetail', { caseId: summary.id })}
-        style={styles.row}
-      >
+      <Touchable onPress={() => openCase(summary)} style={styles.row}>
         <IconTile icon={icon} colorVariant={isOverdue ? 'red' : colorVariant} />
         <RowText title={summary.title}>
           <EntryDetails entry={entry} isOverdue={isOverdue} />
@@ -39,7 +36,7 @@ export function AgendaRow({ entry, isFirst, isLast, today }: EntryItem & { today
               {summary.reference ?? t('pendingReference')}
             </AppText>
             <View style={styles.assignee}>
-              <Assignee assigneeId={summary.assigneeId} />
+              <CaseAssignee summary={summary} />
             </View>
           </View>
         </RowText>

@@ -2,12 +2,14 @@ import { canAssignTo } from '@jurat/domain/cases/permissions';
 import { CASE_TYPES, type Case } from '@jurat/domain/model/case';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CASE_TYPE_APPEARANCE } from '../../constants/appearance';
 import { useFirmContext } from '../../context/SessionContext';
 import { useToday } from '../../hooks/useToday';
 import { ChoiceGrid, Columns, FormTextField } from '../common';
 import { AssigneeField } from './AssigneeField';
 import type { CaseFormValues } from './caseFormValues';
+import { ClientSuggestions } from './ClientSuggestions';
 import { DueDateField } from './DueDateField';
 
 interface CaseFormFieldsProps {
@@ -16,7 +18,8 @@ interface CaseFormFieldsProps {
   caseRow?: Case;
 }
 
-export function CaseFormFields({ form: { control, setFocus }, caseRow }: CaseFormFieldsProps) {
+export function CaseFormFields({ form, caseRow }: CaseFormFieldsProps) {
+  const { control, setFocus } = form;
   const { t } = useTranslation(['cases', 'common']);
   const { actor } = useFirmContext();
   const today = useToday();
@@ -43,17 +46,20 @@ export function CaseFormFields({ form: { control, setFocus }, caseRow }: CaseFor
         value={typeField.value}
         onChange={typeField.onChange}
       />
-      <FormTextField
-        control={control}
-        name="clientName"
-        label={t('form.clientName')}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('address')}
-      />
+      <View>
+        <FormTextField
+          control={control}
+          name="clientName"
+          label={t('form.clientName')}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('address')}
+        />
+        <ClientSuggestions form={form} />
+      </View>
       <FormTextField
         control={control}
         name="address"

@@ -1,4 +1,4 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +9,7 @@ import { FAB_CLEARANCE } from '../common';
 import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
 import { CaseCard } from './CaseCard';
 import { SearchMatchRow } from './SearchMatchRow';
+import { useOpenCase } from './useOpenCase';
 
 interface CaseListProps {
   page: CaseListPage;
@@ -19,7 +20,7 @@ interface CaseListProps {
 }
 
 export function CaseList({ page, selection, header, emptyState, onEndReached }: CaseListProps) {
-  const navigation = useNavigation();
+  const openCase = useOpenCase();
   const refreshControl = useSyncRefreshControl();
   const listRef = useRef<FlashListRef<CaseListItem>>(null);
   useScrollToTop(listRef);
@@ -31,13 +32,12 @@ export function CaseList({ page, selection, header, emptyState, onEndReached }: 
 
   function renderItem({ item: { summary, searchMatch } }: { item: CaseListItem }) {
     const toggleCase = () => selection.toggleCase(summary);
-    const openCase = () => navigation.navigate('CaseDetail', { caseId: summary.id });
     return (
       <View style={styles.item}>
         <CaseCard
           summary={summary}
           selected={selection.isActive ? selection.caseIds.includes(summary.id) : undefined}
-          onPress={selection.isActive ? toggleCase : openCase}
+          onPress={selection.isActive ? toggleCase : () => openCase(summary)}
           onLongPress={selection.isAllowed ? toggleCase : undefined}
         >
           {searchMatch && (

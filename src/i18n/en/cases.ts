@@ -4,6 +4,7 @@ export const cases = {
   card: {
     newlyAssigned: 'Newly assigned to you',
     withdrawn: 'Withdrawn',
+    toReassign: 'To reassign',
     conflict: 'Conflict',
     local: 'Local, not synced yet',
     pending_one: '{{count, number}} change waiting to sync',

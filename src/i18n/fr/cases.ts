@@ -7,6 +7,7 @@ export const cases: Translation<typeof en.cases> = {
   card: {
     newlyAssigned: 'Vient de vous être attribué',
     withdrawn: 'Retiré',
+    toReassign: 'À réattribuer',
     conflict: 'Conflit',
     local: 'Local, pas encore synchronisé',
     pending_one: '{{count, number}} modification à synchroniser',
