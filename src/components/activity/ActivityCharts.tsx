@@ -4,7 +4,7 @@ import { useAssigneeName } from '../../hooks/useAssigneeName';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ActivitySummary } from '../../services/activity/activitySummary';
 import type { ActivityScope, Measure } from '../../types/activity';
-import { AppText } from '../common';
+import { AppText, EmptyState } from '../common';
 import { BarListCard } from './BarListCard';
 import { ChartCard } from './ChartCard';
 import { MeasureButton } from './MeasureButton';
@@ -21,13 +21,27 @@ export function ActivityCharts({ summary, onMeasureChange, onSelect }: ActivityC
   const { formatDayRange } = useFormatters();
   const getAssigneeName = useAssigneeName();
   const measureButton = <MeasureButton value={summary.measure} onChange={onMeasureChange} />;
+  const emptyMessage = t(`emptyPeriod.${summary.measure}`);
+
+  if (
+    [...summary.totals, ...summary.trend, ...summary.statuses].every(({ count }) => count === 0)
+  ) {
+    return (
+      <EmptyState
+        compact
+        icon="chart-box-outline"
+        title={t('empty.title')}
+        message={t('empty.message')}
+      />
+    );
+  }
 
   return (
     <>
       <BarListCard
         title={t('byWeek')}
         headerRight={measureButton}
-        emptyMessage={t('emptyMonth')}
+        emptyMessage={emptyMessage}
         counts={summary.weeks}
         getLabel={({ period }) => formatDayRange(period.firstDate, period.lastDate)}
         onSelect={onSelect}
@@ -35,7 +49,7 @@ export function ActivityCharts({ summary, onMeasureChange, onSelect }: ActivityC
       <BarListCard
         title={t('byAssignee')}
         headerRight={measureButton}
-        emptyMessage={t('emptyMonth')}
+        emptyMessage={emptyMessage}
         counts={summary.assignees}
         getLabel={({ assigneeId }) => getAssigneeName(assigneeId ?? null)}
         onSelect={onSelect}
@@ -43,7 +57,7 @@ export function ActivityCharts({ summary, onMeasureChange, onSelect }: ActivityC
       <ChartCard
         title={t('trend')}
         headerRight={measureButton}
-        emptyMessage={t('emptyTrend')}
+        emptyMessage={emptyMessage}
         counts={summary.trend}
       >
         <TrendChart counts={summary.trend} onSelect={onSelect} />

@@ -4,6 +4,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { ActivityRow } from '../../services/activity/activityList';
 import type { ActivityScope } from '../../types/activity';
 import { CaseCard } from '../cases/CaseCard';
+import { useOpenCase } from '../cases/useOpenCase';
 import { AppText, Card, ListRow } from '../common';
 import { PhotoThumbnail } from '../media/PhotoThumbnail';
 import { MEASURE_APPEARANCE } from './measureAppearance';
@@ -13,14 +14,12 @@ const THUMBNAIL_SIZE = 56;
 export function ActivityListRow({ row, scope }: { row: ActivityRow; scope: ActivityScope }) {
   const { t } = useTranslation(['activity', 'common']);
   const navigation = useNavigation();
+  const openCase = useOpenCase();
   const { formatDateTime } = useFormatters();
 
   if (row.kind === 'case') {
     return (
-      <CaseCard
-        summary={row.summary}
-        onPress={() => navigation.navigate('CaseDetail', { caseId: row.id })}
-      >
+      <CaseCard summary={row.summary} onPress={() => openCase(row.summary)}>
         {'measure' in scope && row.occurredAt !== undefined && (
           <AppText variant="secondary">
             {`${t(`event.${scope.measure}`)} · ${formatDateTime(row.occurredAt)}`}
@@ -31,7 +30,11 @@ export function ActivityListRow({ row, scope }: { row: ActivityRow; scope: Activ
   }
 
   const { caseId, itemNumber, occurredAt, reference, title } = row.item;
-  const subtitle = `${reference ?? t('common:pendingReference')} · ${title}`;
+  const itemName =
+    row.kind === 'report'
+      ? t('list.report', { version: itemNumber ?? '' })
+      : t('list.photo', { photoNumber: row.photo.photoNumber });
+  const subtitle = `${reference ?? t('common:pendingReference')} · ${itemName}`;
   const date = (
     <AppText variant="secondary" tone="muted">
       {formatDateTime(occurredAt)}
@@ -42,7 +45,7 @@ export function ActivityListRow({ row, scope }: { row: ActivityRow; scope: Activ
       {row.kind === 'report' ? (
         <ListRow
           {...MEASURE_APPEARANCE.reports}
-          title={t('list.report', { version: itemNumber ?? '' })}
+          title={title}
           subtitle={subtitle}
           onPress={() => navigation.navigate('ReportView', { caseId, reportId: row.id })}
         >
@@ -51,7 +54,7 @@ export function ActivityListRow({ row, scope }: { row: ActivityRow; scope: Activ
       ) : (
         <ListRow
           leading={<PhotoThumbnail photo={row.photo} size={THUMBNAIL_SIZE} />}
-          title={t('list.photo', { photoNumber: row.photo.photoNumber })}
+          title={title}
           subtitle={subtitle}
           showChevron={false}
           onPress={() => navigation.navigate('PhotoViewer', { caseId, photoId: row.id })}

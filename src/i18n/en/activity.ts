@@ -28,8 +28,16 @@ export const activity = {
   trend: 'Over twelve months',
   byStatus: 'Open cases by status',
   now: 'Now',
-  emptyMonth: 'Nothing to count in this month.',
-  emptyTrend: 'Nothing to count in these twelve months.',
+  empty: {
+    title: 'No activity to show',
+    message: 'Charts by week, assignee and status appear once cases are opened.',
+  },
+  emptyPeriod: {
+    opened: 'No case was opened in this period.',
+    closed: 'No case was closed in this period.',
+    reports: 'No report was finalised in this period.',
+    photos: 'No photo was added in this period.',
+  },
   noOpenCases: 'No case is open.',
   officerScope: 'These figures cover the cases assigned to you or created by you.',
   list: {
@@ -38,8 +46,8 @@ export const activity = {
     report: 'Report v{{version}}',
     photo: 'Photo {{photoNumber}}',
     openCases: 'Open cases',
-    emptyTitle: 'Nothing to list',
-    emptyMessage: 'Choose another month or figure in Activity.',
+    emptyTitle: 'Nothing to show',
+    emptyMessage: 'Try another month or another figure.',
     back: 'Back to Activity',
   },
   csv: {

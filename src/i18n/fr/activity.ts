@@ -2,7 +2,7 @@ import type * as en from '../en';
 import type { Translation } from '../translation';
 
 export const activity: Translation<typeof en.activity> = {
-  share: 'Partager ce mois pour un tableur',
+  share: 'Exporter ce mois vers un tableur',
   measure: {
     opened: 'Dossiers créés',
     closed: 'Dossiers clos',
@@ -23,16 +23,25 @@ export const activity: Translation<typeof en.activity> = {
   },
   chooseMeasure: 'Afficher dans les graphiques',
   currentMeasure: 'Afficher dans les graphiques\u00A0: {{measure}}',
-  increase: '+{{difference, number}} sur {{month}}',
-  decrease: '−{{difference, number}} sur {{month}}',
+  increase: '+{{difference, number}} vs {{month}}',
+  decrease: '−{{difference, number}} vs {{month}}',
   noChange: 'Comme en {{month}}',
   byWeek: 'Par semaine',
   byAssignee: 'Par responsable',
   trend: 'Sur douze mois',
   byStatus: 'En cours, par statut',
   now: 'À ce jour',
-  emptyMonth: 'Rien à compter pour ce mois.',
-  emptyTrend: 'Rien à compter sur ces douze mois.',
+  empty: {
+    title: 'Aucune activité',
+    message:
+      'Les graphiques par semaine, responsable et statut s’affichent dès le premier dossier.',
+  },
+  emptyPeriod: {
+    opened: 'Aucun dossier créé sur cette période.',
+    closed: 'Aucun dossier clos sur cette période.',
+    reports: 'Aucun rapport finalisé sur cette période.',
+    photos: 'Aucune photo ajoutée sur cette période.',
+  },
   noOpenCases: 'Aucun dossier n’est en cours.',
   officerScope:
     'Ces chiffres portent sur les dossiers qui vous sont attribués ou que vous avez créés.',
@@ -43,7 +52,7 @@ export const activity: Translation<typeof en.activity> = {
     photo: 'Photo {{photoNumber}}',
     openCases: 'Dossiers en cours',
     emptyTitle: 'Rien à afficher',
-    emptyMessage: 'Choisissez un autre mois ou un autre chiffre dans Activité.',
+    emptyMessage: 'Essayez un autre mois ou un autre indicateur.',
     back: 'Revenir à Activité',
   },
   csv: {
