@@ -25,6 +25,19 @@ it('shows workloads offline, and disables changes', async () => {
   expect(await screen.findByLabelText('Deactivate member')).toBeDisabled();
 });
 
+it('reactivates a deactivated member', async () => {
+  const officer = await joinAsMember(firm.admin);
+  const { id, displayName } = officer.member;
+  await firm.admin.patch(`/members/${id}`, { active: false });
+  await openTeam(await firm.createAdminDevice());
+  fireEvent.press(await screen.findByText(displayName));
+
+  fireEvent.press(await screen.findByLabelText('Reactivate member'));
+
+  await screen.findByText(`${displayName} can sign in again`);
+  expect((await officer.get('/sync/pull')).status).toBe(200);
+});
+
 it('closes when its admin is demoted', async () => {
   const otherAdmin = await joinAsMember(firm.admin, 'admin');
   const device = await firm.createAdminDevice();

@@ -3,7 +3,7 @@ import { Router } from 'express';
 import type { AppDependencies } from '../dependencies';
 import { getMember } from '../middleware/authentication';
 import { listMemberStatuses } from '../queries/members';
-import { completeDeletionRequest } from '../services/accountDeletion';
+import { deleteMemberAsAdmin } from '../services/accountDeletion';
 import { requireAdmin } from '../services/authorization';
 import { changeMemberAccess } from '../services/members';
 import { issueResetCodeAsAdmin } from '../services/passwordReset';
@@ -35,7 +35,7 @@ export function createMembersRouter(dependencies: AppDependencies): Router {
   });
 
   router.post('/members/:id/deletion', async (request, response) => {
-    await completeDeletionRequest(dependencies, getMember(request), parsePathId(request.params.id));
+    await deleteMemberAsAdmin(dependencies, getMember(request), parsePathId(request.params.id));
     response.json({});
   });
 

@@ -1,3 +1,4 @@
+import { buildReportTemplate } from '@jurat/domain/reports/reportTemplate';
 import { readdirSync } from 'node:fs';
 import {
   computeSha256,
@@ -9,7 +10,11 @@ import {
   pushCase,
   signUpUser,
 } from '../../../test/helpers/apiClient';
-import { buildNoteCreate, buildReportFinalise } from '../../../test/helpers/mutationBuilders';
+import {
+  buildNoteCreate,
+  buildReportFinalise,
+  buildReportSave,
+} from '../../../test/helpers/mutationBuilders';
 import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
 import { createSignedInDevice, waitForSessionTransitions } from '../../../test/helpers/testDevice';
 import { verifyFirm } from '../integrity/verifyFirm';
@@ -81,10 +86,19 @@ describe('a request', () => {
     });
   });
 
-  it('is required before an admin can delete a member', async () => {
+  it('is required before an admin can delete an active member', async () => {
     const { member } = await joinAsMember(admin);
 
     expect((await admin.post(`/members/${member.id}/deletion`)).status).toBe(404);
+  });
+
+  it('is not required to delete a deactivated member', async () => {
+    const { member, email } = await joinAsMember(admin);
+    await admin.patch(`/members/${member.id}`, { active: false });
+
+    await admin.post(`/members/${member.id}/deletion`);
+
+    expect(await listTablesContaining([email])).toEqual([]);
   });
 
   it('deletes a user without a firm at once', async () => {
@@ -165,6 +179,21 @@ describe('a completed deletion', () => {
     await deleteMember(officer);
 
     expect(await listTablesContaining(personalTexts)).toEqual(['report_snapshots']);
+  });
+
+  it("leaves no name in a colleague's draft that the template wrote from the member's note", async () => {
+    const officer = await joinAsMember(admin, 'officer', { displayName: 'Ignatius Thistlewood' });
+    const caseId = await pushCase(officer);
+    await pushAcceptedMutations(officer, [buildNoteCreate({ caseId, siteObservation: true })]);
+    const { changes: rows } = await pullAll(admin);
+    const { firm, member } = admin;
+    const body = buildReportTemplate({ caseRow: rows.cases[0], rows, firm, officerId: member.id });
+    await pushAcceptedMutations(admin, [buildReportSave({ caseId, body })]);
+
+    await deleteMember(officer);
+
+    expect(body).toContain('Recorded by');
+    expect(await listTablesContaining(['Thistlewood'])).toEqual([]);
   });
 
   it("keeps the member's records, under an anonymous member", async () => {

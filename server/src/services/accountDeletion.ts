@@ -110,8 +110,8 @@ export function requestDeletion(
   });
 }
 
-/** Throws `not_found` unless the member has an open request. */
-export function completeDeletionRequest(
+/** Throws `not_found` unless the member has an open request, or is deactivated and cannot open one. */
+export function deleteMemberAsAdmin(
   dependencies: ServiceDependencies,
   requester: Member,
   memberId: string,
@@ -119,8 +119,8 @@ export function completeDeletionRequest(
   return runMemberTransaction(dependencies, requester, async transaction => {
     const { client, actor, members } = transaction;
     requireAdmin(actor);
-    const { userId } = getExistingMember(members, memberId);
-    if (!(await findDeletionRequest(client, userId))) {
+    const { userId, active } = getExistingMember(members, memberId);
+    if (active && !(await findDeletionRequest(client, userId))) {
       throw new CatalogueError('not_found');
     }
     await deleteMemberAccount(transaction, userId, actor.id);

@@ -10,6 +10,13 @@ import { useAction } from '../../hooks/useAction';
 import { Banner, Button, FormTextField } from '../common';
 import { CURRENT_PASSWORD_INPUT_PROPS, EMAIL_INPUT_PROPS } from './inputProps';
 
+const SIGN_OUT_MESSAGE_KEYS = {
+  unauthenticated: 'unsentWorkKept',
+  device_revoked: 'unsentWorkKept',
+  member_deactivated: 'memberDeactivated',
+  account_deleted: 'accountDeleted',
+} as const;
+
 export function SignInForm({ onForgotPassword }: { onForgotPassword: (email: string) => void }) {
   const { t } = useTranslation(['auth', 'errors']);
   const { sessionManager } = useRuntime();
@@ -32,9 +39,7 @@ export function SignInForm({ onForgotPassword }: { onForgotPassword: (email: str
         <Banner
           colorVariant="amber"
           title={t(`errors:${forcedSignOut.code}`)}
-          message={t(
-            forcedSignOut.code === 'account_deleted' ? 'accountDeleted' : 'unsentWorkKept',
-          )}
+          message={t(SIGN_OUT_MESSAGE_KEYS[forcedSignOut.code])}
         />
       )}
       <FormTextField

@@ -8,6 +8,8 @@ export const auth = {
   signOut: 'Sign out',
   newUser: 'New to Jurat?',
   unsentWorkKept: 'Any work that was not sent yet is kept on this phone.',
+  memberDeactivated:
+    'Any work that was not sent yet is kept on this phone. An admin can restore your access or, if you ask, delete your account.',
   accountDeleted: 'Your personal details have been erased. You can sign up again at any time.',
   accountReady: 'Your account is ready',
   deleteAccount: 'Delete my account',
