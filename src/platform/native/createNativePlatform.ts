@@ -1,4 +1,5 @@
 import type { Platform } from '..';
+import { deleteAbandonedImports } from './abandonedImports';
 import { createBackgroundTasks } from './backgroundTasks';
 import { CameraView } from './CameraView';
 import { createConnectivity } from './connectivity';
@@ -25,6 +26,7 @@ import { zipArchiver } from './zipArchiver';
 /** Installs global error and notification handlers, so call it once, while the entry point loads. */
 export function createNativePlatform(): Platform {
   const crashReporter = createCrashReporter();
+  deleteAbandonedImports().catch(crashReporter.recordError);
   return {
     backgroundTasks: createBackgroundTasks(crashReporter, lifecycle),
     CameraView,

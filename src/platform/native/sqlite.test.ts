@@ -47,6 +47,7 @@ describe('openDatabase', () => {
   it.each([
     ['synchronous', 2],
     ['foreign_keys', 1],
+    ['secure_delete', 1],
     ['temp_store', 2],
   ])('sets %s to %d', async (pragma, expected) => {
     const connection = await sqlite.openDatabase('store.db');

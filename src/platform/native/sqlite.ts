@@ -12,6 +12,8 @@ const PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
   'foreign_keys = ON',
+  // Overwrites the rows of a case that the member has lost, which would stay in free pages.
+  'secure_delete = ON',
   // The library gives SQLite no directory for temporary files, and Android does not guarantee one.
   // VACUUM, large sorts and large statement journals would fail with a disk I/O error.
   'temp_store = MEMORY',
