@@ -229,6 +229,7 @@ const LOCAL_TABLES = [
     SELECT * FROM text_drafts
     WHERE NOT EXISTS (SELECT 1 FROM cases WHERE id = case_id AND status != 'archived')`,
   // A photo or document counts once: as its mutation until that is accepted, then as its upload.
+  // Only a damaged file fails before that, and it counts separately.
   `CREATE VIEW queued_items AS
     SELECT case_id, target_id, state = 'rejected' AS has_failed
     FROM outbox
@@ -236,7 +237,7 @@ const LOCAL_TABLES = [
     UNION ALL
     SELECT case_id, id, state = 'failed'
     FROM uploads
-    WHERE id NOT IN (
+    WHERE state = 'failed' OR id NOT IN (
       SELECT target_id FROM outbox
       WHERE state IN ('pending', 'sent', 'rejected')
         AND type IN ('photo.create', 'document.create')

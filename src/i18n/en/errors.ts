@@ -9,6 +9,8 @@ export const errors = {
   network_unreachable: 'The server cannot be reached. Check your connection and try again.',
   request_timeout: 'The server took too long to answer. Try again.',
   device_storage_full: 'This phone has run out of storage. Free some space and try again.',
+  local_file_damaged:
+    'This file was not saved completely, perhaps because the phone lost power. Take or add it again.',
   local_file_missing: 'This file is no longer on the phone.',
   unexpected: 'Something went wrong. Try again.',
 } as const;

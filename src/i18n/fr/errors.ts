@@ -61,6 +61,8 @@ export const errors: Translation<typeof en.errors> = {
   network_unreachable: 'Le serveur est injoignable. Vérifiez votre connexion, puis réessayez.',
   request_timeout: 'Le serveur a mis trop de temps à répondre. Réessayez.',
   device_storage_full: 'Ce téléphone n’a plus d’espace. Libérez-en, puis réessayez.',
+  local_file_damaged:
+    'Ce fichier n’a pas été enregistré en entier, peut-être parce que le téléphone s’est éteint. Ajoutez-le à nouveau.',
   local_file_missing: 'Ce fichier n’est plus sur le téléphone.',
   unexpected: 'Un problème est survenu. Réessayez.',
 };

@@ -5,7 +5,7 @@ import { createMediaFileProvider, type MediaFileProvider } from './mediaFileProv
 import { createMediaImporter, type MediaImporter } from './mediaImporter';
 import { createMediaPrefetcher } from './mediaPrefetcher';
 import { subscribeToSyncEnd } from './subscribeToSyncEnd';
-import { requeueOrphanedFiles } from './uploadDirectory';
+import { failDamagedUploads, requeueOrphanedFiles } from './uploadDirectory';
 import { createUploadQueue, type UploadQueue, type UploadQueueOptions } from './uploadQueue';
 
 export interface MediaServices {
@@ -23,6 +23,7 @@ interface MediaServicesOptions extends Omit<UploadQueueOptions, 'fileCache'> {
 export async function openMediaServices(options: MediaServicesOptions) {
   const { platform, store, api, writer, syncEngine } = options;
   const { files, crashReporter } = platform;
+  await failDamagedUploads(files, store).catch(crashReporter.recordError);
   await requeueOrphanedFiles(files, store).catch(crashReporter.recordError);
 
   const mediaImporter = createMediaImporter(platform, store, writer);

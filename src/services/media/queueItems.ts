@@ -108,7 +108,8 @@ export async function loadQueueItems(database: SqlExecutor, caseId?: string): Pr
   const photos = await listPhotos(database, caseIds);
   const mediaRows = [...photos, ...(await listDocuments(database, caseIds))];
 
-  const mutationItems = buildMutationItems(entries, uploads);
+  const pendingUploads = uploads.filter(upload => upload.state === 'pending');
+  const mutationItems = buildMutationItems(entries, pendingUploads);
   const listedUploads = new Set(mutationItems.map(item => item.upload));
   const uploadItems = uploads
     .filter(upload => !listedUploads.has(upload))

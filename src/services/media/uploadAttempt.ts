@@ -6,7 +6,7 @@ import { getFailureCode, type FailureCode } from '../failureCode';
 import type { LocalStore } from '../localStore';
 import type { FileCache } from './fileCache';
 import { getMediaCacheKey } from './mediaFile';
-import { getUploadPath } from './uploadDirectory';
+import { findFileFailure, getUploadPath } from './uploadDirectory';
 
 /** The waits before the second and the third attempt. */
 const RETRY_DELAYS_MS = [2_000, 8_000];
@@ -17,6 +17,7 @@ const PERMANENT_FAILURE_CODES: FailureCode[] = [
   'file_empty',
   'file_too_large',
   'file_type_unsupported',
+  'local_file_damaged',
   'local_file_missing',
   'request_too_large',
 ];
@@ -45,8 +46,9 @@ export async function attemptUpload(
   const cacheKey = getMediaCacheKey(upload, 'full');
   try {
     // React Native would report a missing file as a network failure.
-    if (!(await platform.files.hasFile(path))) {
-      return 'local_file_missing';
+    const fileFailure = await findFileFailure(platform.files, store, upload);
+    if (fileFailure) {
+      return fileFailure;
     }
     const filePart = { path, fileName: cacheKey.fileName, mimeType: upload.mimeType };
     await uploadMedia(api, platform.network, upload, filePart, signal);

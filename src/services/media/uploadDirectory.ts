@@ -1,6 +1,12 @@
 import { DOCUMENT_MIME_TYPES, MEDIA_KINDS } from '@jurat/domain/model/media';
-import { insertUpload, listUploads, type NewUpload } from '../../database/uploads';
+import {
+  insertUpload,
+  listUploads,
+  updateUploadProgress,
+  type NewUpload,
+} from '../../database/uploads';
 import type { FileSystem } from '../../platform/storage';
+import type { FailureCode } from '../failureCode';
 import { UPLOAD_DIRECTORY, type LocalStore } from '../localStore';
 import { FILE_EXTENSIONS } from './mediaFile';
 
@@ -68,6 +74,36 @@ export async function requeueOrphanedFiles(files: FileSystem, store: LocalStore)
     if (identity && !queuedIds.has(identity.id)) {
       const upload = await describeUpload(files, getUploadPath(store, identity), identity);
       await insertUpload(store.database, upload);
+    }
+  }
+}
+
+/** Returns `null` if the file of `upload` exists and has its recorded size. */
+export async function findFileFailure(
+  files: FileSystem,
+  store: LocalStore,
+  upload: NewUpload,
+): Promise<FailureCode | null> {
+  const path = getUploadPath(store, upload);
+  if (!(await files.hasFile(path))) {
+    return 'local_file_missing';
+  }
+  return (await files.getFileSize(path)) === upload.sizeBytes ? null : 'local_file_damaged';
+}
+
+/**
+ * The file library cannot fsync, so a power cut can truncate a file whose row is committed. Failing
+ * its upload at launch, offline too, tells the officer while the photo can still be taken again.
+ */
+export async function failDamagedUploads(files: FileSystem, store: LocalStore): Promise<void> {
+  for (const upload of await listUploads(store.database)) {
+    const errorCode = await findFileFailure(files, store, upload);
+    if (errorCode) {
+      await updateUploadProgress(store.database, upload.id, {
+        ...upload,
+        state: 'failed',
+        errorCode,
+      });
     }
   }
 }

@@ -9,6 +9,7 @@ import { buildMutation } from '../../../test/helpers/mutationBuilders';
 import { setUpFakeServer } from '../../../test/helpers/setUpFakeServer';
 import {
   addSyncedCase,
+  readQueueCounts,
   restartDevice,
   signInDevice,
   startDevice,
@@ -18,6 +19,8 @@ import {
 import { runAllUploadAttempts } from '../../../test/helpers/uploadAttempts';
 import { dropRequest } from '../../../test/platform/testNetwork';
 import { moveTestStorage } from '../../../test/platform/testStorage';
+import { discardItem } from './queueActions';
+import { loadQueueItems } from './queueItems';
 
 const firm = setUpFakeServer();
 let device;
@@ -117,4 +120,35 @@ it('sends the photos of a case that was reassigned in the meantime', async () =>
   await syncAndUpload(officerDevice);
 
   expect(await countUploadedPhotos()).toBe(1);
+});
+
+describe('a photo whose file a power cut has emptied', () => {
+  beforeEach(async () => {
+    await takePhoto(device, caseId);
+    const [fileName] = await listUploadFiles(device);
+    await device.platform.files.writeText(
+      `${device.session.store.directory}/uploads/${fileName}`,
+      '',
+    );
+    device = await restartDevice(device);
+  });
+
+  it('counts as failed before any sync', async () => {
+    expect(await readQueueCounts(device)).toMatchObject({ failedCount: 1 });
+  });
+
+  it('is listed with the cause', async () => {
+    const [item] = await loadQueueItems(device.session.store.database);
+
+    expect(item).toMatchObject({ photoNumber: 1, upload: { errorCode: 'local_file_damaged' } });
+  });
+
+  it('leaves the photo count right once it is discarded', async () => {
+    const [item] = await loadQueueItems(device.session.store.database);
+
+    await discardItem(device.session, item);
+    await syncAndUpload(device);
+
+    expect((await pullAll(firm.admin)).changes.cases).toMatchObject([{ photoCount: 0 }]);
+  });
 });
