@@ -152,6 +152,18 @@ export async function requeueAcceptedEntries(database: SqlExecutor): Promise<voi
   );
 }
 
+export async function replaceQueuedAssignee(
+  database: SqlExecutor,
+  formerAssigneeId: string,
+  newAssigneeId: string,
+): Promise<void> {
+  await database.execute(
+    `UPDATE outbox SET mutation_json = json_set(mutation_json, '$.payload.assigneeId', ?)
+     WHERE mutation_json ->> '$.payload.assigneeId' = ?`,
+    [newAssigneeId, formerAssigneeId],
+  );
+}
+
 export async function deleteEntriesConfirmedBefore(
   database: SqlExecutor,
   timestamp: string,

@@ -37,15 +37,42 @@ export interface LocalStore {
 
 export interface StoreLocation extends Pick<LocalStore, 'directory' | 'cacheDirectory'> {
   fileName: string;
+  /** A file that names the owner's e-mail address and firm, which outlast a member id. */
+  identityPath: string;
+}
+
+export interface ReleaseOptions {
+  /** A store that is kept loses what the server also has. */
+  deletesSyncedData: boolean;
+  /** A store that is kept can never be transferred to a new account with the same address. */
+  deletesIdentity?: boolean;
 }
 
 /** Whether all of a damaged database's unsynced work could be read. */
 export type StoreRepair = 'complete' | 'partial';
 
-function getStoreLocation({ files }: Platform, { serverUrl, memberId }: StoreOwner): StoreLocation {
+function getStoresDirectory({ files }: Platform): string {
+  return `${files.dataDirectory}/stores`;
+}
+
+export function getStoreLocation(
+  platform: Platform,
+  { serverUrl, memberId }: StoreOwner,
+): StoreLocation {
   const storeName = encodeURIComponent(`${memberId}@${serverUrl}`).replaceAll('%', '_');
-  const directory = `${files.dataDirectory}/stores/${storeName}`;
-  return { fileName: `${storeName}.sqlite`, directory, cacheDirectory: `${directory}/cache` };
+  const directory = `${getStoresDirectory(platform)}/${storeName}`;
+  return {
+    fileName: `${storeName}.sqlite`,
+    directory,
+    cacheDirectory: `${directory}/cache`,
+    identityPath: `${directory}/identity.json`,
+  };
+}
+
+/** Returns the ids of the members who have a store on this phone, for any server. */
+export async function listStoreMemberIds(platform: Platform): Promise<Set<string>> {
+  const storeNames = await platform.files.listDirectory(getStoresDirectory(platform));
+  return new Set(storeNames.map(storeName => storeName.slice(0, storeName.indexOf('_'))));
 }
 
 /** Also completes a rebuild that was interrupted. */
@@ -98,10 +125,13 @@ export async function loadTeam(
 async function deleteReleasedData(
   platform: Platform,
   owner: StoreOwner,
-  { deletesSyncedData }: { deletesSyncedData: boolean },
+  { deletesSyncedData, deletesIdentity }: ReleaseOptions,
 ): Promise<void> {
   const location = getStoreLocation(platform, owner);
-  const { fileName, directory, cacheDirectory } = location;
+  const { fileName, directory, cacheDirectory, identityPath } = location;
+  if (deletesIdentity) {
+    await platform.files.deletePath(identityPath);
+  }
   if (deletesSyncedData) {
     await platform.files.deletePath(cacheDirectory);
   }
@@ -138,14 +168,11 @@ export async function rebuildLocalStore(
   return isSalvageComplete ? 'complete' : 'partial';
 }
 
-/**
- * Deletes a closed store, unless it holds work that exists nowhere else. A store that is kept
- * still loses what the server also has if `deletesSyncedData` is set.
- */
+/** Deletes a closed store, unless it holds work that exists nowhere else. */
 export async function releaseLocalStore(
   platform: Platform,
   owner: StoreOwner,
-  options: { deletesSyncedData: boolean },
+  options: ReleaseOptions,
 ): Promise<void> {
   try {
     await deleteReleasedData(platform, owner, options);

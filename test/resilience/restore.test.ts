@@ -1,13 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { dumpDatabase, loadDump } from '../../server/src/database/dump';
-import { completeRestore } from '../../server/src/services/restore';
 import { createFirmWithAdmin, describeFile, joinAsMember, uploadMedia } from '../helpers/apiClient';
 import { buildPhotoCreate, buildReportFinalise } from '../helpers/mutationBuilders';
 import { createJpeg } from '../helpers/sampleFiles';
-import { startTestServer } from '../helpers/startTestServer';
 import {
   addDraft,
   addNote,
@@ -20,36 +13,17 @@ import {
   syncDevice,
   waitForSessionTransitions,
 } from '../helpers/testDevice';
+import { setUpRestore } from './setUpRestore';
 
-let server, admin, officer, adminDevice, officerDevice, dumpPath;
+const { getServer, backUpDatabase, loadBackup, rollBackDatabase, restoreDatabase } = setUpRestore();
+let admin, officer, adminDevice, officerDevice;
 
 beforeEach(async () => {
-  server = await startTestServer();
-  admin = await createFirmWithAdmin(server.url);
+  admin = await createFirmWithAdmin(getServer().url);
   officer = await joinAsMember(admin);
   adminDevice = await createSignedInDevice(admin);
   officerDevice = await createSignedInDevice(officer);
-  dumpPath = path.join(tmpdir(), `${randomUUID()}.dump`);
 });
-
-afterEach(async () => {
-  await rm(dumpPath);
-  await server.close();
-});
-
-function backUpDatabase() {
-  return dumpDatabase(server.databaseUrl, dumpPath);
-}
-
-async function rollBackDatabase() {
-  await server.pool.query('DROP SCHEMA public CASCADE; CREATE SCHEMA public');
-  await loadDump(server.pool, server.databaseUrl, dumpPath);
-}
-
-async function restoreDatabase() {
-  await rollBackDatabase();
-  await completeRestore(server.dependencies);
-}
 
 async function signInAgainAndSync(device, member) {
   await device.session.syncEngine.runSync();
@@ -85,9 +59,7 @@ it('revokes every token', async () => {
 it('refuses to load a dump over existing data', async () => {
   await backUpDatabase();
 
-  await expect(loadDump(server.pool, server.databaseUrl, dumpPath)).rejects.toThrow(
-    'must name an empty database',
-  );
+  await expect(loadBackup()).rejects.toThrow('must name an empty database');
 });
 
 describe('a case created after the backup', () => {

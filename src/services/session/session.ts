@@ -11,6 +11,7 @@ import { createExportAudit, type ExportAudit } from '../exportAudit';
 import { loadTeam, openLocalStore, type LocalStore, type StoreOwner } from '../localStore';
 import { openMediaServices, type MediaServices } from '../media/mediaServices';
 import type { Preferences } from '../preferences';
+import { transferFormerStores } from '../recovery/formerStores';
 import { createReminderScheduler, type ReminderScheduler } from '../reminders/reminderScheduler';
 import { createMutationWriter, type MutationWriter } from '../sync/mutationWriter';
 import { createSyncEngine, type SyncEngine } from '../sync/syncEngine';
@@ -145,6 +146,9 @@ export async function openSession(
   account: Account,
   membership?: Membership,
 ): Promise<Session> {
+  if (membership) {
+    await transferFormerStores(platform, account, membership.firm.id);
+  }
   const store = await openLocalStore(platform, account);
   try {
     if (membership) {

@@ -2,7 +2,7 @@ import { requestDeletion } from '../../api/accountApi';
 import type { SessionEndCode } from '../../api/apiClient';
 import { logOut } from '../../api/authApi';
 import type { Platform } from '../../platform';
-import { releaseLocalStore } from '../localStore';
+import { releaseLocalStore, type ReleaseOptions } from '../localStore';
 import { clearTemporaryDirectory } from '../temporaryDirectory';
 import {
   deleteCredentials,
@@ -33,7 +33,7 @@ async function leaveSession(
 export async function releaseStore(
   platform: Platform,
   { serverUrl, memberId }: Credentials,
-  options: { deletesSyncedData: boolean },
+  options: ReleaseOptions,
 ): Promise<void> {
   if (memberId !== null) {
     await releaseLocalStore(platform, { serverUrl, memberId }, options).catch(
@@ -53,7 +53,10 @@ async function endSession(
   await leaveSession(context, { code, email: isAccountDeleted ? '' : credentials.email });
   // The tokens go last: if the app is killed before that, the next contact repeats the deletion.
   if (!isExpired) {
-    await releaseStore(platform, credentials, { deletesSyncedData: true });
+    await releaseStore(platform, credentials, {
+      deletesSyncedData: true,
+      deletesIdentity: isAccountDeleted,
+    });
   }
   if (isAccountDeleted) {
     await deleteCredentials(platform.secureStorage);
