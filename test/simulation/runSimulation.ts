@@ -172,6 +172,20 @@ async function drainQueues(world) {
   }
 }
 
+/** Few seeds draw a promotion that reveals old cases, so every run ends with one. */
+async function changeStaffRoles(world) {
+  for (const [memberIndex, role] of [
+    [1, 'officer'],
+    [2, 'clerk'],
+    [3, 'clerk'],
+  ]) {
+    await performAction(world, { kind: 'changeRole', memberIndex, role });
+  }
+  for (const phone of world.phones) {
+    await syncDevice(phone.device);
+  }
+}
+
 /** Runs the scenario of `seed` in a new firm, and returns the names of the violated invariants. */
 export async function runSimulation(
   server,
@@ -184,6 +198,8 @@ export async function runSimulation(
   }
   await drainQueues(world);
   const violations = await findViolations(world);
+  await changeStaffRoles(world);
+  violations.push(...(await findViolations(world)));
   await Promise.all(world.phones.map(phone => stopDevice(phone.device)));
   return violations;
 }
