@@ -42,8 +42,12 @@ export function excludeRetracted<Row extends { retractedAt: string | null }>(row
 }
 
 function mergeById<Row extends { id: string }>(rowLists: (Row[] | undefined)[]): Row[] {
+  const filledLists = rowLists.filter(rows => rows?.length);
+  if (filledLists.length <= 1) {
+    return [...(filledLists[0] ?? [])];
+  }
   const rowsById = new Map<string, Row>();
-  for (const rows of rowLists) {
+  for (const rows of filledLists) {
     rows?.forEach(row => rowsById.set(row.id, row));
   }
   return [...rowsById.values()];

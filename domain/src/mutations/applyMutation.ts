@@ -105,6 +105,9 @@ function runHandler(context: HandlerContext, { type, payload }: Mutation): Handl
 
 /** Adds the case row to `changes` if a value derived from its children differs. */
 function updateDerivedFields(context: HandlerContext, changes: Partial<RowSet>): Partial<RowSet> {
+  if (!changes.cases && !changes.photos && !changes.documents && !changes.reports) {
+    return changes;
+  }
   const { photos, documents, reports } = context.rows;
   const rows = mergeRowSets([{ photos, documents, reports }, changes]);
   const caseRow = changes.cases?.[0] ?? context.caseRow;
@@ -136,7 +139,7 @@ export function applyMutation(
     return result.outcome === 'rejected' ? result : { ...result, receivedAfterAccessEnded: false };
   }
 
-  const access = getWriteAccess({ ...context, caseRow });
+  const access = getWriteAccess({ caseRow, ...context });
   if (access === 'none' || (access === 'evidence_only' && !isEvidenceMutation(context, mutation))) {
     if (!canViewCase(context.actor, caseRow)) {
       return rejectMutation('case_forbidden');
@@ -150,18 +153,19 @@ export function applyMutation(
   }
 
   const handlerContext: HandlerContext = {
-    ...context,
     caseRow,
     mutationId: mutation.id,
     effectiveAt: capTimestamp(mutation.occurredAt, context.receivedAt),
     hasAccessEnded: access === 'evidence_only',
+    ...context,
   };
   const result = runHandler(handlerContext, mutation);
   if (result.outcome === 'rejected') {
     return result;
   }
   return {
-    ...result,
+    outcome: result.outcome,
+    auditEntries: result.auditEntries,
     changes: updateDerivedFields(handlerContext, result.changes),
     receivedAfterAccessEnded: handlerContext.hasAccessEnded,
   };

@@ -140,7 +140,7 @@ function processNewMutation(
   const receipt = { id: sentMutation.id, receivedAt: getFirstReceivedAt(state, sentMutation) };
   const mutation = omitSupersededFields(state, sentMutation);
   if (!mutation) {
-    return { ...receipt, outcome: 'applied' };
+    return { outcome: 'applied', ...receipt };
   }
   const { actor, members, receivedAt } = state;
   const caseId = getMutationCaseId(mutation);
@@ -166,7 +166,7 @@ function processNewMutation(
   if (formerAssignee) {
     recordRemoval(progress, formerAssignee);
   }
-  return { ...receipt, outcome: applied.outcome };
+  return { outcome: applied.outcome, ...receipt };
 }
 
 function addConflictingReports(state: PushState, rows: RowSet, result: MutationResult) {

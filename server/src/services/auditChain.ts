@@ -47,7 +47,7 @@ export async function appendAuditEvents(
       ...fields,
       ...serializeAuditEntry(entry),
     };
-    const event = { ...content, hash: computeAuditHash(head.hash, content) };
+    const event = { hash: computeAuditHash(head.hash, content), ...content };
     events.push(event);
     head = event;
   }
