@@ -99,6 +99,13 @@ it.each([
     () => colleague.patch(`/members/${admin.member.id}`, { active: false }),
   ],
   [
+    'its issuer resets their own password',
+    async () => {
+      const { body } = await colleague.post(`/members/${admin.member.id}/reset-code`);
+      await resetPassword({ email: admin.email, resetCode: body.resetCode });
+    },
+  ],
+  [
     'its holder is deactivated',
     () => admin.patch(`/members/${colleague.member.id}`, { active: false }),
   ],

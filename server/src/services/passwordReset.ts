@@ -10,7 +10,7 @@ import { hash as hashPassword } from '@node-rs/argon2';
 import type { Queryable } from '../database/pool';
 import type { ServiceDependencies } from '../dependencies';
 import { findMemberSyncState } from '../queries/members';
-import { consumeResetCode, upsertResetCode } from '../queries/passwordResetCodes';
+import { consumeResetCode, deleteResetCodes, upsertResetCode } from '../queries/passwordResetCodes';
 import { findUserByEmail, getUser, updatePasswordHash, type User } from '../queries/users';
 import { computeSha256 } from '../sha256';
 import { runAccountTransaction } from './accountTransaction';
@@ -107,6 +107,8 @@ export async function resetPassword(
       if (!(await consumeResetCode(client, code, dependencies.getCurrentTime().toISOString()))) {
         throw new CatalogueError('invalid_reset_code');
       }
+      // Whoever took over an admin's account may have issued codes with it.
+      await deleteResetCodes(client, userId);
       return updatePasswordHash(client, userId, passwordHash);
     },
   );
