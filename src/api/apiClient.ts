@@ -2,6 +2,7 @@ import type { Tokens } from '@jurat/domain/api/account';
 import { hasErrorCode } from '@jurat/domain/errors';
 import type { AxiosRequestConfig } from 'axios';
 import type { Network } from '../platform/network';
+import { isStorageFullError } from '../platform/storageErrors';
 import { refreshTokens } from './authApi';
 import { createStatusError, NetworkError } from './errors';
 import { createHttpClient, REQUEST_TIMEOUT_MS, type HttpClient } from './httpClient';
@@ -109,8 +110,8 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         signal: signal ?? abortController.signal,
       };
       return callAuthorized(async headers => {
-        const { status } = await network.downloadFile({ ...request, headers }).catch(() => {
-          throw new NetworkError('network_unreachable');
+        const { status } = await network.downloadFile({ ...request, headers }).catch(error => {
+          throw isStorageFullError(error) ? error : new NetworkError('network_unreachable');
         });
         if (status !== 200) {
           throw createStatusError(status);

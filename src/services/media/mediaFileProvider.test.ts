@@ -3,6 +3,7 @@ import { listCacheFiles, syncAndUpload, takePhoto } from '../../../test/helpers/
 import { createJpeg } from '../../../test/helpers/sampleFiles';
 import { setUpFakeServer } from '../../../test/helpers/setUpFakeServer';
 import { addSyncedCase, readCaseRows } from '../../../test/helpers/testDevice';
+import { getFailureCode } from '../failureCode';
 import { shareMedia } from './shareFile';
 
 const firm = setUpFakeServer();
@@ -86,6 +87,14 @@ describe("a colleague's uploaded photo", () => {
       code: 'file_truncated',
     });
     expect(await listCacheFiles(device)).toEqual([]);
+  });
+
+  it('names a full disk as the cause of a failed download', async () => {
+    device.platform.files.setDiskFull(true);
+
+    const failureCode = await mediaFiles.getMediaPath(photo, 'full').catch(getFailureCode);
+
+    expect(failureCode).toBe('device_storage_full');
   });
 
   it('is copied for a backup without entering the cache', async () => {
