@@ -30,6 +30,7 @@ CREATE TABLE cases (
   archived_at timestamptz,
   withdrawn_at timestamptz,
   withdrawal_reason text,
+  former_details jsonb NOT NULL,
   PRIMARY KEY (id, firm_id),
   UNIQUE (reference, firm_id)
 );
@@ -104,6 +105,7 @@ CREATE TABLE reports (
   finalised_by uuid,
   finalised_at timestamptz,
   included_media_ids uuid[] NOT NULL,
+  approved_labels jsonb,
   snapshot_sha256 text,
   PRIMARY KEY (id, firm_id),
   FOREIGN KEY (case_id, firm_id) REFERENCES cases

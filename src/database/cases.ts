@@ -4,7 +4,7 @@ import { insertRows } from './insertRows';
 import type { StoredRow } from './rowFormat';
 import { normaliseSearchText } from './searchText';
 
-type StoredCase = StoredRow<Case, 'hasConflict'>;
+type StoredCase = StoredRow<Case, 'hasConflict', 'formerDetails'>;
 
 export async function listCases(database: SqlExecutor, caseIds: string[]): Promise<Case[]> {
   const rows = await database.execute<StoredCase>(
@@ -15,12 +15,17 @@ export async function listCases(database: SqlExecutor, caseIds: string[]): Promi
             photo_count AS photoCount, doc_count AS docCount, has_conflict AS hasConflict,
             created_by AS createdBy, creation_date AS creationDate, created_at AS createdAt,
             updated_at AS updatedAt, closed_at AS closedAt, archived_at AS archivedAt,
-            withdrawn_at AS withdrawnAt, withdrawal_reason AS withdrawalReason
+            withdrawn_at AS withdrawnAt, withdrawal_reason AS withdrawalReason,
+            former_details AS formerDetails
      FROM cases
      WHERE id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(caseIds)],
   );
-  return rows.map(row => ({ ...row, hasConflict: row.hasConflict === 1 }));
+  return rows.map(row => ({
+    ...row,
+    hasConflict: row.hasConflict === 1,
+    formerDetails: JSON.parse(row.formerDetails),
+  }));
 }
 
 /** Returns up to `limit` distinct client names, starting with that of the newest case. */
@@ -47,7 +52,7 @@ export async function upsertCases(database: SqlExecutor, cases: Case[]): Promise
        planned_visit_at, assignee_id, assigned_at, assigned_by, status, review_comment,
        review_comment_by, photo_count, doc_count, has_conflict, created_by, creation_date,
        created_at, updated_at, closed_at, archived_at, withdrawn_at, withdrawal_reason,
-       search_text
+       former_details, search_text
      )`,
     cases.map(row => [
       row.id,
@@ -77,6 +82,7 @@ export async function upsertCases(database: SqlExecutor, cases: Case[]): Promise
       row.archivedAt,
       row.withdrawnAt,
       row.withdrawalReason,
+      JSON.stringify(row.formerDetails),
       normaliseSearchText(row.reference, row.title, row.clientName, row.address),
     ]),
   );

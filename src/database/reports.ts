@@ -3,7 +3,11 @@ import type { SqlExecutor } from '../platform/sqlite';
 import { insertRows } from './insertRows';
 import type { StoredRow } from './rowFormat';
 
-type StoredReport = StoredRow<Report, 'aiAssisted', 'photoIdsByNumber' | 'includedMediaIds'>;
+type StoredReport = StoredRow<
+  Report,
+  'aiAssisted',
+  'photoIdsByNumber' | 'includedMediaIds' | 'approvedLabels'
+>;
 
 export async function listReports(database: SqlExecutor, caseIds: string[]): Promise<Report[]> {
   const rows = await database.execute<StoredReport>(
@@ -12,7 +16,7 @@ export async function listReports(database: SqlExecutor, caseIds: string[]): Pro
             updated_by AS updatedBy, updated_at AS updatedAt,
             finalise_failure AS finaliseFailure, finalised_by AS finalisedBy,
             finalised_at AS finalisedAt, included_media_ids AS includedMediaIds,
-            snapshot_sha256 AS snapshotSha256
+            approved_labels AS approvedLabels, snapshot_sha256 AS snapshotSha256
      FROM reports
      WHERE case_id IN (SELECT value FROM json_each(?))
      ORDER BY version, updated_at, id`,
@@ -23,6 +27,7 @@ export async function listReports(database: SqlExecutor, caseIds: string[]): Pro
     aiAssisted: row.aiAssisted === 1,
     photoIdsByNumber: JSON.parse(row.photoIdsByNumber),
     includedMediaIds: JSON.parse(row.includedMediaIds),
+    approvedLabels: JSON.parse(row.approvedLabels),
   }));
 }
 
@@ -32,7 +37,7 @@ export async function upsertReports(database: SqlExecutor, reports: Report[]): P
     `INSERT OR REPLACE INTO reports (
        id, case_id, version, body, status, draft_state, ai_assisted, photo_ids_by_number,
        revision, updated_by, updated_at, finalise_failure, finalised_by, finalised_at,
-       included_media_ids, snapshot_sha256
+       included_media_ids, approved_labels, snapshot_sha256
      )`,
     reports.map(row => [
       row.id,
@@ -50,6 +55,7 @@ export async function upsertReports(database: SqlExecutor, reports: Report[]): P
       row.finalisedBy,
       row.finalisedAt,
       JSON.stringify(row.includedMediaIds),
+      JSON.stringify(row.approvedLabels),
       row.snapshotSha256,
     ]),
   );

@@ -77,6 +77,7 @@ export function buildCase(overrides: Partial<Case> = {}): Case {
     archivedAt: null,
     withdrawnAt: null,
     withdrawalReason: null,
+    formerDetails: [],
     ...overrides,
   };
 }
@@ -121,6 +122,7 @@ export function buildReport(overrides: Partial<Report> = {}): Report {
     finalisedBy: null,
     finalisedAt: null,
     includedMediaIds: [],
+    approvedLabels: null,
     snapshotSha256: null,
     ...overrides,
   };

@@ -1,7 +1,7 @@
 import type { PromptContext } from '../api/assistant';
 import { getInventoryTotal, getItemValueCents } from '../fieldRecords/inventoryTotal';
 import { formatMoney } from '../fieldRecords/money';
-import type { Case } from '../model/case';
+import type { Case, FormerDetail } from '../model/case';
 import type { Letterhead, Member } from '../model/firm';
 import { findById, type RowSet } from '../model/rowSet';
 import { selectReportableRows } from '../reports/reportableRows';
@@ -19,7 +19,15 @@ export interface CaseMaterial {
   members: Pick<Member, 'displayName'>[];
 }
 
-/** Deleted parties are included, because a note can still mention them. */
+function getFormerDetailLabel({ partyId, kind }: FormerDetail, { caseParties }: RowSet): string {
+  if (partyId === null) {
+    return kind === 'name' ? 'CLIENT' : 'ADDRESS';
+  }
+  const partyNumber = caseParties.findIndex(party => party.id === partyId) + 1;
+  return kind === 'name' ? `PERSON_${partyNumber}` : `ADDRESS_${partyNumber}`;
+}
+
+/** Deleted parties and former details are included, because a note can still mention them. */
 function listEntities({ caseRow, rows, members }: CaseMaterial): Entity[] {
   const entities: Entity[] = [
     { label: 'CLIENT', kind: 'name', value: caseRow.clientName },
@@ -32,6 +40,10 @@ function listEntities({ caseRow, rows, members }: CaseMaterial): Entity[] {
       label: `MEMBER_${index + 1}`,
       kind: 'name',
       value: member.displayName,
+    })),
+    ...caseRow.formerDetails.map(detail => ({
+      ...detail,
+      label: getFormerDetailLabel(detail, rows),
     })),
   ];
   return entities.filter(entity => entity.value !== '');

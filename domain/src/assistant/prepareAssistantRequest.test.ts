@@ -64,6 +64,22 @@ describe('prepareAssistantRequest', () => {
     );
   });
 
+  it.each([
+    [null, 'name', 'Ada Nwosu', '[CLIENT_V1]'],
+    [null, 'address', '3 Tanner Row', '[ADDRESS_V1]'],
+    [party.id, 'name', 'Emran Koreshi', '[PERSON_1_V1]'],
+  ] as const)(
+    'redacts a value that has since been corrected (%#)',
+    (partyId, kind, value, expected) => {
+      const caseRow = buildCase({ formerDetails: [{ partyId, kind, value }] });
+      const notes = [buildNote({ text: value })];
+
+      const { request } = prepareRequest({ caseParties: [party], notes }, { caseRow });
+
+      expect(request.notes).toMatchObject([{ text: expected }]);
+    },
+  );
+
   it('sends no id other than the case id', () => {
     const { request } = prepareRequest(CASE_ROWS);
 

@@ -5,6 +5,14 @@ export const OPEN_CASE_STATUSES = ['new', 'assigned', 'on_site', 'drafting', 're
 export const CASE_STATUSES = [...OPEN_CASE_STATUSES, 'closed', 'archived'] as const;
 export type CaseStatus = (typeof CASE_STATUSES)[number];
 
+/** A name or address that has since been corrected. */
+export interface FormerDetail {
+  /** `null` for the case's own client name and address. */
+  partyId: string | null;
+  kind: 'name' | 'address';
+  value: string;
+}
+
 /** In every row, a field ending in `At` is a UTC timestamp in the format of `Date.toISOString`. */
 export interface Case {
   id: string;
@@ -39,4 +47,6 @@ export interface Case {
   archivedAt: string | null;
   withdrawnAt: string | null;
   withdrawalReason: string | null;
+  /** Kept for redaction, because earlier notes still contain them. */
+  formerDetails: FormerDetail[];
 }

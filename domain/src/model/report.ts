@@ -1,3 +1,6 @@
+import type { CaseType } from './case';
+import type { Photo } from './media';
+
 export type ReportStatus = 'draft' | 'final';
 
 /**
@@ -8,6 +11,12 @@ export type ReportStatus = 'draft' | 'final';
 export type DraftState = 'current' | 'conflict' | 'superseded';
 
 export type FinaliseFailure = 'stale_revision' | 'media_changed' | 'visit_retracted';
+
+/** What a final report displays of its case, as it was at sign-off. */
+interface ApprovedLabels {
+  caseType: CaseType;
+  photos: Pick<Photo, 'id' | 'caption' | 'areaLabel'>[];
+}
 
 export interface Report {
   id: string;
@@ -30,6 +39,8 @@ export interface Report {
   finalisedAt: string | null;
   /** The ids of the photos and documents that a final report includes. */
   includedMediaIds: string[];
+  /** `null` for a draft. */
+  approvedLabels: ApprovedLabels | null;
   /** `null` on a final report until the server has confirmed it. */
   snapshotSha256: string | null;
 }

@@ -3,6 +3,7 @@ import { getAllowedTransitions, isValidTransition } from '../cases/transitions';
 import type { AuditEntry } from '../model/audit';
 import type { Case } from '../model/case';
 import type { Member } from '../model/firm';
+import { addFormerDetails } from './formerDetails';
 import type { HandlerContext, MutationContext } from './handlerContext';
 import { acceptMutation, NO_CHANGE, rejectMutation, type HandlerResult } from './handlerResult';
 import type { Payload } from './schemas';
@@ -54,6 +55,7 @@ export function createCase(
     archivedAt: null,
     withdrawnAt: null,
     withdrawalReason: null,
+    formerDetails: [],
   };
   return acceptMutation(
     { cases: [caseRow] },
@@ -65,7 +67,8 @@ export function updateCase(
   { caseRow, actor, members, effectiveAt }: HandlerContext,
   { assigneeId, ...fields }: Payload<'case.update'>,
 ): HandlerResult {
-  const { updatedRow, changes } = updateFields(caseRow, fields);
+  const { updatedRow: editedRow, changes } = updateFields(caseRow, fields);
+  const updatedRow = addFormerDetails(editedRow, null, changes);
   if (updatedRow.dueDate < caseRow.creationDate) {
     return rejectMutation('due_date_before_creation');
   }

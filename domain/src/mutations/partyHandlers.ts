@@ -1,5 +1,6 @@
 import type { CaseParty } from '../model/fieldRecords';
 import { findById } from '../model/rowSet';
+import { addFormerDetails } from './formerDetails';
 import type { HandlerContext } from './handlerContext';
 import { acceptMutation, NO_CHANGE, rejectMutation, type HandlerResult } from './handlerResult';
 import type { Payload } from './schemas';
@@ -22,7 +23,7 @@ export function createParty(
 }
 
 export function updateParty(
-  { rows }: HandlerContext,
+  { rows, caseRow }: HandlerContext,
   payload: Payload<'party.update'>,
 ): HandlerResult {
   const party = findById(rows.caseParties, payload.id);
@@ -33,8 +34,9 @@ export function updateParty(
   if (changes.length === 0) {
     return NO_CHANGE;
   }
+  const updatedCase = addFormerDetails(caseRow, party.id, changes);
   return acceptMutation(
-    { caseParties: [updatedRow] },
+    { caseParties: [updatedRow], ...(updatedCase !== caseRow && { cases: [updatedCase] }) },
     { action: 'party.updated', partyId: party.id, name: updatedRow.name, changes },
   );
 }

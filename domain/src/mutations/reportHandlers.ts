@@ -71,6 +71,7 @@ function buildSavedDraft(context: HandlerContext, payload: Payload<'report.save'
     finalisedBy: null,
     finalisedAt: null,
     includedMediaIds: [],
+    approvedLabels: null,
     snapshotSha256: null,
   };
 }
@@ -226,6 +227,10 @@ export function finaliseReport(
     finalisedBy: context.actor.id,
     finalisedAt: context.effectiveAt,
     includedMediaIds: [...payload.photos.map(photo => photo.id), ...payload.documentIds],
+    approvedLabels: {
+      caseType: payload.caseFields.type ?? context.caseRow.type,
+      photos: payload.photos.map(({ id, caption, areaLabel }) => ({ id, caption, areaLabel })),
+    },
   };
   return acceptMutation(
     { reports: [finalReport] },

@@ -15,7 +15,8 @@ export async function listCases(
        photo_count AS "photoCount", doc_count AS "docCount", has_conflict AS "hasConflict",
        created_by AS "createdBy", creation_date AS "creationDate", created_at AS "createdAt",
        updated_at AS "updatedAt", closed_at AS "closedAt", archived_at AS "archivedAt",
-       withdrawn_at AS "withdrawnAt", withdrawal_reason AS "withdrawalReason"
+       withdrawn_at AS "withdrawnAt", withdrawal_reason AS "withdrawalReason",
+       former_details AS "formerDetails"
      FROM cases
      WHERE firm_id = $1 AND id = ANY($2)`,
     [firmId, ids],
@@ -33,7 +34,8 @@ export async function upsertCases(
        firm_id, id, reference, title, client_name, address, type, description, due_date,
        planned_visit_at, assignee_id, assigned_at, assigned_by, status, review_comment,
        review_comment_by, photo_count, doc_count, has_conflict, created_by, creation_date,
-       created_at, updated_at, closed_at, archived_at, withdrawn_at, withdrawal_reason
+       created_at, updated_at, closed_at, archived_at, withdrawn_at, withdrawal_reason,
+       former_details
      )
      SELECT $1, * FROM json_to_recordset($2) AS input (
        id uuid, reference text, title text, "clientName" text, address text, type text,
@@ -42,7 +44,7 @@ export async function upsertCases(
        "reviewCommentBy" uuid, "photoCount" integer, "docCount" integer, "hasConflict" boolean,
        "createdBy" uuid, "creationDate" date, "createdAt" timestamptz, "updatedAt" timestamptz,
        "closedAt" timestamptz, "archivedAt" timestamptz, "withdrawnAt" timestamptz,
-       "withdrawalReason" text
+       "withdrawalReason" text, "formerDetails" jsonb
      )
      ON CONFLICT (id, firm_id) DO UPDATE SET
        title = excluded.title, client_name = excluded.client_name, address = excluded.address,
@@ -54,7 +56,7 @@ export async function upsertCases(
        doc_count = excluded.doc_count, has_conflict = excluded.has_conflict,
        updated_at = excluded.updated_at, closed_at = excluded.closed_at,
        archived_at = excluded.archived_at, withdrawn_at = excluded.withdrawn_at,
-       withdrawal_reason = excluded.withdrawal_reason`,
+       withdrawal_reason = excluded.withdrawal_reason, former_details = excluded.former_details`,
     [firmId, JSON.stringify(cases)],
   );
 }

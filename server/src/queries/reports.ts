@@ -13,7 +13,7 @@ export async function listReports(
        updated_by AS "updatedBy", updated_at AS "updatedAt",
        finalise_failure AS "finaliseFailure", finalised_by AS "finalisedBy",
        finalised_at AS "finalisedAt", included_media_ids AS "includedMediaIds",
-       snapshot_sha256 AS "snapshotSha256"
+       approved_labels AS "approvedLabels", snapshot_sha256 AS "snapshotSha256"
      FROM reports
      WHERE firm_id = $1 AND id = ANY($2)`,
     [firmId, ids],
@@ -30,13 +30,14 @@ export async function upsertReports(
     `INSERT INTO reports (
        firm_id, id, case_id, version, body, status, draft_state, ai_assisted, photo_ids_by_number,
        revision, updated_by, updated_at, finalise_failure, finalised_by, finalised_at,
-       included_media_ids, snapshot_sha256
+       included_media_ids, approved_labels, snapshot_sha256
      )
      SELECT $1, * FROM json_to_recordset($2) AS input (
        id uuid, "caseId" uuid, version integer, body text, status text, "draftState" text,
        "aiAssisted" boolean, "photoIdsByNumber" jsonb, revision uuid, "updatedBy" uuid,
        "updatedAt" timestamptz, "finaliseFailure" text, "finalisedBy" uuid,
-       "finalisedAt" timestamptz, "includedMediaIds" uuid[], "snapshotSha256" text
+       "finalisedAt" timestamptz, "includedMediaIds" uuid[], "approvedLabels" jsonb,
+       "snapshotSha256" text
      )
      ON CONFLICT (id, firm_id) DO UPDATE SET
        version = excluded.version, body = excluded.body, status = excluded.status,
@@ -45,6 +46,7 @@ export async function upsertReports(
        updated_by = excluded.updated_by, updated_at = excluded.updated_at,
        finalise_failure = excluded.finalise_failure, finalised_by = excluded.finalised_by,
        finalised_at = excluded.finalised_at, included_media_ids = excluded.included_media_ids,
+       approved_labels = excluded.approved_labels,
        snapshot_sha256 = excluded.snapshot_sha256`,
     [firmId, JSON.stringify(reports)],
   );

@@ -41,10 +41,12 @@ beforeAll(async () => {
 it.each([
   ['cases', { plannedVisitAt: TIMESTAMP, reviewComment: 'Add the time', reviewCommentBy: ID }],
   ['cases', { withdrawnAt: TIMESTAMP, withdrawalReason: 'Duplicate', dueDate: '2026-04-01' }],
+  ['cases', { formerDetails: [{ partyId: null, kind: 'name', value: 'Ocafor' }] }],
   ['photos', { caption: 'Hall', areaLabel: 'Ground floor', mediaUrl: '/m', deletedAt: TIMESTAMP }],
   ['documents', { mimeType: 'image/png', mediaUrl: '/m', deletedAt: TIMESTAMP }],
   ['notes', { retractedAt: TIMESTAMP }],
   ['reports', { photoIdsByNumber: { 3: ID }, includedMediaIds: [ID], aiAssisted: true }],
+  ['reports', { approvedLabels: { caseType: 'service', photos: [] } }],
   ['caseParties', { name: 'Ana', role: 'witness', address: 'Bath', deletedAt: TIMESTAMP }],
   ['visits', { leftAt: TIMESTAMP, departureCoordinates: { lat: 51.4, lng: -2.6, accuracyM: 8 } }],
   ['visits', { outcome: 'refused', presentPartyIds: [ID], recipientPartyId: ID }],

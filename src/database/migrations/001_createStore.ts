@@ -44,6 +44,7 @@ const SYNCED_TABLES = [
     withdrawn_at TEXT,
     list_status TEXT GENERATED ALWAYS AS (iif(withdrawn_at IS NULL, status, 'withdrawn')) STORED,
     withdrawal_reason TEXT,
+    former_details TEXT NOT NULL,
     review_comment TEXT,
     review_comment_by TEXT,
     search_text TEXT NOT NULL,
@@ -112,6 +113,7 @@ const SYNCED_TABLES = [
     snapshot_sha256 TEXT,
     photo_ids_by_number TEXT NOT NULL,
     included_media_ids TEXT NOT NULL,
+    approved_labels TEXT NOT NULL,
     body TEXT NOT NULL,
     PRIMARY KEY (case_id, id)
   )`,

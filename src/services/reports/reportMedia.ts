@@ -1,7 +1,7 @@
 import type { Case } from '@jurat/domain/model/case';
 import type { CaseDocument, Photo } from '@jurat/domain/model/media';
 import type { Report } from '@jurat/domain/model/report';
-import type { RowSet } from '@jurat/domain/model/rowSet';
+import { findById, type RowSet } from '@jurat/domain/model/rowSet';
 import { buildApprovedContent } from '@jurat/domain/reports/approvedContent';
 import type { ApprovedContent } from '@jurat/domain/reports/reportSnapshot';
 
@@ -32,11 +32,18 @@ export function selectApprovedMedia(rows: RowSet, content: ApprovedContent): Rep
   return selectMedia(rows, listApprovedMediaIds(content));
 }
 
-/** Returns what a final report includes, or what a draft would include by default. */
+/** Returns what a final report includes, as signed off, or what a draft would include by default. */
 export function selectReportMedia(caseRow: Case, rows: RowSet, report: Report): ReportMedia {
-  return report.status === 'final'
-    ? selectMedia(rows, report.includedMediaIds)
-    : selectApprovedMedia(rows, buildApprovedContent({ caseRow, rows, body: report.body }));
+  const { body, approvedLabels, includedMediaIds } = report;
+  if (report.status === 'draft') {
+    return selectApprovedMedia(rows, buildApprovedContent({ caseRow, rows, body }));
+  }
+  const { photos, documents } = selectMedia(rows, includedMediaIds);
+  const approvedPhotos = approvedLabels?.photos ?? [];
+  return {
+    photos: photos.map(photo => ({ ...photo, ...findById(approvedPhotos, photo.id) })),
+    documents,
+  };
 }
 
 /** Returns the numbers of the photos without which the server issues no final PDF. */

@@ -28,7 +28,7 @@ export function ReportHeading({ caseRow, rows, report }: ReportContents) {
       <ReportChips report={report} />
       <View>
         <AppText role="heading" variant="title" style={styles.title}>
-          {getReportTitle(caseRow.type, firm.language)}
+          {getReportTitle(report.approvedLabels?.caseType ?? caseRow.type, firm.language)}
         </AppText>
         <AppText variant="secondary" tone="muted">
           {formatByline(report)}
