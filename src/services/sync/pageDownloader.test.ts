@@ -2,12 +2,7 @@ import { MAX_PULL_BYTES } from '@jurat/domain/api/sync';
 import { pushAcceptedMutations, pushCase } from '../../../test/helpers/apiClient';
 import { buildNoteCreate } from '../../../test/helpers/mutationBuilders';
 import { setUpFakeServer } from '../../../test/helpers/setUpFakeServer';
-import {
-  readCaseRows,
-  signInDevice,
-  startDevice,
-  syncDevice,
-} from '../../../test/helpers/testDevice';
+import { readCaseRows, signInDevice, startDevice } from '../../../test/helpers/testDevice';
 import { timeOutRequest } from '../../../test/platform/testNetwork';
 
 const firm = setUpFakeServer();
