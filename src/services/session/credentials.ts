@@ -11,7 +11,7 @@ export interface Credentials {
   memberId: string | null;
   /** `null` after a forced sign-out, which keeps the rest to identify the closed store. */
   tokens: Tokens | null;
-  /** Kept while a closed store holds synced data, to ask whether the device has been revoked. */
+  /** Kept after a forced sign-out, to ask whether access has ended or the account is deleted. */
   expiredAccessToken?: string;
 }
 

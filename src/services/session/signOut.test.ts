@@ -44,6 +44,14 @@ it('deletes the store at sign-out when nothing is pending', async () => {
   expect(readDatabaseFiles(device)).not.toContain(CLIENT_NAME);
 });
 
+it('deletes the synced data at sign-out when work is pending', async () => {
+  const { device } = await createDeviceWithPendingNote();
+
+  await device.runtime.sessionManager.signOut();
+
+  expect(readDatabaseFiles(device)).not.toContain(CLIENT_NAME);
+});
+
 it('deletes the tokens at sign-out', async () => {
   const device = await firm.createAdminDevice();
 
@@ -92,6 +100,17 @@ it('leaves no synced data in the files of a revoked device', async () => {
   firm.server.revokeDevices();
 
   await contactServer(device);
+
+  expect(readDatabaseFiles(device)).not.toContain(CLIENT_NAME);
+});
+
+it('retries a failed deletion at the next contact of a revoked device', async () => {
+  const { device } = await createDeviceWithPendingNote();
+  firm.server.revokeDevices();
+  jest.spyOn(device.platform.sqlite, 'openDatabase').mockRejectedValueOnce(new Error('ENOSPC'));
+  await contactServer(device);
+
+  await device.runtime.runBackgroundTask();
 
   expect(readDatabaseFiles(device)).not.toContain(CLIENT_NAME);
 });

@@ -30,15 +30,20 @@ async function leaveSession(
   await notifications.cancelAllNotifications().catch(crashReporter.recordError);
 }
 
+/** Resolves `false` if the deletion failed. */
 export async function releaseStore(
   platform: Platform,
   { serverUrl, memberId }: Credentials,
   options: ReleaseOptions,
-): Promise<void> {
-  if (memberId !== null) {
-    await releaseLocalStore(platform, { serverUrl, memberId }, options).catch(
-      platform.crashReporter.recordError,
-    );
+): Promise<boolean> {
+  try {
+    if (memberId !== null) {
+      await releaseLocalStore(platform, { serverUrl, memberId }, options);
+    }
+    return true;
+  } catch (error) {
+    platform.crashReporter.recordError(error);
+    return false;
   }
 }
 
@@ -52,20 +57,15 @@ async function endSession(
   const isAccountDeleted = code === 'account_deleted';
   await leaveSession(context, { code, email: isAccountDeleted ? '' : credentials.email });
   // The tokens go last: if the app is killed before that, the next contact repeats the deletion.
-  if (!isExpired) {
-    await releaseStore(platform, credentials, {
-      deletesSyncedData: true,
-      deletesIdentity: isAccountDeleted,
-    });
-  }
-  if (isAccountDeleted) {
+  const releaseOptions = { deletesSyncedData: true, deletesIdentity: isAccountDeleted };
+  const isStoreReleased = !isExpired && (await releaseStore(platform, credentials, releaseOptions));
+  if (isAccountDeleted && isStoreReleased) {
     await deleteCredentials(platform.secureStorage);
   } else {
-    const expiredAccessToken = isExpired ? credentials.tokens?.accessToken : undefined;
     await saveCredentials(platform.secureStorage, {
       ...credentials,
       tokens: null,
-      expiredAccessToken,
+      expiredAccessToken: credentials.tokens?.accessToken ?? credentials.expiredAccessToken,
     });
   }
 }
@@ -100,10 +100,12 @@ export async function checkExpiredSession(context: TransitionContext): Promise<v
 export async function signOut(context: TransitionContext): Promise<void> {
   const { platform } = context;
   const endedConnection = getConnection(context);
+  // A store that cannot be opened is kept whole, because it may hold unsynced work.
+  const deletesSyncedData = context.state.getState().status === 'ready';
   endedConnection.close();
   await deleteCredentials(platform.secureStorage);
   await leaveSession(context, null);
-  await releaseStore(platform, endedConnection.getCredentials(), { deletesSyncedData: false });
+  await releaseStore(platform, endedConnection.getCredentials(), { deletesSyncedData });
   // Offline, the server's session is left to expire; this phone no longer has its tokens.
   await logOut(endedConnection.api).catch(() => undefined);
 }
