@@ -15,15 +15,19 @@ import {
   readQueueCounts,
   restartDevice,
   signInDevice,
+  stopDevice,
   syncDevice,
   waitForSessionTransitions,
 } from '../../../test/helpers/testDevice';
 import { passesQuickCheck } from '../../database/salvage';
 import { findTextDraft, upsertTextDraft } from '../../database/textDrafts';
+import { getFailureCode } from '../failureCode';
 import { loadQueueItems } from '../media/queueItems';
+import { createRuntime } from '../runtime';
 
 const SYNCED_NOTE = 'The meter read 04512';
 const PENDING_NOTE = 'The door was locked';
+const DISK_FULL_ERROR = new Error('database or disk is full');
 /** An upper bound on the file operations and transactions of one rebuild and its download. */
 const REBUILD_OPERATION_COUNT = 22;
 
@@ -197,6 +201,30 @@ describe('a store that cannot be opened', () => {
     await device.runtime.sessionManager.signOut();
 
     expect(await listUploadFiles({ platform, session })).toHaveLength(1);
+  });
+});
+
+describe('a full disk', () => {
+  it('is not reported as damage at launch', async () => {
+    const device = await firm.createAdminDevice();
+    await stopDevice(device);
+    const { preferences, sessionManager } = createRuntime(device.platform);
+    await preferences.loadValues();
+    jest.spyOn(device.platform.sqlite, 'openDatabase').mockRejectedValue(DISK_FULL_ERROR);
+
+    await sessionManager.start();
+
+    expect(sessionManager.state.getState().status).toBe('start_failed');
+  });
+
+  it('fails Recover with its own error, and keeps pending work', async () => {
+    const { device, caseId } = await createDeviceWithPendingWork();
+    jest.spyOn(device.session.store.database, 'runTransaction').mockRejectedValue(DISK_FULL_ERROR);
+
+    const { error } = await runRecovery(device);
+
+    expect(getFailureCode(error)).toBe('device_storage_full');
+    expect(await readNoteTexts(device, caseId)).toEqual([PENDING_NOTE]);
   });
 });
 

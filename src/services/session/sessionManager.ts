@@ -17,6 +17,7 @@ import { createFirm, joinFirm } from '../../api/firmsApi';
 import { createHttpClient, type HttpClient } from '../../api/httpClient';
 import { passesQuickCheck } from '../../database/salvage';
 import type { Platform } from '../../platform';
+import { getFailureCode } from '../failureCode';
 import { rebuildLocalStore, type StoreRepair } from '../localStore';
 import type { Preferences } from '../preferences';
 import { clearTemporaryDirectory } from '../temporaryDirectory';
@@ -41,7 +42,7 @@ export interface SessionManager {
   joinFirm(request: JoinFirmRequest): Promise<void>;
   /** Rebuilds a store that cannot be opened or is corrupt. Resolves `null` for an intact one. */
   replaceDamagedStore(): Promise<StoreRepair | null>;
-  /** Deletes the store only if it holds no unsynced work. */
+  /** Deletes the store, apart from its unsynced work. */
   signOut(): Promise<void>;
   /** For a user who has no firm, whom the server deletes at once. */
   deleteAccount(password: string): Promise<void>;
@@ -74,6 +75,9 @@ export function createSessionManager(platform: Platform, preferences: Preference
       const session = await openSession(platform, preferences, api, account, membership);
       setSessionState(context, { status: 'ready', session });
     } catch (error) {
+      if (getFailureCode(error) === 'device_storage_full') {
+        throw error;
+      }
       crashReporter.recordError(error);
       setSessionState(context, { status: 'store_damaged' });
     }
@@ -163,7 +167,7 @@ export function createSessionManager(platform: Platform, preferences: Preference
     const { api, getCredentials } = getConnection(context);
     const account = await fetchAccount(api);
     if (state.getState().status === 'store_damaged') {
-      // The failure may have been temporary, such as a full disk.
+      // The failure may have been temporary.
       await enterAccount(account);
     }
     const currentState = state.getState();

@@ -8,7 +8,7 @@ export interface ForcedSignOut {
 
 export type SessionState =
   | { status: 'starting' }
-  /** The keychain or the preferences could not be read. Nothing has been changed. */
+  /** The keychain or the preferences are unreadable, or the disk is full. Nothing has been changed. */
   | { status: 'start_failed' }
   | { status: 'signed_out'; forcedSignOut: ForcedSignOut | null }
   | { status: 'firm_required'; email: string }
