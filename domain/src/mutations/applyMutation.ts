@@ -105,9 +105,6 @@ function runHandler(context: HandlerContext, { type, payload }: Mutation): Handl
 
 /** Adds the case row to `changes` if a value derived from its children differs. */
 function updateDerivedFields(context: HandlerContext, changes: Partial<RowSet>): Partial<RowSet> {
-  if (!changes.cases && !changes.photos && !changes.documents && !changes.reports) {
-    return changes;
-  }
   const { photos, documents, reports } = context.rows;
   const rows = mergeRowSets([{ photos, documents, reports }, changes]);
   const caseRow = changes.cases?.[0] ?? context.caseRow;
