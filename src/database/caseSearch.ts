@@ -35,11 +35,11 @@ export async function findSearchMatch(
     `SELECT source, text
      FROM (
        SELECT 'party' AS source, case_id, search_text,
-              concat_ws(' · ', name, nullif(phone, ''), nullif(address, '')) AS text
+              concat_ws(', ', name, nullif(phone, ''), nullif(address, '')) AS text
        FROM case_parties WHERE deleted_at IS NULL
        UNION ALL
        SELECT 'photo', case_id, search_text,
-              concat_ws(' · ', nullif(area_label, ''), nullif(caption, ''))
+              concat_ws(', ', nullif(area_label, ''), nullif(caption, ''))
        FROM photos WHERE deleted_at IS NULL
        UNION ALL
        SELECT 'note', case_id, search_text, text FROM notes WHERE retracted_at IS NULL

@@ -1,20 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { CASE_STATUS_APPEARANCE } from '../../constants/appearance';
+import { SPACING } from '../../constants/theme';
 import type { CaseFilter, CaseSort } from '../../database/caseList';
-import { MAX_FILTER_COUNT, type FilterCounts } from '../../database/caseListPage';
+import type { FilterCounts } from '../../database/caseListPage';
 import type { FilterChoices } from '../../hooks/useCaseFilter';
 import { FilterPill, PillRow } from '../common';
 import { AssigneeFilterPill } from './AssigneeFilterPill';
+import { formatFilterLabel } from './filterLabels';
+import { QuickFilterTile } from './QuickFilterTile';
 import { SortPill } from './SortPill';
 import { StatusFilterSheet } from './StatusFilterSheet';
 import { useStatusFilterLabel } from './useStatusFilterLabel';
-
-function getPillText(label: string, count: number | undefined) {
-  return count !== undefined && count > MAX_FILTER_COUNT
-    ? { label: `${label} ${MAX_FILTER_COUNT}+` }
-    : { label, count };
-}
 
 interface CaseFilterBarProps {
   filter: CaseFilter;
@@ -40,9 +38,34 @@ export function CaseFilterBar({
 
   return (
     <View>
+      <View style={styles.tiles}>
+        <QuickFilterTile
+          icon="clock-alert-outline"
+          colorVariant="red"
+          label={t('filter.overdue')}
+          count={counts?.overdue}
+          selected={isOverdue}
+          onPress={() => onFilterChange({ isOverdue: !isOverdue })}
+        />
+        <QuickFilterTile
+          icon="account-question-outline"
+          colorVariant="amber"
+          label={t('filter.unassigned')}
+          count={counts?.unassigned}
+          selected={isUnassigned}
+          onPress={() => onFilterChange({ assigneeId: isUnassigned ? undefined : null })}
+        />
+        <QuickFilterTile
+          {...CASE_STATUS_APPEARANCE.review}
+          label={t('filter.review')}
+          count={counts?.review}
+          selected={isInReview}
+          onPress={() => onFilterChange({ status: isInReview ? undefined : 'review' })}
+        />
+      </View>
       <PillRow>
         <FilterPill
-          {...getPillText(getStatusLabel(filter.status), counts?.current)}
+          label={formatFilterLabel(getStatusLabel(filter.status), counts?.current)}
           selected={filter.status !== 'all'}
           onPress={() => setIsStatusSheetVisible(true)}
         />
@@ -51,26 +74,6 @@ export function CaseFilterBar({
           onChange={assigneeId => onFilterChange({ assigneeId })}
         />
         <SortPill value={sort} onChange={onSortChange} />
-      </PillRow>
-      <PillRow>
-        <FilterPill
-          {...getPillText(t('filter.overdue'), counts?.overdue)}
-          role="checkbox"
-          selected={isOverdue}
-          onPress={() => onFilterChange({ isOverdue: !isOverdue })}
-        />
-        <FilterPill
-          {...getPillText(t('filter.unassigned'), counts?.unassigned)}
-          role="checkbox"
-          selected={isUnassigned}
-          onPress={() => onFilterChange({ assigneeId: isUnassigned ? undefined : null })}
-        />
-        <FilterPill
-          {...getPillText(t('filter.review'), counts?.review)}
-          role="checkbox"
-          selected={isInReview}
-          onPress={() => onFilterChange({ status: isInReview ? undefined : 'review' })}
-        />
       </PillRow>
       {isStatusSheetVisible && (
         <StatusFilterSheet
@@ -82,3 +85,7 @@ export function CaseFilterBar({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginBottom: SPACING.xs },
+});

@@ -1,6 +1,6 @@
 export const cases = {
   newCase: 'New case',
-  searchPlaceholder: 'Search cases, notes and captions',
+  searchPlaceholder: 'Search cases and notes',
   card: {
     newlyAssigned: 'Newly assigned to you',
     withdrawn: 'Withdrawn',
