@@ -12,6 +12,10 @@ test('sign-in', async ({ openDevice, t }) => {
   await device.getByText(t('errors:invalid_credentials')).waitFor();
   await captureScreen(device, 'auth-sign-in-failed');
 
+  await device.setAirplaneMode(true);
+  await device.getByRole('button', { name: t('auth:signIn') }).click();
+  await captureScreen(device, 'auth-sign-in-offline');
+
   await device.getByRole('button', { name: t('auth:resetPassword.link') }).click();
   await captureScreen(device, 'auth-reset-password');
   await device.getByRole('button', { name: t('actions.back') }).click();
@@ -49,4 +53,12 @@ test('expired session', async ({ firmAdmin, openMemberDevice, t }) => {
   await device.reload();
   await device.getByText(t('auth:unsentWorkKept')).waitFor();
   await captureScreen(device, 'auth-session-expired');
+});
+
+test('removed access', async ({ firmAdmin, openMemberDevice, t }) => {
+  const device = await openMemberDevice('officer');
+  await firmAdmin.patch(`/members/${device.account.member.id}`, { active: false });
+  await device.runBackgroundTask();
+  await device.getByRole('button', { name: t('auth:signIn') }).waitFor();
+  await captureScreen(device, 'auth-access-removed');
 });

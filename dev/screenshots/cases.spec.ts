@@ -1,6 +1,6 @@
 import { test } from '../../test/e2e/support/fixtures';
-import { pushAcceptedMutations, pushCase } from '../../test/helpers/apiClient';
-import { buildReportSave } from '../../test/helpers/mutationBuilders';
+import { joinAsMember, pushAcceptedMutations, pushCase } from '../../test/helpers/apiClient';
+import { buildMutation, buildReportSave } from '../../test/helpers/mutationBuilders';
 import { captureScreen } from './support/captureScreen';
 
 test('case list, filters and search', async ({ openDemoDevice, t }) => {
@@ -20,7 +20,7 @@ test('case list, filters and search', async ({ openDemoDevice, t }) => {
   await device.getByRole('button', { name: t('cases:assignee.label') }).click();
   await captureScreen(device, 'cases-assignee-filter');
   await device.getByRole('radio', { name: t('cases:assignee.anyone') }).click();
-  await device.getByRole('button', { name: t('cases:sort.dueDate.title') }).click();
+  await device.getByRole('button', { name: t('cases:sort.newest.title') }).click();
   await captureScreen(device, 'cases-sort');
 });
 
@@ -52,7 +52,20 @@ test('empty list and case form', async ({ openMemberDevice, t }) => {
   await captureScreen(device, 'case-form-due-date');
 });
 
-test('long text, a new assignment and a conflict', async ({ firmAdmin, openMemberDevice }) => {
+test('client suggestions and a failed save', async ({ openDemoDevice, t }) => {
+  const device = await openDemoDevice();
+  await device.getByRole('button', { name: t('cases:newCase') }).click();
+  await device.getByRole('textbox', { name: t('cases:form.title') }).fill('Noise at Canal Walk');
+  await device.getByRole('textbox', { name: t('cases:form.clientName') }).fill('Har');
+  await captureScreen(device, 'case-form-clients');
+  await device.getByRole('button', { name: 'Harbour Lettings', exact: true }).click();
+  await device.setStorageFull(true);
+  await device.getByRole('button', { name: t('cases:form.submit') }).click();
+  await device.getByRole('alert').waitFor();
+  await captureScreen(device, 'case-form-storage-full');
+});
+
+test('long text and every mark of a card', async ({ firmAdmin, openMemberDevice }) => {
   const device = await openMemberDevice('officer');
   const caseId = await pushCase(firmAdmin, {
     title: 'Condition of the party wall, cellar and shared staircase before the works at no. 16',
@@ -61,6 +74,12 @@ test('long text, a new assignment and a conflict', async ({ firmAdmin, openMembe
   });
   await pushAcceptedMutations(firmAdmin, [buildReportSave({ caseId, body: 'First draft' })]);
   await pushAcceptedMutations(device.account, [buildReportSave({ caseId, body: 'Second draft' })]);
+  const { member } = await joinAsMember(firmAdmin);
+  const secondCaseId = await pushCase(device.account);
+  await pushAcceptedMutations(firmAdmin, [
+    buildMutation('case.update', { id: secondCaseId, assigneeId: member.id }),
+  ]);
+  await firmAdmin.patch(`/members/${member.id}`, { active: false });
   await device.reload();
   await device.getByRole('button', { name: 'party wall' }).waitFor();
   await captureScreen(device, 'cases-long-text');
