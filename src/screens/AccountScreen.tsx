@@ -75,8 +75,8 @@ export function AccountScreen({ navigation }: MainScreenProps<'Account'>) {
         <ListRow
           icon="domain"
           colorVariant="violet"
-          title={t('profile.firm')}
-          subtitle={firm.name}
+          title={firm.name}
+          subtitle={t('profile.firm')}
         />
         <ListRow
           {...ROLE_APPEARANCE[actor.role]}

@@ -3,8 +3,8 @@ export const account = {
   security: 'Security',
   profile: {
     title: 'Account',
-    nameHint: 'Colleagues see it on cases. Reports that are already final keep the name you had.',
-    firm: 'Firm',
+    nameHint: 'Colleagues see it on cases. Reports that are already final keep your previous name.',
+    firm: 'Your firm',
     saved: 'Name saved',
   },
   password: {
@@ -55,7 +55,7 @@ export const account = {
       'Some work on this phone has not been sent. After the deletion it no longer can be.',
     openQueue: 'Review',
     confirmTitle: 'Delete your account?',
-    confirmMessage: 'You cannot take this back. Enter your password to confirm.',
+    confirmMessage: 'This cannot be undone. Enter your password to confirm.',
     confirm: 'Confirm',
     openTitle: 'Your request is open',
     openMessage: 'Sent on {{requestDate}}. Your account will be deleted by {{deadline}}.',

@@ -7,7 +7,7 @@ export const auth = {
   signIn: 'Sign in',
   signOut: 'Sign out',
   newUser: 'New to Jurat?',
-  unsentWorkKept: 'Any work that was not sent yet is kept on this phone.',
+  unsentWorkKept: 'Any unsent work is kept on this phone.',
   memberDeactivated:
     'Any work that was not sent yet is kept on this phone. An admin can restore your access or, if you ask, delete your account.',
   accountDeleted: 'Your personal details have been erased. You can sign up again at any time.',
@@ -31,7 +31,7 @@ export const auth = {
   },
   joinFirm: {
     title: 'Enter your invite code',
-    message: 'Your firm’s admin finds it under Team. You join as an officer.',
+    message: 'Ask an admin of your firm for it. You join as an officer.',
     inviteCode: 'Invite code',
     hint: '8 letters and digits.',
     submit: 'Join firm',

@@ -9,6 +9,6 @@ export const lock = {
   setting: {
     title: 'App lock',
     hint: 'Locks when Jurat starts and after {{minutes}} minutes away',
-    unavailable: 'Needs a screen lock on this phone and, on Android, version 11 or later',
+    unavailable: 'Set a screen lock on this phone first. Unavailable before Android 11.',
   },
 } as const;

@@ -2,13 +2,13 @@ import type * as en from '../en';
 import type { Translation } from '../translation';
 
 export const account: Translation<typeof en.account> = {
-  needsConnection: 'Hors ligne. Toute modification demande une connexion.',
+  needsConnection: 'Hors ligne. Toute modification nécessite une connexion.',
   security: 'Sécurité',
   profile: {
     title: 'Compte',
     nameHint:
       'Vos collègues le voient sur les dossiers. Les rapports déjà finalisés gardent votre ancien nom.',
-    firm: 'Étude',
+    firm: 'Votre étude',
     saved: 'Nom enregistré',
   },
   password: {
@@ -57,7 +57,7 @@ export const account: Translation<typeof en.account> = {
       'Vous êtes le seul admin de l’étude. Nommez-en un autre avant de demander la suppression.',
     openTeam: 'Ouvrir l’équipe',
     unsentWork:
-      'Du travail sur ce téléphone n’a pas été envoyé. Après la suppression, il ne pourra plus l’être.',
+      'Une partie de votre travail n’a pas été envoyée. Après la suppression, elle ne pourra plus l’être.',
     openQueue: 'Vérifier',
     confirmTitle: 'Supprimer votre compte\u00A0?',
     confirmMessage: 'Cette demande est définitive. Saisissez votre mot de passe pour la confirmer.',

@@ -15,7 +15,7 @@ export const auditTrail: Translation<typeof en.auditTrail> = {
     cases: 'Dossiers',
     notes: 'Notes',
     media: 'Photos et documents',
-    fieldRecords: 'Personnes, visites et biens',
+    fieldRecords: 'Personnes, passages et biens',
     reports: 'Rapports',
     assistant: 'Assistant',
     exports: 'Exports',

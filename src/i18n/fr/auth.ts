@@ -28,16 +28,14 @@ export const auth: Translation<typeof en.auth> = {
   },
   createFirm: {
     title: 'Nommez votre étude',
-    message:
-      'Vous en devenez l’administrateur et pouvez inviter vos collègues depuis les réglages.',
+    message: 'Vous en serez l’admin et pourrez inviter vos collègues depuis les réglages.',
     name: 'Nom de l’étude',
     hint: 'Il figure sur vos rapports et reste modifiable.',
     submit: 'Créer l’étude',
   },
   joinFirm: {
     title: 'Saisissez votre code d’invitation',
-    message:
-      'L’administrateur de votre étude le trouve dans Équipe. Vous arrivez comme commissaire.',
+    message: 'Demandez-le à un admin de votre étude. Vous aurez le rôle de commissaire.',
     inviteCode: 'Code d’invitation',
     hint: '8 lettres et chiffres.',
     submit: 'Rejoindre l’étude',
@@ -52,7 +50,7 @@ export const auth: Translation<typeof en.auth> = {
   },
   server: {
     address: 'Adresse du serveur',
-    hint: 'Votre étude héberge son propre serveur Jurat. Votre administrateur en a l’adresse.',
+    hint: 'Votre étude héberge son propre serveur Jurat. Demandez son adresse à un admin.',
     example: 'dossiers.example.org',
     change: 'Changer de serveur',
     invalid: 'Saisissez une adresse comme dossiers.example.org.',

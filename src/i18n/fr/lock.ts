@@ -12,6 +12,6 @@ export const lock: Translation<typeof en.lock> = {
   setting: {
     title: 'Verrouillage',
     hint: 'Au lancement de Jurat et après {{minutes}} minutes d’absence',
-    unavailable: 'Nécessite un code sur ce téléphone et, sur Android, la version 11 au moins',
+    unavailable: 'Définissez d’abord un code sur ce téléphone. Indisponible avant Android 11.',
   },
 };
