@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import type { MutationType, PayloadInput } from '@jurat/domain/mutations/schemas';
+import { createUuid } from '../platform/testUuid';
 
 // Each builder returns a valid wire mutation with new ids. Its argument overrides payload fields.
 
@@ -25,12 +25,12 @@ export function buildMutation<Type extends MutationType>(
   type: Type,
   payload: PayloadInput<Type>,
 ): BuiltMutation<Type> {
-  return { id: randomUUID(), type, occurredAt: new Date().toISOString(), payload };
+  return { id: createUuid(), type, occurredAt: new Date().toISOString(), payload };
 }
 
 export function buildCaseCreate(overrides: Partial<PayloadInput<'case.create'>> = {}) {
   return buildMutation('case.create', {
-    id: randomUUID(),
+    id: createUuid(),
     ...SAMPLE_CASE_FIELDS,
     type: 'finding',
     description: '',
@@ -42,7 +42,7 @@ export function buildCaseCreate(overrides: Partial<PayloadInput<'case.create'>> 
 
 export function buildNoteCreate(overrides: ChildOverrides<'note.create'>) {
   return buildMutation('note.create', {
-    id: randomUUID(),
+    id: createUuid(),
     text: 'Door was locked',
     siteObservation: false,
     ...overrides,
@@ -51,7 +51,7 @@ export function buildNoteCreate(overrides: ChildOverrides<'note.create'>) {
 
 export function buildPhotoCreate(overrides: ChildOverrides<'photo.create'>) {
   return buildMutation('photo.create', {
-    id: randomUUID(),
+    id: createUuid(),
     photoNumber: 1,
     caption: 'Kitchen ceiling',
     captureSource: 'camera',
@@ -67,7 +67,7 @@ export function buildPhotoCreate(overrides: ChildOverrides<'photo.create'>) {
 
 export function buildDocumentCreate(overrides: ChildOverrides<'document.create'>) {
   return buildMutation('document.create', {
-    id: randomUUID(),
+    id: createUuid(),
     label: 'Tenancy agreement',
     mimeType: 'application/pdf',
     sizeBytes: 1024,
@@ -79,7 +79,7 @@ export function buildDocumentCreate(overrides: ChildOverrides<'document.create'>
 /** Starts a new draft by default. To continue one, pass its `id` and the previous save's id. */
 export function buildReportSave(overrides: ChildOverrides<'report.save'>) {
   return buildMutation('report.save', {
-    id: randomUUID(),
+    id: createUuid(),
     body: 'I attended the property.',
     aiAssisted: false,
     photoIdsByNumber: {},
@@ -98,7 +98,7 @@ export function buildReportResolve({
 
 export function buildReportFinalise(overrides: ChildOverrides<'report.finalise'>) {
   return buildMutation('report.finalise', {
-    id: randomUUID(),
+    id: createUuid(),
     baseRevision: null,
     body: 'I attended the property.',
     caseFields: SAMPLE_CASE_FIELDS,
@@ -110,7 +110,7 @@ export function buildReportFinalise(overrides: ChildOverrides<'report.finalise'>
 
 export function buildPartyCreate(overrides: ChildOverrides<'party.create'>) {
   return buildMutation('party.create', {
-    id: randomUUID(),
+    id: createUuid(),
     name: 'Dana Whitlock',
     role: 'occupant',
     address: '',
@@ -121,7 +121,7 @@ export function buildPartyCreate(overrides: ChildOverrides<'party.create'>) {
 
 export function buildVisitCreate(overrides: ChildOverrides<'visit.create'>) {
   return buildMutation('visit.create', {
-    id: randomUUID(),
+    id: createUuid(),
     arrivedAt: new Date().toISOString(),
     arrivalCoordinates: null,
     leftAt: null,
@@ -136,7 +136,7 @@ export function buildVisitCreate(overrides: ChildOverrides<'visit.create'>) {
 
 export function buildInventoryItemCreate(overrides: ChildOverrides<'inventoryItem.create'>) {
   return buildMutation('inventoryItem.create', {
-    id: randomUUID(),
+    id: createUuid(),
     description: 'Espresso machine',
     quantity: 1,
     serialNumber: '',

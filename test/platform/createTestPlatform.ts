@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Platform, ServerPolicy } from '../../src/platform';
 import { createTestCamera, createTestCameraView } from './testCamera';
 import { createTestFileSystem } from './testFileSystem';
@@ -14,6 +13,7 @@ import { createTestSharing } from './testSharing';
 import { createTestSqlite } from './testSqlite';
 import { createTestStorage, type TestStorage } from './testStorage';
 import { TestTimePicker } from './TestTimePicker';
+import { createUuid } from './testUuid';
 import { createTestZipArchiver } from './testZipArchiver';
 
 export type TestPlatform = ReturnType<typeof createTestPlatform>;
@@ -47,7 +47,7 @@ export function createTestPlatform(
     CameraView: createTestCameraView(camera, files),
     connectivity,
     crashReporter: createTestCrashReporter(),
-    createUuid: (): string => randomUUID(),
+    createUuid,
     deviceAuthentication: createTestDeviceAuthentication(),
     deviceInfo: {
       deviceName: 'Test phone',

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { createSqliteConnection } from '../../src/platform/createSqliteConnection';
 import type { Sqlite, SqlValue } from '../../src/platform/sqlite';
+import { SQLITE_PRAGMAS } from '../../src/platform/sqlitePragmas';
 import type { TestStorage } from './testStorage';
 
 const DATABASE_FILE_SUFFIXES = ['', '-wal', '-shm'];
@@ -26,7 +27,7 @@ function runStatement<Row>(database: Database.Database, sql: string, parameters:
   }
 }
 
-/** Real SQLite on files, with the phone's journal settings and its one queue per connection. */
+/** Real SQLite on files, with the phone's settings and its one queue per connection. */
 export function createTestSqlite(storage: TestStorage): TestSqlite {
   const databaseDirectory = join(storage.rootDirectory, 'databases');
   const getPath = (fileName: string) => join(databaseDirectory, fileName);
@@ -42,9 +43,7 @@ export function createTestSqlite(storage: TestStorage): TestSqlite {
       // Waiting for a lock would block the thread on which its holder runs.
       const database = new Database(getPath(fileName), { timeout: 0 });
       try {
-        runStatement(database, 'PRAGMA journal_mode = WAL');
-        runStatement(database, 'PRAGMA synchronous = FULL');
-        runStatement(database, 'PRAGMA foreign_keys = ON');
+        SQLITE_PRAGMAS.forEach(pragma => runStatement(database, `PRAGMA ${pragma}`));
       } catch (error) {
         database.close();
         throw error;

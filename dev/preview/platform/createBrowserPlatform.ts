@@ -1,4 +1,5 @@
 import type { Platform } from '../../../src/platform';
+import { convertToTimeOrderedUuid } from '../../../src/platform/timeOrderedUuid';
 import { API_PROXY_PATH } from '../../devApi';
 import { backgroundTasks } from './backgroundTasks';
 import { CameraView } from './CameraView';
@@ -27,7 +28,7 @@ export async function createBrowserPlatform(): Promise<Platform> {
     CameraView,
     connectivity,
     crashReporter,
-    createUuid: () => crypto.randomUUID(),
+    createUuid: () => convertToTimeOrderedUuid(crypto.randomUUID()),
     deviceAuthentication,
     deviceInfo,
     files,

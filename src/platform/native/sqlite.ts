@@ -2,22 +2,13 @@ import { DocumentDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { NitroSQLite, open } from 'react-native-nitro-sqlite';
 import { createSqliteConnection } from '../createSqliteConnection';
 import type { Sqlite, SqliteConnection } from '../sqlite';
+import { SQLITE_PRAGMAS } from '../sqlitePragmas';
 import { files } from './files';
 
 /** The library resolves it against the document directory on both platforms. */
 const DATABASE_LOCATION = 'databases';
 const DATABASE_DIRECTORY = `${DocumentDirectoryPath}/${DATABASE_LOCATION}`;
 const FILE_SUFFIXES = ['', '-wal', '-shm', '-journal'];
-const PRAGMAS = [
-  'journal_mode = WAL',
-  'synchronous = FULL',
-  'foreign_keys = ON',
-  // Overwrites the rows of a case that the member has lost, which would stay in free pages.
-  'secure_delete = ON',
-  // The library gives SQLite no directory for temporary files, and Android does not guarantee one.
-  // VACUUM, large sorts and large statement journals would fail with a disk I/O error.
-  'temp_store = MEMORY',
-];
 
 const fileNamesOpenedByThisRuntime = new Set<string>();
 
@@ -63,7 +54,7 @@ export const sqlite: Sqlite = {
     closeOrphanedConnection(fileName);
     const connection = openConnection(fileName);
     try {
-      for (const pragma of PRAGMAS) {
+      for (const pragma of SQLITE_PRAGMAS) {
         await connection.execute(`PRAGMA ${pragma}`);
       }
     } catch (error) {

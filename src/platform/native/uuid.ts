@@ -1,5 +1,6 @@
 import 'react-native-get-random-values';
 import uuid from 'react-native-uuid';
+import { convertToTimeOrderedUuid } from '../timeOrderedUuid';
 
 declare const crypto: { getRandomValues(bytes: Uint8Array): Uint8Array };
 
@@ -7,5 +8,6 @@ const UUID_BYTE_COUNT = 16;
 
 export function createUuid(): string {
   // Without `random`, react-native-uuid uses Math.random.
-  return uuid.v4({ random: Array.from(crypto.getRandomValues(new Uint8Array(UUID_BYTE_COUNT))) });
+  const random = Array.from(crypto.getRandomValues(new Uint8Array(UUID_BYTE_COUNT)));
+  return convertToTimeOrderedUuid(uuid.v4({ random }));
 }
