@@ -7,7 +7,11 @@ import {
   selectReportText,
 } from '../../test/e2e/support/reportSteps';
 import { pushAcceptedMutations, pushCase } from '../../test/helpers/apiClient';
-import { buildPhotoCreate, buildReportFinalise } from '../../test/helpers/mutationBuilders';
+import {
+  buildPhotoCreate,
+  buildReportFinalise,
+  buildReportSave,
+} from '../../test/helpers/mutationBuilders';
 import { captureScreen } from './support/captureScreen';
 
 const WATER_DAMAGE = 'Water damage, second-floor flat';
@@ -152,4 +156,29 @@ test('failed finalisation and awaited upload', async ({ firmAdmin, openMemberDev
   await captureScreen(device, 'report-view-waiting');
   await getButton(device, t('reports:alerts.compare')).click();
   await captureScreen(device, 'report-conflict-final');
+});
+
+test('discarding a draft', async ({ firmAdmin, openMemberDevice, t }) => {
+  const caseId = await pushCase(firmAdmin);
+  const finalisation = buildReportFinalise({ caseId });
+  await pushAcceptedMutations(firmAdmin, [
+    finalisation,
+    buildReportSave({ caseId, body: BODY, baseRevision: finalisation.id }),
+  ]);
+  const device = await openMemberDevice('admin');
+  await openReportsSection(device);
+  await captureScreen(device, 'reports-second-draft');
+  await getButton(device, t('reports:discard.action', { version: 2 })).click();
+  await captureScreen(device, 'report-discard');
+});
+
+test('a conflict draft with no other report', async ({ firmAdmin, openMemberDevice, t }) => {
+  const caseId = await pushCase(firmAdmin);
+  await pushAcceptedMutations(firmAdmin, [
+    buildReportSave({ caseId, body: BODY, baseRevision: randomUUID() }),
+  ]);
+  const device = await openMemberDevice('admin');
+  await openReportsSection(device);
+  await getButton(device, t('reports:alerts.compare')).click();
+  await captureScreen(device, 'report-conflict-alone');
 });
