@@ -1,12 +1,10 @@
 import type { Device } from '../../test/e2e/support/device';
-import { test } from '../../test/e2e/support/fixtures';
+import { expect, test } from '../../test/e2e/support/fixtures';
 import { pushCase } from '../../test/helpers/apiClient';
 import { captureScreen } from './support/captureScreen';
 
-/** Quits the app, overwrites each database page that holds `text`, and launches it again. */
-async function relaunchWithDamagedPages(device: Device, text: string): Promise<void> {
-  const appUrl = device.url();
-  await device.goto(new URL('/api/health', appUrl).href);
+/** Overwrites each database page that holds `text`. */
+async function damagePages(device: Device, text: string): Promise<void> {
   await device.evaluate(async damagedText => {
     const pageSize = 4096;
     const directories = [await navigator.storage.getDirectory()];
@@ -27,6 +25,13 @@ async function relaunchWithDamagedPages(device: Device, text: string): Promise<v
       }
     }
   }, text);
+}
+
+async function relaunchWithDamagedPages(device: Device, text: string): Promise<void> {
+  const appUrl = device.url();
+  await device.goto(new URL('/api/health', appUrl).href);
+  // The files stay locked until the browser has terminated the app's SQLite worker.
+  await expect(() => damagePages(device, text)).toPass();
   await device.goto(appUrl);
 }
 
