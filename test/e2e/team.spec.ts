@@ -40,6 +40,23 @@ test('deactivates a member and reassigns their open cases', async ({
   await expect(officer.getByText('An admin has ended your access')).toBeVisible();
 });
 
+test('deletes the account of a deactivated member', async ({ firmAdmin, openMemberDevice }) => {
+  const officer = await openMemberDevice('officer');
+  await firmAdmin.patch(`/members/${officer.account.member.id}`, { active: false });
+  await officer.runBackgroundTask();
+  await expect(officer.getByText('if you ask, delete your account')).toBeVisible();
+  const admin = await openMemberDevice('admin');
+  await openSettingsRow(admin, 'Team');
+  await admin.getByRole('button', { name: 'Samir Finch' }).click();
+
+  await admin.getByRole('button', { name: 'Delete account' }).click();
+  await admin.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect(admin.getByText('The account has been deleted')).toBeVisible();
+  await officer.runBackgroundTask();
+  await expect(officer.getByText('Your account has been deleted')).toBeVisible();
+});
+
 test("opens a member's cases from their sheet", async ({ firmAdmin, openMemberDevice }) => {
   await pushCase(firmAdmin, { title: 'Party wall', assigneeId: firmAdmin.member.id });
   await pushCase(firmAdmin, { title: 'Serve notice' });
