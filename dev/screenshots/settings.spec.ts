@@ -67,7 +67,7 @@ test.describe('from the Settings tab', () => {
     await pressButton(device, t('recovery:title'));
     await captureScreen(device, 'recover-failed');
     await device.route(
-      '**/sync/pull',
+      '**/sync/pull*',
       async route => {
         await captureScreen(device, 'recover-progress');
         await route.continue();

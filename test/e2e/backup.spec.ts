@@ -83,7 +83,7 @@ test('lets an admin find an export in the audit trail', async ({ firmAdmin, open
   const caseLink = device.getByRole('button', { name: /\d · Boundary wall/ });
   await expect(caseLink).toBeVisible();
 
-  await device.getByRole('button', { name: 'Kind of event' }).click();
+  await device.getByRole('button', { name: 'Type', exact: true }).click();
   await device.getByRole('radio', { name: 'Exports' }).click();
 
   await expect(caseLink).toBeHidden();

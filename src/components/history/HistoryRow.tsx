@@ -33,11 +33,13 @@ export function HistoryRow({ event, rows, hasConnector = false, link }: HistoryR
         {hasConnector && <View style={[styles.connector, { backgroundColor: colors.border }]} />}
       </View>
       <View style={styles.body}>
-        <AppText>{sentence}</AppText>
-        <View style={styles.marks}>
+        <View style={styles.summary}>
+          <AppText style={styles.sentence}>{sentence}</AppText>
           <AppText variant="secondary" tone="muted">
             {formatTime(event.at)}
           </AppText>
+        </View>
+        <View style={styles.marks}>
           {event.queueState && <QueueStateChip state={event.queueState} />}
           {lateReceiptTime !== null && (
             <Chip icon="clock-outline" label={t('receivedLate', { time: lateReceiptTime })} />
@@ -49,7 +51,7 @@ export function HistoryRow({ event, rows, hasConnector = false, link }: HistoryR
         <EventDetails detail={detail} changes={changes} />
         {link && (
           <Touchable style={styles.link} onPress={link.onPress}>
-            <AppText variant="label" tone="accent" numberOfLines={2}>
+            <AppText variant="label" tone="accent" numberOfLines={1}>
               {link.label}
             </AppText>
           </Touchable>
@@ -70,7 +72,9 @@ const styles = StyleSheet.create({
     marginBottom: -SPACING.sm,
     borderRadius: 1,
   },
-  body: { flex: 1, gap: 2, paddingBottom: SPACING.xs },
+  body: { flex: 1, gap: 2, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  summary: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  sentence: { flex: 1 },
   marks: {
     flexDirection: 'row',
     flexWrap: 'wrap',

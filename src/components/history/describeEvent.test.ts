@@ -30,7 +30,7 @@ function describeEntry(entry, { language = 'en', ...eventFields } = {}) {
 }
 
 it.each([
-  ['Amara opened the case', { action: 'case.created', assigneeId: null }],
+  ['Amara created the case', { action: 'case.created', assigneeId: null }],
   ['Amara took on the case', { action: 'case.reassigned', assigneeId: 'amara' }],
   ['Amara assigned the case to Tom', { action: 'case.reassigned', assigneeId: 'tom' }],
   ['Amara closed the case', { action: 'case.status_changed', toStatus: 'closed' }],

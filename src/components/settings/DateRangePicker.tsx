@@ -7,10 +7,12 @@ import { startOfYear } from 'date-fns/startOfYear';
 import { subMonths } from 'date-fns/subMonths';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { UNBOUNDED_DATE_RANGE, type DateRange } from '../../types/dateRange';
-import { AppText, DateSheet, FilterPill, ListGroup, ListRow, PillRow } from '../common';
+import { AppText, DateSheet, FilterPill, ListGroup, ListRow } from '../common';
 
 const BOUNDS = ['fromDate', 'toDate'] as const;
 
@@ -50,7 +52,7 @@ export function DateRangePicker({ value, onChange }: DateRangePickerProps) {
   const [editedBound, setEditedBound] = useState<keyof DateRange | null>(null);
   return (
     <>
-      <PillRow>
+      <View style={styles.presets}>
         {listPresets(parseISO(today)).map(({ name, range }) => (
           <FilterPill
             key={name}
@@ -60,7 +62,7 @@ export function DateRangePicker({ value, onChange }: DateRangePickerProps) {
             onPress={() => onChange(range)}
           />
         ))}
-      </PillRow>
+      </View>
       <ListGroup>
         {BOUNDS.map(bound => (
           <ListRow
@@ -88,3 +90,7 @@ export function DateRangePicker({ value, onChange }: DateRangePickerProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+});

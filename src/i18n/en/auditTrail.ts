@@ -3,7 +3,7 @@ export const auditTrail = {
   summary: 'Who did what, and when',
   filter: {
     member: 'Member',
-    category: 'Kind of event',
+    category: 'Type',
     dates: 'Date',
     everyone: 'Everyone',
     allEvents: 'All events',

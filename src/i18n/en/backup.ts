@@ -36,7 +36,7 @@ export const backup = {
   failedTitle: 'The backup was not created.',
   result: {
     title: 'Backup ready',
-    message: 'Share it to save it in your files or send it to another device.',
+    message: 'Save it to your files, or send it to another device.',
     share: 'Share backup',
     missing_one: '{{count, number}} file is missing. MISSING.txt in the ZIP says which and why.',
     missing_other:

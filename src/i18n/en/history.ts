@@ -2,9 +2,9 @@ export const history = {
   // Each key is an audit action. A suffix is an i18next context that selects a variant.
   sentences: {
     case: {
-      created: '{{actor}} opened the case',
-      created_colleague: '{{actor}} opened the case and assigned it to {{member}}',
-      created_self: '{{actor}} opened the case and took it on',
+      created: '{{actor}} created the case',
+      created_colleague: '{{actor}} created the case and assigned it to {{member}}',
+      created_self: '{{actor}} created the case and took it on',
       updated: '{{actor}} edited the case',
       reassigned: '{{actor}} left the case unassigned',
       reassigned_colleague: '{{actor}} assigned the case to {{member}}',

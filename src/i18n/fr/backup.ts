@@ -40,7 +40,7 @@ export const backup: Translation<typeof en.backup> = {
   failedTitle: 'La sauvegarde n’a pas été créée.',
   result: {
     title: 'Sauvegarde prête',
-    message: 'Partagez-la pour l’enregistrer dans vos fichiers ou l’envoyer à un autre appareil.',
+    message: 'Enregistrez-la dans vos fichiers ou envoyez-la vers un autre appareil.',
     share: 'Partager la sauvegarde',
     missing_one:
       'Il manque {{count, number}} fichier. MISSING.txt, dans le ZIP, indique lequel et pourquoi.',

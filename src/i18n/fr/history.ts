@@ -4,9 +4,9 @@ import type { Translation } from '../translation';
 export const history: Translation<typeof en.history> = {
   sentences: {
     case: {
-      created: '{{actor}} a ouvert le dossier',
-      created_colleague: '{{actor}} a ouvert le dossier et l’a attribué à {{member}}',
-      created_self: '{{actor}} a ouvert le dossier et l’a pris en charge',
+      created: '{{actor}} a créé le dossier',
+      created_colleague: '{{actor}} a créé le dossier et l’a attribué à {{member}}',
+      created_self: '{{actor}} a créé le dossier et l’a pris en charge',
       updated: '{{actor}} a modifié le dossier',
       reassigned: '{{actor}} a annulé l’attribution du dossier',
       reassigned_colleague: '{{actor}} a attribué le dossier à {{member}}',
