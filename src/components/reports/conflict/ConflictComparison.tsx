@@ -29,15 +29,16 @@ export function ConflictComparison({ caseRow, rows, report: conflictDraft }: Rep
   const latestReport = findLatestReport(reports);
   const labels = useConflictLabels(conflictDraft, latestReport);
 
-  const oldText = latestReport?.body ?? '';
+  // With no other report, the draft is compared with itself, so that nothing is highlighted.
+  const oldText = (latestReport ?? conflictDraft).body;
   const newText = conflictDraft.body;
   const passages = useMemo(() => listDifferingPassages(oldText, newText), [oldText, newText]);
   const diffs = useMemo(
     () =>
-      (showsFullText ? [{ oldText, newText }] : passages).map(passage =>
+      (showsFullText || !latestReport ? [{ oldText, newText }] : passages).map(passage =>
         diffWords(passage.oldText, passage.newText),
       ),
-    [showsFullText, oldText, newText, passages],
+    [showsFullText, latestReport, oldText, newText, passages],
   );
   const combinedContent = useMemo(
     () => latestReport && combineReports(conflictDraft, latestReport, photos, language),
@@ -73,7 +74,12 @@ export function ConflictComparison({ caseRow, rows, report: conflictDraft }: Rep
 
   return (
     <ScrollScreen
-      header={<StackHeader title={t('conflict.title')} onBack={navigation.goBack} />}
+      header={
+        <StackHeader
+          title={t(latestReport ? 'conflict.title' : 'title')}
+          onBack={navigation.goBack}
+        />
+      }
       footer={footer}
     >
       <Banner colorVariant="red" icon="call-split" message={labels.describeConflict()} />
