@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { pushCase } from '../helpers/apiClient';
+import type { PayloadInput } from '@jurat/domain/mutations/schemas';
+import { pushCase, type TestMember } from '../helpers/apiClient';
 import { countPdfImages, readPdfText } from '../helpers/pdfReader';
 import type { Device } from './support/device';
 import { fillField, openCase, pressRow } from './support/fieldSteps';
@@ -10,6 +11,17 @@ const COORDINATES = /51\.45064.{1,6}2\.59471/g;
 const TIME = String.raw`\d\d:\d\d`;
 
 test.slow();
+
+/** Assigns a new case to the device's member, syncs it, and opens it in airplane mode. */
+async function openCaseOffline(
+  device: Device & { account: TestMember },
+  fields: Partial<PayloadInput<'case.create'>>,
+) {
+  await pushCase(device.account, { ...fields, assigneeId: device.account.member.id });
+  await device.reload();
+  await openCase(device, fields.title);
+  await device.setAirplaneMode(true);
+}
 
 async function addPersonAtCaseAddress(device: Device, name: string) {
   await fillField(device, 'Name', name);
@@ -22,6 +34,7 @@ async function photographArea(device: Device, area: string, caption: string) {
   await device.getByRole('checkbox', { name: area }).click();
   await getButton(device, 'Take photo').click();
   await fillField(device, 'Caption of the last photo', caption);
+  await expect(device.getByText('Saving…')).toBeHidden();
 }
 
 async function startAttempt(device: Device, outcome: string) {
@@ -64,12 +77,9 @@ async function reconnectAndSharePdf(device: Device): Promise<Buffer> {
   return readFile(path);
 }
 
-test('a finding across three rooms', async ({ firmAdmin, openMemberDevice }) => {
-  const description = 'Record the water damage in each room.';
-  await pushCase(firmAdmin, { description, assigneeId: firmAdmin.member.id });
-  const device = await openMemberDevice('admin');
-  await device.setAirplaneMode(true);
-  await openCase(device);
+test('a finding across three rooms', async ({ openMemberDevice }) => {
+  const device = await openMemberDevice('officer');
+  await openCaseOffline(device, { description: 'Record the water damage in each room.' });
 
   await getButton(device, 'Arrive').click();
   await getButton(device, 'Who is present?').click();
@@ -103,18 +113,13 @@ test('a finding across three rooms', async ({ firmAdmin, openMemberDevice }) => 
   expect(countPdfImages(pdf)).toBe(3);
 });
 
-test('a service achieved at the third attempt', async ({ firmAdmin, openMemberDevice }) => {
-  const title = 'Serve claim form';
-  const description = 'Serve the claim form on the defendant.';
-  await pushCase(firmAdmin, {
+test('a service achieved at the third attempt', async ({ openMemberDevice }) => {
+  const device = await openMemberDevice('officer');
+  await openCaseOffline(device, {
     type: 'service',
-    title,
-    description,
-    assigneeId: firmAdmin.member.id,
+    title: 'Serve claim form',
+    description: 'Serve the claim form on the defendant.',
   });
-  const device = await openMemberDevice('admin');
-  await device.setAirplaneMode(true);
-  await openCase(device, title);
 
   await startAttempt(device, 'No answer');
   await getButton(device, 'Save attempt').click();
@@ -145,18 +150,13 @@ test('a service achieved at the third attempt', async ({ firmAdmin, openMemberDe
   expect(text.match(COORDINATES)).toHaveLength(3);
 });
 
-test('an enforcement with five items', async ({ firmAdmin, openMemberDevice }) => {
-  const title = 'Take control of café equipment';
-  const description = 'Enforce the judgment for unpaid rent.';
-  await pushCase(firmAdmin, {
+test('an enforcement with five items', async ({ openMemberDevice }) => {
+  const device = await openMemberDevice('officer');
+  await openCaseOffline(device, {
     type: 'enforcement',
-    title,
-    description,
-    assigneeId: firmAdmin.member.id,
+    title: 'Take control of café equipment',
+    description: 'Enforce the judgment for unpaid rent.',
   });
-  const device = await openMemberDevice('admin');
-  await device.setAirplaneMode(true);
-  await openCase(device, title);
 
   await getButton(device, 'People').click();
   await getButton(device, 'Add person').click();
