@@ -73,6 +73,19 @@ it('splits 300 KB of notes into two requests', async () => {
   expect(device.platform.network.listRequests('/sync/push')).toHaveLength(2);
 });
 
+it('repeats a batch that timed out in smaller requests', async () => {
+  const device = await firm.createAdminDevice();
+  const caseId = await addSyncedCase(device);
+  await addNote(device, caseId, 'x'.repeat(10_000));
+  await addNote(device, caseId, 'y'.repeat(10_000));
+  device.platform.network.timeOutNextRequest('/sync/push');
+  await device.session.syncEngine.runSync();
+
+  await syncDevice(device);
+
+  expect(device.platform.network.listRequests('/sync/push').at(-1).body.mutations).toHaveLength(1);
+});
+
 it('merges edits that two phones made to different fields', async () => {
   const firstDevice = await firm.createAdminDevice();
   const id = await addSyncedCase(firstDevice);

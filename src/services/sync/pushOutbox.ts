@@ -23,6 +23,9 @@ import { ResendRequiredError } from './resendRequired';
 /** Small enough to be sent within the request timeout on a weak connection. */
 const TARGET_BATCH_BYTES = 256 * 1024;
 
+/** A batch that got no answer may have been too large for the connection, so it is split. */
+const REPEATED_BATCH_BYTES = 16 * 1024;
+
 /** A mutation that has waited this long for its case or item fails, and can then be discarded. */
 const DEPENDENCY_TIMEOUT_MS = millisecondsInWeek;
 
@@ -42,7 +45,8 @@ async function takeBatch(transaction: SqlExecutor, afterSequence: number): Promi
   const batch: Batch = { entries: [], lastSequence: afterSequence };
   let batchBytes = 0;
   for (const entry of candidates) {
-    if (batchBytes > 0 && batchBytes + entry.sizeBytes > TARGET_BATCH_BYTES) {
+    const maxBytes = entry.state === 'sent' ? REPEATED_BATCH_BYTES : TARGET_BATCH_BYTES;
+    if (batchBytes > 0 && batchBytes + entry.sizeBytes > maxBytes) {
       break;
     }
     batch.lastSequence = entry.sequence;
