@@ -21,7 +21,7 @@ export interface FileSystem {
   appendText(path: string, text: string): Promise<void>;
   /** Replaces an existing destination. */
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
-  /** Replaces an existing destination. */
+  /** Replaces an existing destination. On a phone, it also flushes the file to disk. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Deletes a file, or a directory with its contents. A missing path is ignored. */
   deletePath(path: string): Promise<void>;
