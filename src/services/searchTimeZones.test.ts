@@ -10,6 +10,13 @@ it.each([
   expect(searchTimeZones(query)).toMatchObject([{ name: expectedName }]);
 });
 
+it('lists the zones that match by name first', () => {
+  expect(searchTimeZones('par').slice(0, 2)).toMatchObject([
+    { name: 'America/Paramaribo' },
+    { name: 'Europe/Paris' },
+  ]);
+});
+
 it('finds nothing for an unknown place', () => {
   expect(searchTimeZones('Atlantis')).toEqual([]);
 });

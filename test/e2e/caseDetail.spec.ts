@@ -1,4 +1,4 @@
-import { pullAll } from '../helpers/apiClient';
+import { joinAsMember, pullAll, pushCase } from '../helpers/apiClient';
 import { SAMPLE_CASE_FIELDS } from '../helpers/mutationBuilders';
 import { pushCaseInStatus } from '../helpers/pushCaseInStatus';
 import type { Device } from './support/device';
@@ -48,6 +48,32 @@ test('shows the officer the comment with which a clerk sent a case back', async 
   ).toBeVisible();
   await officer.getByRole('tab', { name: 'History' }).click();
   await expect(officer.getByText('Clara Benoit sent the case back to drafting')).toBeVisible();
+});
+
+test('hands the address to the maps app', async ({ firmAdmin, openMemberDevice }) => {
+  await pushCase(firmAdmin);
+  const clerk = await openMemberDevice('clerk');
+  await clerk.getByRole('button', { name: SAMPLE_CASE_FIELDS.title }).click();
+
+  await clerk.getByRole('button', { name: 'Directions' }).click();
+
+  await expect
+    .poll(clerk.getSystemRequests)
+    .toMatchObject([{ kind: 'openDirections', content: SAMPLE_CASE_FIELDS.address }]);
+});
+
+test('assigns a new case to the chosen officer', async ({ firmAdmin, openMemberDevice }) => {
+  const { member } = await joinAsMember(firmAdmin);
+  await pushCase(firmAdmin);
+  const clerk = await openMemberDevice('clerk');
+  await clerk.getByRole('button', { name: SAMPLE_CASE_FIELDS.title }).click();
+
+  await clerk.getByRole('button', { name: 'Assign', exact: true }).click();
+  await clerk.getByRole('radio', { name: member.displayName }).click();
+
+  await expect
+    .poll(async () => (await pullAll(firmAdmin)).changes.cases)
+    .toMatchObject([{ status: 'assigned', assigneeId: member.id }]);
 });
 
 test('keeps a typed note through a relaunch', async ({ firmAdmin, openMemberDevice }) => {

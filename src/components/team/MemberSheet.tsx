@@ -61,6 +61,7 @@ export function MemberSheet({ member, onStartTask, onOpenCases, onClose }: Membe
           icon="briefcase-outline"
           title={t('workload.viewCases')}
           subtitle={formatWorkload(workload)}
+          disabled={workload.openCount === 0}
           onPress={onOpenCases}
         />
         {!active && workload.openCount > 0 && (

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import type { Workload } from '../../database/workloads';
 
-/** Returns a function that gives "No open cases", "6 open cases" or "8 open cases · 1 overdue". */
+/** Returns a function that gives "No open cases", "6 open cases" or "8 open · 1 overdue". */
 export function useWorkloadText(): (workload: Workload) => string {
   const { t } = useTranslation('team', { keyPrefix: 'workload' });
   return ({ openCount, overdueCount }) => {
     if (openCount === 0) {
       return t('none');
     }
-    const openText = t('open', { count: openCount });
-    return overdueCount === 0 ? openText : `${openText} · ${t('overdue', { count: overdueCount })}`;
+    return overdueCount === 0
+      ? t('open', { count: openCount })
+      : t('openAndOverdue', { openCount, overdueCount });
   };
 }

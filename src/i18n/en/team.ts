@@ -23,8 +23,7 @@ export const team = {
     none: 'No open cases',
     open_one: '{{count, number}} open case',
     open_other: '{{count, number}} open cases',
-    overdue_one: '{{count, number}}\u00A0overdue',
-    overdue_other: '{{count, number}}\u00A0overdue',
+    openAndOverdue: '{{openCount, number}}\u00A0open · {{overdueCount, number}}\u00A0overdue',
   },
   role: {
     label: 'Role',

@@ -27,8 +27,8 @@ export const team: Translation<typeof en.team> = {
     none: 'Rien en cours',
     open_one: '{{count, number}} en cours',
     open_other: '{{count, number}} en cours',
-    overdue_one: '{{count, number}}\u00A0en\u00A0retard',
-    overdue_other: '{{count, number}}\u00A0en\u00A0retard',
+    openAndOverdue:
+      '{{openCount, number}}\u00A0en\u00A0cours · {{overdueCount, number}}\u00A0en\u00A0retard',
   },
   role: {
     label: 'Rôle',
