@@ -88,10 +88,20 @@ it('delivers the work although another account used the phone in between', async
 });
 
 it('completes an interrupted transfer in Recover', async () => {
-  jest.spyOn(device.platform.sqlite, 'renameDatabase').mockRejectedValueOnce(new Error('ENOSPC'));
+  jest.spyOn(device.platform.sqlite, 'renameDatabase').mockRejectedValueOnce(new Error('EIO'));
   await signUpAndJoin(officer.email, admin.firm);
 
   await device.runtime.recovery.runRecovery();
+
+  expect((await readServerRows()).notes).toHaveLength(2);
+});
+
+it('completes a transfer that a full disk interrupted when the user joins again', async () => {
+  jest.spyOn(device.platform.sqlite, 'renameDatabase').mockRejectedValueOnce(new Error('ENOSPC'));
+  await expect(signUpAndJoin(officer.email, admin.firm)).rejects.toThrow('ENOSPC');
+
+  await device.runtime.sessionManager.joinFirm({ inviteCode: admin.firm.inviteCode });
+  await device.session.syncEngine.runSync();
 
   expect((await readServerRows()).notes).toHaveLength(2);
 });
