@@ -77,6 +77,18 @@ it('counts what each quick filter would keep', async () => {
   expect(counts).toEqual({ current: 3, overdue: 1, unassigned: 2, review: 1 });
 });
 
+it('keeps the quick filter counts while one of them is on', async () => {
+  const { counts } = await loadPage({ filter: { status: 'review' } });
+
+  expect(counts).toEqual({ current: 1, overdue: 1, unassigned: 2, review: 1 });
+});
+
+it('limits the overdue and review counts to the chosen assignee', async () => {
+  const { counts } = await loadPage({ filter: { assigneeId: MEMBER_ID } });
+
+  expect(counts).toMatchObject({ overdue: 0, review: 1 });
+});
+
 it('stops counting just past the maximum', async () => {
   const cases = Array.from({ length: 1200 }, (_, index) => buildCase({ id: String(index) }));
 

@@ -22,7 +22,7 @@ export interface CaseListItem {
   searchMatch: SearchMatch | null;
 }
 
-/** How many cases the current filter keeps, alone and with each quick filter turned on. */
+/** How many cases the current filter keeps, and how many each quick filter would keep instead. */
 export type FilterCounts = Record<'current' | 'overdue' | 'unassigned' | 'review', number>;
 
 export interface CaseListPage {
@@ -40,11 +40,16 @@ async function countFilteredCases(
   today: string,
 ): Promise<FilterCounts> {
   const limit = MAX_FILTER_COUNT + 1;
+  const openCases: CaseFilter = {
+    status: 'open',
+    assigneeId: filter.assigneeId ?? undefined,
+    searchTerms: [],
+  };
   return {
     current: await countCases(database, filter, limit),
-    overdue: await countCases(database, { ...filter, overdueOn: today }, limit),
-    unassigned: await countCases(database, { ...filter, assigneeId: null }, limit),
-    review: await countCases(database, { ...filter, status: 'review' }, limit),
+    overdue: await countCases(database, { ...openCases, overdueOn: today }, limit),
+    unassigned: await countCases(database, { ...openCases, assigneeId: null }, limit),
+    review: await countCases(database, { ...openCases, status: 'review' }, limit),
   };
 }
 

@@ -93,6 +93,17 @@ it('opens a case in review on its reports', async () => {
   expect(await screen.findByRole('tab', { name: 'Reports' })).toBeSelected();
 });
 
+it('replaces one quick filter with another in one press', async () => {
+  await pushCase(firm.admin, { title: 'Party wall' });
+  await renderApp(await firm.createMemberDevice('clerk'));
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'In review 0' }));
+  await screen.findByText('No matching cases');
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Unassigned 1' }));
+
+  expect(await screen.findByText('Party wall')).toBeOnTheScreen();
+});
+
 it('selects every listed case', async () => {
   const device = await firm.createMemberDevice('clerk');
   await addSyncedCase(device);

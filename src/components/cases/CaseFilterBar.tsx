@@ -36,6 +36,16 @@ export function CaseFilterBar({
   const isUnassigned = filter.assigneeId === null;
   const isInReview = filter.status === 'review';
 
+  /** Quick filters replace one another and the status, and keep the chosen member. */
+  function toggleQuickFilter(isSelected: boolean, choices: FilterChoices) {
+    const defaults = {
+      status: undefined,
+      isOverdue: false,
+      assigneeId: filter.assigneeId ?? undefined,
+    };
+    onFilterChange(isSelected ? defaults : { ...defaults, ...choices });
+  }
+
   return (
     <View>
       <View style={styles.tiles}>
@@ -45,7 +55,7 @@ export function CaseFilterBar({
           label={t('filter.overdue')}
           count={counts?.overdue}
           selected={isOverdue}
-          onPress={() => onFilterChange({ isOverdue: !isOverdue })}
+          onPress={() => toggleQuickFilter(isOverdue, { isOverdue: true })}
         />
         <QuickFilterTile
           icon="account-question-outline"
@@ -53,14 +63,14 @@ export function CaseFilterBar({
           label={t('filter.unassigned')}
           count={counts?.unassigned}
           selected={isUnassigned}
-          onPress={() => onFilterChange({ assigneeId: isUnassigned ? undefined : null })}
+          onPress={() => toggleQuickFilter(isUnassigned, { assigneeId: null })}
         />
         <QuickFilterTile
           {...CASE_STATUS_APPEARANCE.review}
           label={t('filter.review')}
           count={counts?.review}
           selected={isInReview}
-          onPress={() => onFilterChange({ status: isInReview ? undefined : 'review' })}
+          onPress={() => toggleQuickFilter(isInReview, { status: 'review' })}
         />
       </View>
       <PillRow>
