@@ -56,6 +56,15 @@ it('revokes every token', async () => {
   expect((await admin.get('/account')).body.error.code).toBe('unauthenticated');
 });
 
+it('still tells the phone of a deactivated member to delete its data', async () => {
+  await admin.patch(`/members/${officer.member.id}`, { active: false });
+  await backUpDatabase();
+
+  await restoreDatabase();
+
+  expect((await officer.get('/account')).body.error.code).toBe('device_revoked');
+});
+
 it('refuses to load a dump over existing data', async () => {
   await backUpDatabase();
 

@@ -24,6 +24,17 @@ export async function startRestoreEpoch(
   return rows.map(row => row.firmId);
 }
 
+export async function revokeSessionsOfInactiveMembers(
+  database: Queryable,
+  revokedAt: string,
+): Promise<void> {
+  await database.query(
+    `UPDATE sessions SET revoked_at = $1
+     WHERE revoked_at IS NULL AND user_id IN (SELECT user_id FROM members WHERE NOT active)`,
+    [revokedAt],
+  );
+}
+
 /** A revoked session stays, so that its phone is still told to delete the firm's data. */
 export async function deleteUnrevokedSessions(database: Queryable): Promise<void> {
   await database.query('DELETE FROM sessions WHERE revoked_at IS NULL');

@@ -4,6 +4,7 @@ import { getLastReferenceNumber, setLastReferenceNumber } from '../queries/refer
 import {
   deleteUnrevokedSessions,
   listMediaIdsWithoutFile,
+  revokeSessionsOfInactiveMembers,
   startRestoreEpoch,
 } from '../queries/restores';
 import { appendAuditEntry } from './auditChain';
@@ -29,6 +30,7 @@ async function skipIssuedReferences(
 export async function completeRestore(dependencies: StorageDependencies): Promise<void> {
   const { pool, getCurrentTime } = dependencies;
   const restoredAt = getCurrentTime().toISOString();
+  await revokeSessionsOfInactiveMembers(pool, restoredAt);
   // The backup can hold the tokens of a phone that was revoked after it was made.
   await deleteUnrevokedSessions(pool);
   for (const firmId of await startRestoreEpoch(pool, restoredAt)) {
