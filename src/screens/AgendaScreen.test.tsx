@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from '../../test/helpers/pressControl';
 import { renderApp } from '../../test/helpers/renderApp';
 import { setUpFakeServer } from '../../test/helpers/setUpFakeServer';
 import { addSyncedCase } from '../../test/helpers/testDevice';
@@ -15,7 +16,7 @@ beforeEach(async () => {
 it('schedules reminders once they are turned on from the Agenda', async () => {
   device.platform.permissions.setPermissionStatus('notifications', 'requestable');
   await renderApp(device);
-  fireEvent.press(await screen.findByRole('tab', { name: 'Agenda' }));
+  await pressControl('tab', 'Agenda');
 
   fireEvent.press(await screen.findByText('Turn on reminders'));
 
@@ -26,7 +27,7 @@ it("offers the phone's settings after the permission is refused", async () => {
   device.platform.permissions.setPermissionStatus('notifications', 'requestable');
   device.platform.permissions.setPromptResult('notifications', 'blocked');
   await renderApp(device);
-  fireEvent.press(await screen.findByRole('tab', { name: 'Agenda' }));
+  await pressControl('tab', 'Agenda');
 
   fireEvent.press(await screen.findByText('Turn on reminders'));
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../test/helpers/pressControl';
 import { renderApp } from '../../test/helpers/renderApp';
 import { setUpFakeServer } from '../../test/helpers/setUpFakeServer';
 import { addSyncedCase, readCaseRows } from '../../test/helpers/testDevice';
@@ -13,10 +14,6 @@ beforeEach(async () => {
   device = await firm.createAdminDevice();
   caseId = await addSyncedCase(device, { title: 'Water damage' });
 });
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 async function openCamera() {
   await renderApp(device);

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pullAll, pushAcceptedMutations } from '../../test/helpers/apiClient';
 import { buildMutation, SAMPLE_CASE_FIELDS } from '../../test/helpers/mutationBuilders';
+import { pressButton, pressControl } from '../../test/helpers/pressControl';
 import { pushCaseInStatus } from '../../test/helpers/pushCaseInStatus';
 import { renderApp } from '../../test/helpers/renderApp';
 import { setUpFakeServer } from '../../test/helpers/setUpFakeServer';
@@ -9,10 +10,6 @@ import { findNoteDraft } from '../services/noteDrafts';
 
 const firm = setUpFakeServer();
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 async function openCase(role, status) {
   const device = await firm.createMemberDevice(role);
   const assigneeId = device.session.account.memberId;
@@ -20,7 +17,7 @@ async function openCase(role, status) {
   await syncDevice(device);
   await renderApp(device);
   fireEvent.press(await screen.findByText(SAMPLE_CASE_FIELDS.title));
-  fireEvent.press(await screen.findByRole('tab', { name: 'Notes' }));
+  await pressControl('tab', 'Notes');
   return { device, caseId };
 }
 

@@ -1,16 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { joinAsMember, pushAcceptedMutations, pushCase } from '../../test/helpers/apiClient';
 import { buildMutation } from '../../test/helpers/mutationBuilders';
+import { pressButton, pressControl } from '../../test/helpers/pressControl';
 import { pushCaseInStatus } from '../../test/helpers/pushCaseInStatus';
 import { renderApp } from '../../test/helpers/renderApp';
 import { setUpFakeServer } from '../../test/helpers/setUpFakeServer';
 import { addSyncedCase, readCaseRows, syncDevice } from '../../test/helpers/testDevice';
 
 const firm = setUpFakeServer();
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function listAssigneeIds({ session }) {
   return session.store.database.execute('SELECT assignee_id AS assigneeId FROM cases');
@@ -96,7 +93,7 @@ it('opens a case in review on its reports', async () => {
 it('replaces one quick filter with another in one press', async () => {
   await pushCase(firm.admin, { title: 'Party wall' });
   await renderApp(await firm.createMemberDevice('clerk'));
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'In review 0' }));
+  await pressControl('checkbox', 'In review 0');
   await screen.findByText('No matching cases');
 
   fireEvent.press(screen.getByRole('checkbox', { name: 'Unassigned 1' }));

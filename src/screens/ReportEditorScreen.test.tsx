@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { pushAcceptedMutations, pushCase } from '../../test/helpers/apiClient';
 import { buildReportSave, SAMPLE_CASE_FIELDS } from '../../test/helpers/mutationBuilders';
+import { pressControl } from '../../test/helpers/pressControl';
 import { renderApp } from '../../test/helpers/renderApp';
 import { setUpFakeServer } from '../../test/helpers/setUpFakeServer';
 
@@ -16,7 +17,7 @@ async function openEditor(role, { isKeyboardVisible = false } = {}) {
   ]);
   await renderApp(await firm.createMemberDevice(role));
   fireEvent.press(await screen.findByText(SAMPLE_CASE_FIELDS.title));
-  fireEvent.press(await screen.findByRole('tab', { name: 'Reports' }));
+  await pressControl('tab', 'Reports');
   fireEvent.press(await screen.findByText('Continue draft'));
   await screen.findByLabelText('Report text');
 }

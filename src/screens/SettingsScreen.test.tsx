@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../test/helpers/pressControl';
 import { renderApp } from '../../test/helpers/renderApp';
 import { setUpFakeServer } from '../../test/helpers/setUpFakeServer';
 import {
@@ -12,13 +13,9 @@ import { dropRequest } from '../../test/platform/testNetwork';
 
 const firm = setUpFakeServer();
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 async function openSettings(device) {
   await renderApp(device);
-  fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await pressControl('tab', 'Settings');
 }
 
 async function returnAfterOneHour({ platform }) {

@@ -1,6 +1,7 @@
 import { getErrorDetail } from '@jurat/domain/errors';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listUploadFiles, syncAndUpload, takePhoto } from '../../test/helpers/deviceMedia';
+import { pressButton } from '../../test/helpers/pressControl';
 import { renderApp } from '../../test/helpers/renderApp';
 import { setUpFakeServer } from '../../test/helpers/setUpFakeServer';
 import { addNote, addSyncedCase, syncDevice } from '../../test/helpers/testDevice';
@@ -15,10 +16,6 @@ beforeEach(async () => {
   device = await firm.createAdminDevice();
   caseId = await addSyncedCase(device);
 });
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** The header's badge precedes any case card with the same label. */
 async function openQueue(badgeLabel) {

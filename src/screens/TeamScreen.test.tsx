@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { joinAsMember, pushCase } from '../../test/helpers/apiClient';
+import { pressControl } from '../../test/helpers/pressControl';
 import { renderApp } from '../../test/helpers/renderApp';
 import { setUpFakeServer } from '../../test/helpers/setUpFakeServer';
 import { syncDevice } from '../../test/helpers/testDevice';
@@ -8,7 +9,7 @@ const firm = setUpFakeServer();
 
 async function openTeam(device) {
   await renderApp(device);
-  fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await pressControl('tab', 'Settings');
   fireEvent.press(await screen.findByText('Team'));
   await screen.findByText('Invite code');
 }

@@ -7,16 +7,13 @@ import {
   buildVisitCreate,
   SAMPLE_CASE_FIELDS,
 } from '../../test/helpers/mutationBuilders';
+import { pressButton, pressControl } from '../../test/helpers/pressControl';
 import { renderApp } from '../../test/helpers/renderApp';
 import { setUpFakeServer } from '../../test/helpers/setUpFakeServer';
 import { readCaseRows } from '../../test/helpers/testDevice';
 
 const YESTERDAY_MORNING = set(subDays(new Date(), 1), { hours: 9, minutes: 0 }).toISOString();
 const firm = setUpFakeServer();
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
 
 async function openCase(device) {
   await renderApp(device);
@@ -35,10 +32,10 @@ it('asks for the departure time of a visit left open, and labels it', async () =
   await pushCaseWithOpenVisit();
   await openCase(await firm.createAdminDevice());
 
-  await pressControl('Leave');
+  await pressButton('Leave');
   fireEvent.changeText(await screen.findByLabelText('Departure, time'), '10:15');
-  await pressControl('Save');
-  await pressControl(/Yesterday at 09:00–10:15/);
+  await pressButton('Save');
+  await pressButton(/Yesterday at 09:00–10:15/);
 
   expect(await screen.findByText('Entered afterwards')).toBeOnTheScreen();
 });
@@ -47,8 +44,8 @@ it('offers a clerk no change to the visit of a colleague', async () => {
   await pushCaseWithOpenVisit();
   await openCase(await firm.createMemberDevice('clerk'));
 
-  await pressControl(/Visit in progress/);
-  await pressControl(/Visit 1/);
+  await pressButton(/Visit in progress/);
+  await pressButton(/Visit 1/);
 
   expect(await screen.findByText(/Only its author or an admin/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Enter time|Add person|in error/ })).toBeNull();
@@ -57,14 +54,14 @@ it('offers a clerk no change to the visit of a colleague', async () => {
 it('plans a visit and cancels it', async () => {
   await pushCase(firm.admin);
   await openCase(await firm.createAdminDevice());
-  await pressControl('Plan visit');
+  await pressButton('Plan visit');
   fireEvent.changeText(await screen.findByLabelText('Date and time, time'), '14:30');
-  await pressControl('Save');
+  await pressButton('Save');
   await screen.findByText('Planned: Tomorrow at 14:30');
 
-  await pressControl('Reschedule');
-  await pressControl('Cancel the visit');
-  await pressControl('Cancel the visit');
+  await pressButton('Reschedule');
+  await pressButton('Cancel the visit');
+  await pressButton('Cancel the visit');
 
   expect(await screen.findByRole('button', { name: 'Plan visit' })).toBeOnTheScreen();
 });
@@ -75,13 +72,13 @@ it('asks which of two addressees was served', async () => {
   const helen = buildPartyCreate({ caseId, name: 'Helen Price', role: 'addressee' });
   await pushAcceptedMutations(firm.admin, [daniel, helen]);
   const device = await openCase(await firm.createAdminDevice());
-  await pressControl('Record attempt');
-  await pressControl('Served in person', 'radio');
-  await pressControl('Save attempt');
+  await pressButton('Record attempt');
+  await pressControl('radio', 'Served in person');
+  await pressButton('Save attempt');
   await screen.findByText('Choose the addressee.');
 
-  await pressControl('Helen Price', 'radio');
-  await pressControl('Save attempt');
+  await pressControl('radio', 'Helen Price');
+  await pressButton('Save attempt');
 
   await waitFor(async () =>
     expect((await readCaseRows(device, caseId)).visits).toMatchObject([
