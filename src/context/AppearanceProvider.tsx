@@ -3,7 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 import { createI18n } from '../i18n/createI18n';
-import { selectLanguage } from '../i18n/selectLanguage';
+import { resolveLanguage } from '../i18n/selectLanguage';
 import { useRuntime } from './RuntimeContext';
 import { ThemeProvider } from './ThemeContext';
 
@@ -12,10 +12,9 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
   const { platform, preferences } = useRuntime();
   const preferred = useStore(preferences.values);
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const systemLanguage = selectLanguage(platform.deviceInfo.getLanguageTags());
   const colorScheme =
     preferred.colorScheme === 'system' ? systemColorScheme : preferred.colorScheme;
-  const language = preferred.language === 'system' ? systemLanguage : preferred.language;
+  const language = resolveLanguage(preferred.language, platform.deviceInfo.getLanguageTags());
 
   const [i18n] = useState(() => createI18n(language));
   useEffect(() => {

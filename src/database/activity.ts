@@ -1,7 +1,8 @@
-import { CASE_STATUSES, type Case } from '@jurat/domain/model/case';
+import type { Case } from '@jurat/domain/model/case';
 import type { SqlExecutor, SqlValue } from '../platform/sqlite';
 import type { Measure } from '../types/activity';
 import type { TimestampRange } from '../types/period';
+import { LIST_STATUSES } from './caseList';
 
 export interface ActivityFilter extends TimestampRange {
   measure: Measure;
@@ -20,7 +21,7 @@ export interface ActivityItem extends CaseFields {
   itemNumber: number | null;
 }
 
-const LIST_STATUSES_SQL = [...CASE_STATUSES, 'withdrawn'].map(status => `'${status}'`).join();
+const LIST_STATUSES_SQL = LIST_STATUSES.map(status => `'${status}'`).join();
 
 const ITEMS_SQL: Record<Measure, string> = {
   // Naming every status lets SQLite use the case list's index on (list_status, created_at).

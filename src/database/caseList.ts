@@ -1,11 +1,12 @@
-import { CASE_STATUSES, OPEN_CASE_STATUSES, type CaseStatus } from '@jurat/domain/model/case';
+import { CASE_STATUSES, OPEN_CASE_STATUSES } from '@jurat/domain/model/case';
 import type { SqlExecutor, SqlValue } from '../platform/sqlite';
 import { MATCHES_SEARCH_TERMS_SQL } from './caseSearch';
 
 /** The column `list_status`: a withdrawn case is listed apart, whatever its status. */
-type ListStatus = CaseStatus | 'withdrawn';
+export const LIST_STATUSES = [...CASE_STATUSES, 'withdrawn'] as const;
+type ListStatus = (typeof LIST_STATUSES)[number];
 
-export const STATUS_FILTERS = ['open', ...CASE_STATUSES, 'withdrawn', 'all'] as const;
+export const STATUS_FILTERS = ['open', ...LIST_STATUSES, 'all'] as const;
 export type StatusFilter = (typeof STATUS_FILTERS)[number];
 
 export const CASE_SORTS = ['dueDate', 'newest', 'oldest', 'updated'] as const;
@@ -30,7 +31,7 @@ const SORT_ORDERS: Record<CaseSort, { column: string; direction: 'ASC' | 'DESC' 
 
 function expandStatusFilter(status: StatusFilter): readonly ListStatus[] {
   if (status === 'all') {
-    return [...CASE_STATUSES, 'withdrawn'];
+    return LIST_STATUSES;
   }
   return status === 'open' ? OPEN_CASE_STATUSES : [status];
 }

@@ -1,16 +1,10 @@
+import type { Note } from '@jurat/domain/model/note';
+import type { Report } from '@jurat/domain/model/report';
 import type { SqlExecutor } from '../platform/sqlite';
 import type { TextDraftKey } from './textDrafts';
 
-interface NoteContent {
-  text: string;
-  siteObservation: boolean;
-}
-
-interface ReportContent {
-  body: string;
-  aiAssisted: boolean;
-  photoIdsByNumber: Record<string, string>;
-}
+type NoteContent = Pick<Note, 'text' | 'siteObservation'>;
+type ReportContent = Pick<Report, 'body' | 'aiAssisted' | 'photoIdsByNumber'>;
 
 /** A text draft that no editor can open, because its case was removed or archived. */
 export interface OrphanedDraft extends TextDraftKey {

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { usePlatform } from '../context/RuntimeContext';
 import { showToast } from '../context/toast';
-import { getFailureCode } from '../services/failureCode';
+import { recordUnexpectedError } from '../services/failureCode';
 import { useErrorMessage } from './useErrorMessage';
 
 export interface ActionOptions<Input, Result> {
@@ -21,9 +21,7 @@ export function useAction<Input = void, Result = unknown>(
     mutationFn: (input: Input) => performAction(input),
     onSuccess: (result, input) => onSuccess?.(result, input),
     onError(error) {
-      if (getFailureCode(error) === 'unexpected') {
-        crashReporter.recordError(error);
-      }
+      recordUnexpectedError(crashReporter, error);
       if (onError) {
         onError(getErrorMessage(error), error);
       } else {

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
+import { combineSubscriptions } from '../platform/subscription';
 
 /** Lets a signed-out phone learn that it was revoked: on mount, foreground and reconnection. */
 export function useExpiredSessionCheck(): void {
@@ -7,11 +8,9 @@ export function useExpiredSessionCheck(): void {
   useEffect(() => {
     const { checkExpiredSession } = sessionManager;
     void checkExpiredSession();
-    const unsubscribeFromLifecycle = platform.lifecycle.subscribe(checkExpiredSession);
-    const unsubscribeFromConnectivity = platform.connectivity.subscribe(checkExpiredSession);
-    return () => {
-      unsubscribeFromLifecycle();
-      unsubscribeFromConnectivity();
-    };
+    return combineSubscriptions(
+      platform.lifecycle.subscribe(checkExpiredSession),
+      platform.connectivity.subscribe(checkExpiredSession),
+    );
   }, [platform, sessionManager]);
 }

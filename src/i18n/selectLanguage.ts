@@ -13,3 +13,10 @@ export function selectLanguage(languageTags: readonly string[]): Language {
   }
   return DEFAULT_LANGUAGE;
 }
+
+export function resolveLanguage(
+  preference: Language | 'system',
+  systemLanguageTags: readonly string[],
+): Language {
+  return preference === 'system' ? selectLanguage(systemLanguageTags) : preference;
+}

@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CaseUnavailable } from '../components/caseDetail/CaseUnavailable';
 import { CaseForm } from '../components/cases/CaseForm';
-import { getChangedValues, type CaseFormValues } from '../components/cases/caseFormValues';
+import type { CaseFormValues } from '../components/cases/caseFormValues';
 import { ScrollScreen, SkeletonRows, StackHeader } from '../components/common';
 import { useSession } from '../context/SessionContext';
 import { showToast } from '../context/toast';
 import { useCaseRows } from '../hooks/useCaseRows';
+import { getChangedValues } from '../services/changedValues';
 import type { MainScreenProps } from '../types/navigation';
 
 function NewCaseForm() {

@@ -11,7 +11,7 @@ import {
 } from '../database/pendingExports';
 import type { Platform } from '../platform';
 import type { Unsubscribe } from '../platform/subscription';
-import { getFailureCode } from './failureCode';
+import { recordUnexpectedError } from './failureCode';
 import type { LocalStore } from './localStore';
 import { subscribeToSyncEnd } from './media/subscribeToSyncEnd';
 import { getLocalTimestamp } from './sync/mutationWriter';
@@ -71,9 +71,7 @@ export function createExportAudit(options: ExportAuditOptions): ExportAudit {
         await sendExport(pendingExport);
       }
     } catch (error) {
-      if (getFailureCode(error) === 'unexpected') {
-        platform.crashReporter.recordError(error);
-      }
+      recordUnexpectedError(platform.crashReporter, error);
     }
   }
 

@@ -2,6 +2,7 @@ import { CatalogueError } from '@jurat/domain/errors';
 import { NetworkError } from '../api/errors';
 import type { errors } from '../i18n/en';
 import { isStorageFullError } from '../platform/storageErrors';
+import type { CrashReporter } from '../platform/system';
 
 /** A key of the `errors` translations. */
 export type FailureCode = keyof typeof errors;
@@ -11,4 +12,11 @@ export function getFailureCode(error: unknown): FailureCode {
     return error.code;
   }
   return isStorageFullError(error) ? 'device_storage_full' : 'unexpected';
+}
+
+/** Reports `error` unless it is a known failure, such as a refusal, a timeout or a full disk. */
+export function recordUnexpectedError(crashReporter: CrashReporter, error: unknown): void {
+  if (getFailureCode(error) === 'unexpected') {
+    crashReporter.recordError(error);
+  }
 }

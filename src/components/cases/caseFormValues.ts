@@ -2,8 +2,8 @@ import type { Case } from '@jurat/domain/model/case';
 import type { Member } from '@jurat/domain/model/firm';
 import type { caseFieldsSchema } from '@jurat/domain/mutations/schemas';
 import { addWeeks } from 'date-fns/addWeeks';
-import { formatISO } from 'date-fns/formatISO';
 import type { z } from 'zod';
+import { getCalendarDate } from '../../services/calendar';
 
 export type CaseFormValues = z.output<typeof caseFieldsSchema>;
 
@@ -13,7 +13,7 @@ export function getNewCaseValues(actor: Member): CaseFormValues {
     type: 'finding',
     clientName: '',
     address: '',
-    dueDate: formatISO(addWeeks(new Date(), 1), { representation: 'date' }),
+    dueDate: getCalendarDate(addWeeks(new Date(), 1)),
     assigneeId: actor.role === 'officer' ? actor.id : null,
     description: '',
   };
@@ -22,16 +22,4 @@ export function getNewCaseValues(actor: Member): CaseFormValues {
 export function getCaseValues(caseRow: Case): CaseFormValues {
   const { title, type, clientName, address, dueDate, assigneeId, description } = caseRow;
   return { title, type, clientName, address, dueDate, assigneeId, description };
-}
-
-/** An edit sends only these, so that it does not undo a colleague's edit of another field. */
-export function getChangedValues(
-  initialValues: CaseFormValues,
-  values: CaseFormValues,
-): Partial<CaseFormValues> {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) => value !== initialValues[name as keyof CaseFormValues],
-    ),
-  );
 }

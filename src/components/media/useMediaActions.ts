@@ -10,13 +10,7 @@ export function useRetryUpload({ id, caseId }: MediaFile): () => void {
   return () => retry.mutate();
 }
 
-/** Sharing a file is an export, which the audit trail records. */
 export function useShareMedia(media: MediaFile, title: string) {
   const session = useSession();
-  return useAction(async () => {
-    // Downloaded first, so that a file that cannot be shared is not recorded as exported.
-    await session.mediaFiles.getMediaPath(media, 'full');
-    await session.exportAudit.recordExport({ kind: 'media', caseId: media.caseId });
-    await shareMedia(session, media, title);
-  });
+  return useAction(() => shareMedia(session, media, title));
 }

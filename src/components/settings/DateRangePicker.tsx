@@ -1,6 +1,5 @@
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { endOfYear } from 'date-fns/endOfYear';
-import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
@@ -11,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
+import { getCalendarDate } from '../../services/calendar';
 import { UNBOUNDED_DATE_RANGE, type DateRange } from '../../types/dateRange';
 import { AppText, DateSheet, FilterPill, ListGroup, ListRow } from '../common';
 
@@ -22,10 +22,7 @@ interface DateRangePickerProps {
 }
 
 function createRange(start: Date, end: Date): DateRange {
-  return {
-    fromDate: formatISO(start, { representation: 'date' }),
-    toDate: formatISO(end, { representation: 'date' }),
-  };
+  return { fromDate: getCalendarDate(start), toDate: getCalendarDate(end) };
 }
 
 function listPresets(today: Date) {

@@ -1,7 +1,7 @@
 import { removeUnsupportedCharacters } from '@jurat/domain/validation/text';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { getFailureCode } from '../failureCode';
+import { recordUnexpectedError } from '../failureCode';
 import type { CameraImport, ImportedPhoto } from '../media/mediaImporter';
 import type { Session } from '../session/session';
 
@@ -103,9 +103,7 @@ export function createCaptureQueue({ platform, mediaImporter, writer }: Session)
     try {
       await saveLock.runExclusive(() => save(id));
     } catch (saveError) {
-      if (getFailureCode(saveError) === 'unexpected') {
-        platform.crashReporter.recordError(saveError);
-      }
+      recordUnexpectedError(platform.crashReporter, saveError);
       updateCapture(id, { saveError });
     } finally {
       state.setState(({ runningSaveCount }) => ({ runningSaveCount: runningSaveCount - 1 }));

@@ -1,10 +1,11 @@
 import type { Photo } from '@jurat/domain/model/media';
 import { excludeDeleted } from '@jurat/domain/model/rowSet';
+import { sortByPhotoNumber } from './photoOrder';
 
 const AREA_RESUME_WINDOW_MS = 30 * 60_000;
 
 function listNewestFirst(photos: Photo[]): Photo[] {
-  return excludeDeleted(photos).sort((first, second) => second.photoNumber - first.photoNumber);
+  return sortByPhotoNumber(excludeDeleted(photos)).reverse();
 }
 
 export function isSameArea(firstLabel: string, secondLabel: string): boolean {

@@ -1,7 +1,7 @@
 import type { Photo } from '@jurat/domain/model/media';
 import { excludeDeleted } from '@jurat/domain/model/rowSet';
 import { groupPhotosByArea } from '@jurat/domain/reports/photoGroups';
-import { format } from 'date-fns/format';
+import { getCalendarDate } from '../calendar';
 
 export interface PhotoGridGroup {
   groupedBy: 'area' | 'day';
@@ -10,10 +10,14 @@ export interface PhotoGridGroup {
   photos: Photo[];
 }
 
+export function sortByPhotoNumber(photos: Photo[]): Photo[] {
+  return [...photos].sort((first, second) => first.photoNumber - second.photoNumber);
+}
+
 function groupPhotosByDay(photos: Photo[]): PhotoGridGroup[] {
   const groups = new Map<string, PhotoGridGroup>();
   for (const photo of photos) {
-    const value = format(photo.takenAt ?? photo.createdAt, 'yyyy-MM-dd');
+    const value = getCalendarDate(photo.takenAt ?? photo.createdAt);
     const group = groups.get(value) ?? { groupedBy: 'day', value, photos: [] };
     group.photos.push(photo);
     groups.set(value, group);

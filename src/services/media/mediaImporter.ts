@@ -15,8 +15,6 @@ import {
 } from './photoMutation';
 import { storeUploadFile, type UploadIdentity } from './uploadDirectory';
 
-export type { InspectedDocument };
-
 export type ImportedPhoto = Pick<Photo, 'id' | 'caseId' | 'photoNumber'>;
 
 interface PhotoTarget {

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../../platform/subscription';
+import { combineSubscriptions, type Unsubscribe } from '../../platform/subscription';
 import type { MutationWriter } from '../sync/mutationWriter';
 import { createFileCache, type FileCache } from './fileCache';
 import { createMediaFileProvider, type MediaFileProvider } from './mediaFileProvider';
@@ -44,8 +44,10 @@ export async function openMediaServices(options: MediaServicesOptions) {
   return {
     services,
     start(): Unsubscribe {
-      const stopFunctions = [uploadQueue.start(), subscribeToSyncEnd(syncEngine, maintainCache)];
-      return () => stopFunctions.forEach(stopTask => stopTask());
+      return combineSubscriptions(
+        uploadQueue.start(),
+        subscribeToSyncEnd(syncEngine, maintainCache),
+      );
     },
     /** Follows a sync. It does not prefetch, because the OS allows little time. */
     async runBackgroundTasks(): Promise<void> {

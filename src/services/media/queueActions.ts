@@ -68,7 +68,6 @@ export function sendItem(session: Session, item: QueueItem, title: string): Prom
 /** Shares the item's file, which the audit trail records as an export, or else its text. */
 export async function shareItem(session: Session, item: QueueItem, title: string): Promise<void> {
   if (item.upload) {
-    await session.exportAudit.recordExport({ kind: 'media', caseId: item.caseId });
     await shareMedia(session, getUploadMediaFile(item.upload), `${title} ${item.text}`);
   } else {
     await session.platform.sharing.shareText(item.text);

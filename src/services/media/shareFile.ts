@@ -45,8 +45,11 @@ async function copyMedia({ platform, mediaFiles }: Session, media: MediaFile, ti
   return { path, mimeType };
 }
 
+/** Records the export only once the copy exists, so that a failed download leaves no audit event. */
 export async function shareMedia(session: Session, media: MediaFile, title: string): Promise<void> {
-  await session.platform.sharing.shareFile(await copyMedia(session, media, title));
+  const file = await copyMedia(session, media, title);
+  await session.exportAudit.recordExport({ kind: 'media', caseId: media.caseId });
+  await session.platform.sharing.shareFile(file);
 }
 
 /** Resolves `false` when no installed app can display the file. */

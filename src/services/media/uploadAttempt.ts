@@ -2,7 +2,7 @@ import type { ApiClient } from '../../api/apiClient';
 import { uploadMedia } from '../../api/mediaApi';
 import { deleteUploads, type Upload } from '../../database/uploads';
 import type { Platform } from '../../platform';
-import { getFailureCode, type FailureCode } from '../failureCode';
+import { getFailureCode, recordUnexpectedError, type FailureCode } from '../failureCode';
 import type { LocalStore } from '../localStore';
 import type { FileCache } from './fileCache';
 import { getMediaCacheKey } from './mediaFile';
@@ -57,10 +57,7 @@ export async function attemptUpload(
     await fileCache.addFile(cacheKey, path).catch(platform.crashReporter.recordError);
     return null;
   } catch (error) {
-    const errorCode = getFailureCode(error);
-    if (errorCode === 'unexpected') {
-      platform.crashReporter.recordError(error);
-    }
-    return errorCode;
+    recordUnexpectedError(platform.crashReporter, error);
+    return getFailureCode(error);
   }
 }

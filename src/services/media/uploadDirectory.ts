@@ -92,8 +92,8 @@ export async function findFileFailure(
 }
 
 /**
- * The file library cannot fsync, so a power cut can truncate a file whose row is committed. Failing
- * its upload at launch, offline too, tells the officer while the photo can still be taken again.
+ * Fails each upload whose file is missing or has the wrong size. Doing so at launch, offline too,
+ * tells the officer while the photo can still be taken again.
  */
 export async function failDamagedUploads(files: FileSystem, store: LocalStore): Promise<void> {
   for (const upload of await listUploads(store.database)) {

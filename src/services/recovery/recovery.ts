@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { countQueuedItems } from '../../database/queuedItems';
 import type { Platform } from '../../platform';
-import { getFailureCode } from '../failureCode';
+import { recordUnexpectedError } from '../failureCode';
 import type { StoreRepair } from '../localStore';
 import type { Session } from '../session/session';
 import type { SessionManager } from '../session/sessionManager';
@@ -68,9 +68,7 @@ export function createRecovery(platform: Platform, sessionManager: SessionManage
       const { pendingCount, failedCount } = await countQueuedItems(session.store.database);
       state.setState({ status: 'succeeded', queuedItemCount: pendingCount + failedCount });
     } catch (error) {
-      if (getFailureCode(error) === 'unexpected') {
-        platform.crashReporter.recordError(error);
-      }
+      recordUnexpectedError(platform.crashReporter, error);
       if (hasLocalStore(sessionManager.state.getState())) {
         state.setState({ status: 'failed', error });
       }

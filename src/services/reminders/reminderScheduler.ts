@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { listScheduledCases } from '../../database/agenda';
 import { createI18n } from '../../i18n/createI18n';
-import { DEFAULT_LANGUAGE, selectLanguage } from '../../i18n/selectLanguage';
+import { DEFAULT_LANGUAGE, resolveLanguage } from '../../i18n/selectLanguage';
 import type { Platform } from '../../platform';
-import type { Unsubscribe } from '../../platform/subscription';
+import { combineSubscriptions, type Unsubscribe } from '../../platform/subscription';
 import type { ScheduledNotification } from '../../platform/system';
 import type { LocalStore } from '../localStore';
 import type { Preferences } from '../preferences';
@@ -38,8 +38,7 @@ export function createReminderScheduler(
       return;
     }
     const settings = preferences.values.getState();
-    const systemLanguage = selectLanguage(deviceInfo.getLanguageTags());
-    const language = settings.language === 'system' ? systemLanguage : settings.language;
+    const language = resolveLanguage(settings.language, deviceInfo.getLanguageTags());
     const t = i18n.getFixedT(language, 'reminders');
     const isPermitted = (await permissions.getPermissionStatus('notifications')) === 'granted';
     const cases = isPermitted ? await listScheduledCases(store.database, store.memberId) : [];
@@ -69,15 +68,14 @@ export function createReminderScheduler(
           void updateSchedule();
         }, UPDATE_THROTTLE_MS);
       }
-      const stopFunctions = [
+      requestUpdate();
+      return combineSubscriptions(
         store.subscribe(requestUpdate),
         preferences.values.subscribe(requestUpdate),
         // Timers pause in the background, where the time zone and the permission can also change.
         lifecycle.subscribe(updateSchedule),
         () => clearTimeout(timer),
-      ];
-      requestUpdate();
-      return () => stopFunctions.forEach(stopTask => stopTask());
+      );
     },
     async stop() {
       isStopped = true;

@@ -3,7 +3,7 @@ import { removeUnsupportedCharacters } from '@jurat/domain/validation/text';
 import { Mutex } from 'async-mutex';
 import { loadRowSet } from '../../database/rowSets';
 import type { Unsubscribe } from '../../platform/subscription';
-import { getFailureCode } from '../failureCode';
+import { recordUnexpectedError } from '../failureCode';
 import type { Session } from '../session/session';
 import {
   countExcessCharacters,
@@ -94,9 +94,7 @@ export function createAutosave(session: Session, state: EditorStore): Autosave {
       await lock.waitForUnlock();
       return true;
     } catch (saveError) {
-      if (getFailureCode(saveError) === 'unexpected') {
-        platform.crashReporter.recordError(saveError);
-      }
+      recordUnexpectedError(platform.crashReporter, saveError);
       state.setState({ saveError });
       startTimer(RETRY_DELAY_MS);
       return false;

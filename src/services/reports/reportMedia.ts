@@ -4,16 +4,13 @@ import type { Report } from '@jurat/domain/model/report';
 import { findById, type RowSet } from '@jurat/domain/model/rowSet';
 import { buildApprovedContent } from '@jurat/domain/reports/approvedContent';
 import type { ApprovedContent } from '@jurat/domain/reports/reportSnapshot';
+import { sortByPhotoNumber } from '../capture/photoOrder';
 
 export type ReportMediaItem = Photo | CaseDocument;
 
 export interface ReportMedia {
   photos: Photo[];
   documents: CaseDocument[];
-}
-
-export function sortByPhotoNumber(photos: Photo[]): Photo[] {
-  return [...photos].sort((first, second) => first.photoNumber - second.photoNumber);
 }
 
 function selectMedia(rows: RowSet, mediaIds: string[]): ReportMedia {

@@ -5,7 +5,7 @@ import { listFirms, upsertFirms } from '../../database/firms';
 import { upsertMembers } from '../../database/members';
 import type { Platform } from '../../platform';
 import type { SqlExecutor } from '../../platform/sqlite';
-import type { Unsubscribe } from '../../platform/subscription';
+import { combineSubscriptions, type Unsubscribe } from '../../platform/subscription';
 import { createBackupExporter, type BackupExporter } from '../backup/backupExporter';
 import { createExportAudit, type ExportAudit } from '../exportAudit';
 import { loadTeam, openLocalStore, type LocalStore, type StoreOwner } from '../localStore';
@@ -109,13 +109,12 @@ async function createSession(
     reminderScheduler,
     ...media.services,
     startAutomaticTasks() {
-      const stopFunctions = [
+      return combineSubscriptions(
         media.start(),
         exportAudit.start(),
         reminderScheduler.start(),
         syncScheduler.start(),
-      ];
-      return () => stopFunctions.forEach(stopTask => stopTask());
+      );
     },
     async runBackgroundTasks() {
       await syncEngine.runSync();

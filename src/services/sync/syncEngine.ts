@@ -5,7 +5,7 @@ import type { ApiClient } from '../../api/apiClient';
 import { requeueAcceptedEntries } from '../../database/outbox';
 import { getSyncState, updateCursor, updateLastSyncedAt } from '../../database/syncState';
 import type { Platform } from '../../platform';
-import { getFailureCode } from '../failureCode';
+import { recordUnexpectedError } from '../failureCode';
 import type { LocalStore } from '../localStore';
 import { createPageDownloader } from './pageDownloader';
 import { pullChanges } from './pullChanges';
@@ -103,9 +103,7 @@ export async function createSyncEngine(
       }
       await recordSuccess();
     } catch (error) {
-      if (getFailureCode(error) === 'unexpected') {
-        platform.crashReporter.recordError(error);
-      }
+      recordUnexpectedError(platform.crashReporter, error);
       status.setState({ isSyncing: false, error });
     }
   }

@@ -3,7 +3,7 @@ import { excludeDeleted, findById } from '@jurat/domain/model/rowSet';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sortByPhotoNumber } from '../../../services/reports/reportMedia';
+import { sortByPhotoNumber } from '../../../services/capture/photoOrder';
 import { Button, ButtonRow, Field, IconButton, ListGroup, ListRow, Sheet } from '../../common';
 import { SheetList } from '../../reports/SheetList';
 import { useMediaRowProps } from '../../reports/useMediaRowProps';

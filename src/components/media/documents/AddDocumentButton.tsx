@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../context/SessionContext';
 import { useAction } from '../../../hooks/useAction';
-import type { InspectedDocument } from '../../../services/media/mediaImporter';
+import type { InspectedDocument } from '../../../services/media/inspectDocument';
 import { Button, ConfirmDialog } from '../../common';
 import { DocumentLabelSheet } from './DocumentLabelSheet';
 

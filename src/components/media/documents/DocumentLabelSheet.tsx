@@ -6,7 +6,7 @@ import { useSession } from '../../../context/SessionContext';
 import { showToast } from '../../../context/toast';
 import { useAction } from '../../../hooks/useAction';
 import { useFormatters } from '../../../hooks/useFormatters';
-import type { InspectedDocument } from '../../../services/media/mediaImporter';
+import type { InspectedDocument } from '../../../services/media/inspectDocument';
 import { FormTextField } from '../../common';
 import { FormSheet } from '../FormSheet';
 import { formatDocumentType } from './documentType';

@@ -4,7 +4,7 @@ import { formatPhotoCitation } from '@jurat/domain/reports/reportFormats';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFirmContext } from '../../../context/SessionContext';
-import { sortByPhotoNumber } from '../../../services/reports/reportMedia';
+import { sortByPhotoNumber } from '../../../services/capture/photoOrder';
 import { Button, CheckRow, EmptyState, Sheet } from '../../common';
 import { SheetList } from '../SheetList';
 import { useMediaRowProps } from '../useMediaRowProps';
