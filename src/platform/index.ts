@@ -27,7 +27,7 @@ export interface Platform {
   CameraView: CameraView;
   connectivity: Connectivity;
   crashReporter: CrashReporter;
-  /** Returns a version 4 UUID from a cryptographic random source. */
+  /** Returns a version 7 UUID: the time, then bits from a cryptographic random source. */
   createUuid(): string;
   deviceAuthentication: DeviceAuthentication;
   deviceInfo: DeviceInfo;
