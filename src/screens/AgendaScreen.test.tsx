@@ -1,8 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressControl } from '../../test/helpers/pressControl';
+import { pushAcceptedMutations } from '../../test/helpers/apiClient';
+import { buildCaseCreate } from '../../test/helpers/mutationBuilders';
 import { renderApp } from '../../test/helpers/renderApp';
 import { setUpFakeServer } from '../../test/helpers/setUpFakeServer';
 import { addSyncedCase } from '../../test/helpers/testDevice';
+import { THEMES } from '../constants/theme';
 
 const firm = setUpFakeServer();
 let device;
@@ -11,6 +14,18 @@ let caseId;
 beforeEach(async () => {
   device = await firm.createAdminDevice();
   caseId = await addSyncedCase(device, { title: 'Party wall', assigneeId: firm.admin.member.id });
+});
+
+it('shows an overdue case in red', async () => {
+  const caseCreate = buildCaseCreate({ dueDate: '2020-01-31' });
+  await pushAcceptedMutations(firm.admin, [{ ...caseCreate, occurredAt: '2020-01-06T09:00:00Z' }]);
+  await renderApp(device);
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'Agenda' }));
+
+  expect(await screen.findByText(/^Due .* days overdue$/)).toHaveStyle({
+    color: THEMES.light.variants.red.foreground,
+  });
 });
 
 it('schedules reminders once they are turned on from the Agenda', async () => {

@@ -62,6 +62,18 @@ describe('case detail', () => {
     expect(screen.queryByText(/Entered twice/)).toBeNull();
   });
 
+  it('lists a note that is added from History as an event', async () => {
+    await openCase('officer', 'on_site');
+    fireEvent.press(screen.getByRole('tab', { name: 'History' }));
+    await typeNote('Door was locked');
+
+    await pressButton('Save note');
+    await screen.findByText('Note saved');
+    fireEvent.press(await screen.findByRole('tab', { name: 'History' }));
+
+    expect(await screen.findByText('Samir Finch added a note')).toBeOnTheScreen();
+  });
+
   it('strikes through a note that is marked as entered in error', async () => {
     const { device, caseId } = await openCase('officer', 'on_site');
     await act(() => addNote(device, caseId, 'Wrong flat'));
@@ -92,6 +104,17 @@ describe('note editor', () => {
     await typeNote('Door\0 locked\uD83D 🔒');
 
     expect(await screen.findByDisplayValue('Door locked 🔒')).toBeOnTheScreen();
+  });
+
+  it('saves a note as a site observation', async () => {
+    const { device, caseId } = await openCase('officer', 'on_site');
+    await typeNote('Door was locked');
+    fireEvent.press(screen.getByRole('switch', { name: /Site observation/ }));
+
+    await pressButton('Save note');
+
+    await screen.findByText('Note saved');
+    expect((await readCaseRows(device, caseId)).notes).toMatchObject([{ siteObservation: true }]);
   });
 
   it('saves one note on a double tap', async () => {

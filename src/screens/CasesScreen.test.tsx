@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { joinAsMember, pushAcceptedMutations, pushCase } from '../../test/helpers/apiClient';
 import { buildMutation } from '../../test/helpers/mutationBuilders';
 import { pressButton, pressControl } from '../../test/helpers/pressControl';
@@ -88,6 +88,20 @@ it('opens a case in review on its reports', async () => {
   await pressButton(/Party wall/);
 
   expect(await screen.findByRole('tab', { name: 'Reports' })).toBeSelected();
+});
+
+it.each([
+  ['status', /^Open/, /^Drafting/],
+  ['assignee', 'Assignee', /Olivia Marlow/],
+])('filters the list by %s', async (_filterName, pillName, optionName) => {
+  await pushCase(firm.admin, { title: 'Party wall' });
+  await pushCaseInStatus(firm.admin, 'drafting', { title: 'Garden wall' });
+  await renderApp(await firm.createMemberDevice('clerk'));
+  await pressButton(pillName);
+
+  fireEvent.press(await screen.findByRole('radio', { name: optionName }));
+
+  await waitFor(() => expect(screen.getByText(/wall$/)).toHaveTextContent('Garden wall'));
 });
 
 it('replaces one quick filter with another in one press', async () => {

@@ -35,6 +35,19 @@ it('changes the language', async () => {
   expect(await screen.findByRole('tab', { name: 'Réglages' })).toBeOnTheScreen();
 });
 
+it('sends pending work on "Sync now"', async () => {
+  const device = await firm.createAdminDevice();
+  await addCase(device);
+  device.platform.network.setInterceptor(dropRequest);
+  await openSettings(device);
+  await screen.findByText('1 pending');
+  device.platform.network.setInterceptor(null);
+
+  await pressButton('Sync now');
+
+  expect(await screen.findByText('Synced')).toBeOnTheScreen();
+});
+
 it('offers to sync pending work before signing out', async () => {
   const device = await firm.createAdminDevice();
   await addCase(device);
