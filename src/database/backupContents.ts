@@ -2,7 +2,7 @@ import type { SqlExecutor } from '../platform/sqlite';
 import type { DateRange } from '../types/dateRange';
 
 /** Its parameters are a range's `fromDate` and `toDate`. */
-const CASES_IN_RANGE = `
+const CASES_IN_RANGE_SQL = `
   FROM cases
   WHERE creation_date BETWEEN coalesce(?, creation_date) AND coalesce(?, creation_date)`;
 
@@ -21,7 +21,7 @@ export async function listCaseIdsInRange(
   { fromDate, toDate }: DateRange,
 ): Promise<string[]> {
   const rows = await database.execute<{ id: string }>(
-    `SELECT id ${CASES_IN_RANGE} ORDER BY created_at, id`,
+    `SELECT id ${CASES_IN_RANGE_SQL} ORDER BY created_at, id`,
     [fromDate, toDate],
   );
   return rows.map(row => row.id);
@@ -50,7 +50,7 @@ export function listMediaTotals(
                    WHEN media_url IS NULL THEN 'unavailable'
                    ELSE 'server' END
        FROM media
-       WHERE case_id IN (SELECT id ${CASES_IN_RANGE}) AND id NOT IN (SELECT id FROM uploads)
+       WHERE case_id IN (SELECT id ${CASES_IN_RANGE_SQL}) AND id NOT IN (SELECT id FROM uploads)
      )
      GROUP BY location`,
     [fromDate, toDate],
@@ -62,7 +62,7 @@ export async function estimateRecordBytes(
   { fromDate, toDate }: DateRange,
 ): Promise<number> {
   const [row] = await database.execute<{ sizeBytes: number }>(
-    `WITH case_ids AS (SELECT id ${CASES_IN_RANGE})
+    `WITH case_ids AS (SELECT id ${CASES_IN_RANGE_SQL})
      SELECT total(text_bytes + ?) AS sizeBytes
      FROM (
        SELECT octet_length(description) AS text_bytes FROM cases WHERE id IN case_ids

@@ -38,7 +38,7 @@ async function readNextRow(source: SqlExecutor, table: string, minRowId: number)
 }
 
 /** Reads one row at a time, so that a damaged page costs only its own rows. */
-async function readSurvivingRows(source: SqlExecutor, table: string) {
+async function readIntactRows(source: SqlExecutor, table: string) {
   const rows: TableRow[] = [];
   try {
     await source.execute(`SELECT 1 FROM ${table} LIMIT 0`);
@@ -65,7 +65,11 @@ async function readSurvivingRows(source: SqlExecutor, table: string) {
   return { rows, isComplete };
 }
 
-async function insertRows(target: SqlExecutor, table: string, rows: TableRow[]): Promise<void> {
+async function insertSalvagedRows(
+  target: SqlExecutor,
+  table: string,
+  rows: TableRow[],
+): Promise<void> {
   const columns = await target.execute<{ name: string }>(`PRAGMA table_info(${table})`);
   const statement = `INSERT OR IGNORE INTO ${table} VALUES (${columns.map(() => '?').join()})`;
   for (const row of rows) {
@@ -83,8 +87,8 @@ async function insertRows(target: SqlExecutor, table: string, rows: TableRow[]):
 export async function copyUnsyncedRows(source: SqlExecutor, target: SqlExecutor): Promise<boolean> {
   let isComplete = true;
   for (const table of UNSYNCED_TABLES) {
-    const result = await readSurvivingRows(source, table);
-    await insertRows(target, table, result.rows);
+    const result = await readIntactRows(source, table);
+    await insertSalvagedRows(target, table, result.rows);
     isComplete &&= result.isComplete;
   }
   // A pull replays a case's mutations only if the case has a server copy.

@@ -26,7 +26,7 @@ export interface Upload extends NewUpload, UploadProgress {
 }
 
 /** The server must have the upload's row, and the member must not be deleting it. */
-const IS_SENDABLE = `state = 'pending' AND id NOT IN (
+const IS_SENDABLE_SQL = `state = 'pending' AND id NOT IN (
   SELECT target_id FROM outbox
   WHERE state IN ('pending', 'sent', 'rejected') AND type IN ('photo.create', 'document.create')
   UNION ALL
@@ -55,14 +55,14 @@ export function listUploads(database: SqlExecutor): Promise<Upload[]> {
 }
 
 export function listSendableUploads(database: SqlExecutor): Promise<Upload[]> {
-  return selectUploads(database, IS_SENDABLE);
+  return selectUploads(database, IS_SENDABLE_SQL);
 }
 
 export async function findSendableUpload(
   database: SqlExecutor,
   mediaId: string,
 ): Promise<Upload | undefined> {
-  const [upload] = await selectUploads(database, `id = ? AND ${IS_SENDABLE}`, [mediaId]);
+  const [upload] = await selectUploads(database, `id = ? AND ${IS_SENDABLE_SQL}`, [mediaId]);
   return upload;
 }
 

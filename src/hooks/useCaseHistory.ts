@@ -5,7 +5,7 @@ import { NetworkError } from '../api/errors';
 import { useSession } from '../context/SessionContext';
 import { downloadCaseEvents } from '../services/history/downloadCaseEvents';
 import { listHistoryEvents, type HistoryEvent } from '../services/history/historyEvents';
-import { subscribeToSyncEnd } from '../services/media/subscribeToSyncEnd';
+import { subscribeToSyncEnd } from '../services/sync/subscribeToSyncEnd';
 import { useCaseRows } from './useCaseRows';
 import { useIsOnline } from './useIsOnline';
 import { useLocalQuery } from './useLocalQuery';

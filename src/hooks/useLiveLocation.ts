@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { usePlatform } from '../context/RuntimeContext';
-import { createLocationTracker } from '../services/capture/locationTracker';
+import { createLocationTracker } from '../services/location/locationTracker';
 import { useIsScreenActive } from './useIsScreenActive';
 import { usePromptedPermission } from './usePromptedPermission';
 

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { NetworkError } from '../api/errors';
 import { useSession } from '../context/SessionContext';
 import type { MediaFile, MediaVariant } from '../services/media/mediaFile';
-import { subscribeToSyncEnd } from '../services/media/subscribeToSyncEnd';
+import { subscribeToSyncEnd } from '../services/sync/subscribeToSyncEnd';
 
 /**
  * - `offline`: the file is not on this phone, and loads once the server can be reached.

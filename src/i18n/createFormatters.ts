@@ -36,7 +36,7 @@ function countDaysFromToday(input: DateInput): number {
   return differenceInCalendarDays(parseDate(input), new Date());
 }
 
-function capitalizeText(text: string): string {
+function capitaliseText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -74,7 +74,7 @@ export function createFormatters(instance: i18n, languageTag: string = instance.
   /** "Yesterday", "Today", "Tomorrow" or "Tuesday 12 January". */
   function formatDayHeading(input: DateInput): string {
     const relativeDayKey = RELATIVE_DAY_KEYS.get(countDaysFromToday(input));
-    return relativeDayKey ? t(relativeDayKey) : capitalizeText(formatLongDate(input));
+    return relativeDayKey ? t(relativeDayKey) : capitaliseText(formatLongDate(input));
   }
 
   /** "7–13 Dec", or "31 Dec" for one day. Both dates are `YYYY-MM-DD` in the same month. */
@@ -90,7 +90,7 @@ export function createFormatters(instance: i18n, languageTag: string = instance.
 
   /** "December 2026". */
   function formatMonthYear(input: DateInput): string {
-    return capitalizeText(formatPattern(input, 'LLLL yyyy'));
+    return capitaliseText(formatPattern(input, 'LLLL yyyy'));
   }
 
   /** "09:02". */

@@ -7,9 +7,9 @@ import { useSession } from '../context/SessionContext';
 import { listCases } from '../database/cases';
 import { useAction } from '../hooks/useAction';
 import { useLocalQuery } from '../hooks/useLocalQuery';
-import { retryFailedItems } from '../services/media/failedItems';
-import { listDependentItems } from '../services/media/queueActions';
-import { loadQueueItems, type QueueItem } from '../services/media/queueItems';
+import { retryFailedItems } from '../services/syncQueue/failedItems';
+import { listDependentItems } from '../services/syncQueue/queueActions';
+import { loadQueueItems, type QueueItem } from '../services/syncQueue/queueItems';
 import type { MainScreenProps } from '../types/navigation';
 
 /** A draft or a recovered file was never submitted, so the user sends each one individually. */

@@ -13,8 +13,8 @@ import type { Platform } from '../platform';
 import type { Unsubscribe } from '../platform/subscription';
 import { recordUnexpectedError } from './failureCode';
 import type { LocalStore } from './localStore';
-import { subscribeToSyncEnd } from './media/subscribeToSyncEnd';
 import { getLocalTimestamp } from './sync/mutationWriter';
+import { subscribeToSyncEnd } from './sync/subscribeToSyncEnd';
 import type { SyncEngine } from './sync/syncEngine';
 
 interface ExportDetails {

@@ -1,7 +1,7 @@
 import { jest } from '@jest/globals';
 import { CatalogueError } from '@jurat/domain/errors';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { retryFailedItems } from '../../src/services/media/failedItems';
+import { retryFailedItems } from '../../src/services/syncQueue/failedItems';
 import { createFirmWithAdmin, joinAsMember, pushCase } from '../helpers/apiClient';
 import {
   addCase,

@@ -1,8 +1,8 @@
 import { useSession } from '../../context/SessionContext';
 import { useAction } from '../../hooks/useAction';
-import { retryFailedItems } from '../../services/media/failedItems';
 import type { MediaFile } from '../../services/media/mediaFile';
 import { shareMedia } from '../../services/media/shareFile';
+import { retryFailedItems } from '../../services/syncQueue/failedItems';
 
 export function useRetryUpload({ id, caseId }: MediaFile): () => void {
   const session = useSession();

@@ -1,7 +1,7 @@
 import { useSession } from '../../context/SessionContext';
 import { useAction } from '../../hooks/useAction';
-import { retryFailedItems } from '../../services/media/failedItems';
 import { requireSync } from '../../services/sync/requireSync';
+import { retryFailedItems } from '../../services/syncQueue/failedItems';
 
 /** Retries this phone's uploads, and syncs to learn of those that a colleague has completed. */
 export function useRetryUploads(caseId: string) {

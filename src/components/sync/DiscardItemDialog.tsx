@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../context/SessionContext';
 import { useAction } from '../../hooks/useAction';
-import { discardItem } from '../../services/media/queueActions';
-import type { QueueItem } from '../../services/media/queueItems';
+import { discardItem } from '../../services/syncQueue/queueActions';
+import type { QueueItem } from '../../services/syncQueue/queueItems';
 import { Banner, ConfirmDialog } from '../common';
 import { useQueueItemText } from './useQueueItemText';
 

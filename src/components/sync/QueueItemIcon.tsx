@@ -4,7 +4,7 @@ import { RADIUS } from '../../constants/theme';
 import type { Upload } from '../../database/uploads';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import { getUploadMediaFile } from '../../services/media/mediaFile';
-import type { QueueItem } from '../../services/media/queueItems';
+import type { QueueItem } from '../../services/syncQueue/queueItems';
 import { IconTile } from '../common';
 
 const ICONS_BY_TYPE_PREFIX: [string, IconName][] = [

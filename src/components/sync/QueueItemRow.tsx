@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import type { QueueItem } from '../../services/media/queueItems';
+import type { QueueItem } from '../../services/syncQueue/queueItems';
 import { AppText, Card, ListRow } from '../common';
 import { QueueItemIcon } from './QueueItemIcon';
 import { useQueueItemText } from './useQueueItemText';

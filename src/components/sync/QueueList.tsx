@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import type { QueueState } from '../../database/queuedItems';
-import type { QueueItem } from '../../services/media/queueItems';
+import type { QueueItem } from '../../services/syncQueue/queueItems';
 import { EmptyState, SectionLabel, SkeletonRows } from '../common';
 import { QueueItemRow } from './QueueItemRow';
 import { SyncBanner } from './SyncBanner';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
-import { canSendItem } from '../../services/media/queueActions';
-import type { QueueItem } from '../../services/media/queueItems';
+import { canSendItem } from '../../services/syncQueue/queueActions';
+import type { QueueItem } from '../../services/syncQueue/queueItems';
 
 /** Returns functions that describe a queued item in the user's words. */
 export function useQueueItemText() {

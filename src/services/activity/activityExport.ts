@@ -9,7 +9,7 @@ import type { Session } from '../session/session';
 import { getActivityFilter } from './activityScope';
 import { escapeSpreadsheetText, formatCsv, type CsvRow } from './csv';
 
-interface ExportOptions {
+interface ActivityCsvOptions {
   /** `YYYY-MM`. */
   month: string;
   i18n: i18n;
@@ -44,7 +44,7 @@ function buildCountRow(label: string, items: MeasuredItem[]): CsvRow {
   return [escapeSpreadsheetText(label), ...counts];
 }
 
-function buildSummaryTables(items: MeasuredItem[], options: ExportOptions): CsvRow[] {
+function buildSummaryTables(items: MeasuredItem[], options: ActivityCsvOptions): CsvRow[] {
   const t = options.i18n.getFixedT(null, 'activity');
   const { formatDayRange, formatMonthYear } = createFormatters(options.i18n);
   const measureLabels = MEASURES.map(measure => t(`measure.${measure}`));
@@ -67,7 +67,7 @@ function buildSummaryTables(items: MeasuredItem[], options: ExportOptions): CsvR
   ];
 }
 
-function buildItemTable(items: MeasuredItem[], options: ExportOptions): CsvRow[] {
+function buildItemTable(items: MeasuredItem[], options: ActivityCsvOptions): CsvRow[] {
   const t = options.i18n.getFixedT(null, ['activity', 'common']);
   const { formatPattern } = createFormatters(options.i18n);
   const itemRows = items.map(item => [
@@ -86,7 +86,7 @@ function buildItemTable(items: MeasuredItem[], options: ExportOptions): CsvRow[]
 /** Shares a CSV file of the month's counts, followed by every item that they count. */
 export async function shareActivityCsv(
   { platform, store, exportAudit }: Session,
-  options: ExportOptions,
+  options: ActivityCsvOptions,
 ): Promise<void> {
   const { month } = options;
   const items = await store.database.runTransaction(database => listMonthItems(database, month));

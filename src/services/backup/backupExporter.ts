@@ -73,7 +73,7 @@ export function createBackupExporter(options: BackupExporterOptions): BackupExpo
     }
 
     let itemCount = 0;
-    function reportItem(): void {
+    function incrementProgress(): void {
       itemCount += 1;
       const fraction = Math.min(1, itemCount / (estimate.caseCount + estimate.fileCount));
       onProgress({ stage: 'collecting', fraction });
@@ -86,7 +86,7 @@ export function createBackupExporter(options: BackupExporterOptions): BackupExpo
       directory: stagingDirectory,
       canDownload: scope.canDownload,
       signal,
-      onFileStaged: reportItem,
+      onFileStaged: incrementProgress,
     });
     const caseCount = await writeCasesJson({
       store,
@@ -94,7 +94,7 @@ export function createBackupExporter(options: BackupExporterOptions): BackupExpo
       stagingArea,
       signal,
       appendText: text => files.appendText(`${stagingDirectory}/${CASES_FILE_NAME}`, text),
-      onCaseWritten: reportItem,
+      onCaseWritten: incrementProgress,
     });
     await stagingArea.completeChecksums(CASES_FILE_NAME);
     return { caseCount, ...stagingArea.counts };
@@ -110,8 +110,8 @@ export function createBackupExporter(options: BackupExporterOptions): BackupExpo
     const counts = await stageContents(scope, onProgress, signal);
     const fileName = `jurat-backup-${format(new Date(), 'yyyy-MM-dd-HHmm')}.zip`;
     const path = `${outputDirectory}/${fileName}`;
-    const reportArchiving = (fraction: number) => onProgress({ stage: 'archiving', fraction });
-    await zipArchiver.zipDirectory(stagingDirectory, path, reportArchiving, signal);
+    const handleZipProgress = (fraction: number) => onProgress({ stage: 'archiving', fraction });
+    await zipArchiver.zipDirectory(stagingDirectory, path, handleZipProgress, signal);
     await files.deletePath(stagingDirectory);
     throwIfAborted(signal);
     await exportAudit.recordExport({ kind: 'backup', caseCount: counts.caseCount });

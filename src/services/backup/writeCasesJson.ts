@@ -21,7 +21,7 @@ import {
 import { throwIfAborted, type StagingArea } from './stagingArea';
 
 const FORMAT_VERSION = 1;
-const CASE_PAGE_SIZE = 50;
+const CASES_PER_READ = 50;
 
 interface CasesJsonOptions {
   store: LocalStore;
@@ -133,8 +133,8 @@ export async function writeCasesJson(options: CasesJsonOptions): Promise<number>
 
   // The header's closing brace is dropped, so that the remaining fields join the same object.
   await appendText(`${JSON.stringify(header).slice(0, -1)},\n"cases":[`);
-  for (let offset = 0; offset < caseIds.length; offset += CASE_PAGE_SIZE) {
-    const pageIds = caseIds.slice(offset, offset + CASE_PAGE_SIZE);
+  for (let offset = 0; offset < caseIds.length; offset += CASES_PER_READ) {
+    const pageIds = caseIds.slice(offset, offset + CASES_PER_READ);
     const page = await store.database.runTransaction(database => loadRowSet(database, pageIds));
     for (const rows of groupRowsByCase(page, pageIds).values()) {
       throwIfAborted(signal);

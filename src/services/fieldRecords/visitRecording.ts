@@ -1,7 +1,7 @@
 import type { Visit } from '@jurat/domain/model/fieldRecords';
 import type { Payload } from '@jurat/domain/mutations/schemas';
 import { listVisits } from '../../database/visits';
-import { isFreshLocationFix } from '../media/locationFreshness';
+import { isFreshLocationFix } from '../location/locationFreshness';
 import type { Session } from '../session/session';
 import { findOpenVisit } from './visitSelectors';
 

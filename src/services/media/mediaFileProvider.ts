@@ -4,6 +4,7 @@ import type { ApiClient } from '../../api/apiClient';
 import { getMediaUrl, getThumbnailUrl } from '../../api/mediaApi';
 import type { Platform } from '../../platform';
 import type { LocalStore } from '../localStore';
+import { getUploadPath } from '../uploads/uploadDirectory';
 import { downloadVerifiedFile } from './downloadVerifiedFile';
 import type { FileCache } from './fileCache';
 import {
@@ -13,7 +14,6 @@ import {
   type MediaFile,
   type MediaVariant,
 } from './mediaFile';
-import { getUploadPath } from './uploadDirectory';
 
 const MAX_CONCURRENT_DECODERS = 2;
 

@@ -5,6 +5,7 @@ import type { Platform } from '../../platform';
 import type { LocationFix, PickedFile } from '../../platform/capture';
 import type { LocalStore } from '../localStore';
 import type { MutationWriter } from '../sync/mutationWriter';
+import { storeUploadFile, type UploadIdentity } from '../uploads/uploadDirectory';
 import { compressCameraPhoto, compressGalleryPhoto } from './compressPhoto';
 import { inspectDocument, type InspectedDocument } from './inspectDocument';
 import {
@@ -13,7 +14,6 @@ import {
   IMPORTED_PROVENANCE,
   type Provenance,
 } from './photoMutation';
-import { storeUploadFile, type UploadIdentity } from './uploadDirectory';
 
 export type ImportedPhoto = Pick<Photo, 'id' | 'caseId' | 'photoNumber'>;
 

@@ -1,12 +1,16 @@
 import { combineSubscriptions, type Unsubscribe } from '../../platform/subscription';
 import type { MutationWriter } from '../sync/mutationWriter';
+import { subscribeToSyncEnd } from '../sync/subscribeToSyncEnd';
+import { failDamagedUploads, requeueOrphanedFiles } from '../uploads/uploadDirectory';
+import {
+  createUploadQueue,
+  type UploadQueue,
+  type UploadQueueOptions,
+} from '../uploads/uploadQueue';
 import { createFileCache, type FileCache } from './fileCache';
 import { createMediaFileProvider, type MediaFileProvider } from './mediaFileProvider';
 import { createMediaImporter, type MediaImporter } from './mediaImporter';
 import { createMediaPrefetcher } from './mediaPrefetcher';
-import { subscribeToSyncEnd } from './subscribeToSyncEnd';
-import { failDamagedUploads, requeueOrphanedFiles } from './uploadDirectory';
-import { createUploadQueue, type UploadQueue, type UploadQueueOptions } from './uploadQueue';
 
 export interface MediaServices {
   mediaImporter: MediaImporter;

@@ -5,7 +5,7 @@ import { listPhotos } from '../../database/photos';
 import type { NewUpload } from '../../database/uploads';
 import type { LocationFix } from '../../platform/capture';
 import type { SqlExecutor } from '../../platform/sqlite';
-import { isFreshLocationFix } from './locationFreshness';
+import { isFreshLocationFix } from '../location/locationFreshness';
 
 export type Provenance = Pick<Photo, 'captureSource' | 'takenAt' | 'lat' | 'lng' | 'accuracyM'>;
 

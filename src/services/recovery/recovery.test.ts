@@ -22,8 +22,8 @@ import {
 import { passesQuickCheck } from '../../database/salvage';
 import { findTextDraft, upsertTextDraft } from '../../database/textDrafts';
 import { getFailureCode } from '../failureCode';
-import { loadQueueItems } from '../media/queueItems';
 import { createRuntime } from '../runtime';
+import { loadQueueItems } from '../syncQueue/queueItems';
 
 const SYNCED_NOTE = 'The meter read 04512';
 const PENDING_NOTE = 'The door was locked';

@@ -47,7 +47,7 @@ export function createRecovery(platform: Platform, sessionManager: SessionManage
     return sessionState.session;
   }
 
-  async function downloadEverything({ syncEngine }: Session): Promise<void> {
+  async function pullAllRows({ syncEngine }: Session): Promise<void> {
     const unsubscribe = syncEngine.status.subscribe(({ receivedCaseCount }) =>
       state.setState({ receivedCaseCount }),
     );
@@ -64,7 +64,7 @@ export function createRecovery(platform: Platform, sessionManager: SessionManage
     try {
       const session = await repairStore();
       state.setState({ status: 'downloading' });
-      await downloadEverything(session);
+      await pullAllRows(session);
       const { pendingCount, failedCount } = await countQueuedItems(session.store.database);
       state.setState({ status: 'succeeded', queuedItemCount: pendingCount + failedCount });
     } catch (error) {

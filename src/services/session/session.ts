@@ -123,7 +123,7 @@ async function createSession(
       await media.runBackgroundTasks();
     },
     async close() {
-      const stopped = Promise.all([
+      const shutdown = Promise.all([
         syncEngine.stop(),
         media.stop(),
         exportAudit.stop(),
@@ -131,7 +131,7 @@ async function createSession(
         backupExporter.cancelExport(),
       ]);
       api.abortRequests();
-      await stopped;
+      await shutdown;
       await store.database.close();
     },
   };

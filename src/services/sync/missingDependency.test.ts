@@ -10,7 +10,7 @@ import {
   readQueueCounts,
   syncDevice,
 } from '../../../test/helpers/testDevice';
-import { retryFailedItems } from '../media/failedItems';
+import { retryFailedItems } from '../syncQueue/failedItems';
 
 const firm = setUpFakeServer();
 const caseId = randomUUID();

@@ -8,7 +8,7 @@ import {
 import type { FileSystem } from '../../platform/storage';
 import type { FailureCode } from '../failureCode';
 import { UPLOAD_DIRECTORY, type LocalStore } from '../localStore';
-import { FILE_EXTENSIONS } from './mediaFile';
+import { FILE_EXTENSIONS } from '../media/mediaFile';
 
 export type UploadIdentity = Pick<NewUpload, 'id' | 'caseId' | 'kind' | 'mimeType'>;
 
@@ -28,7 +28,7 @@ export function getUploadPath(store: LocalStore, identity: UploadIdentity): stri
   return `${store.directory}/${getRelativePath(identity)}`;
 }
 
-async function describeUpload(
+async function buildUpload(
   files: FileSystem,
   path: string,
   identity: UploadIdentity,
@@ -51,7 +51,7 @@ export async function storeUploadFile<Result>(
   identity: UploadIdentity,
   commitRows: (upload: NewUpload) => Promise<Result>,
 ): Promise<Result> {
-  const upload = await describeUpload(files, sourcePath, identity);
+  const upload = await buildUpload(files, sourcePath, identity);
   const uploadPath = getUploadPath(store, identity);
   await files.createDirectory(`${store.directory}/${UPLOAD_DIRECTORY}`);
   await files.moveFile(sourcePath, uploadPath);
@@ -72,7 +72,7 @@ export async function requeueOrphanedFiles(files: FileSystem, store: LocalStore)
   for (const fileName of await files.listDirectory(`${store.directory}/${UPLOAD_DIRECTORY}`)) {
     const identity = parseFileName(fileName);
     if (identity && !queuedIds.has(identity.id)) {
-      const upload = await describeUpload(files, getUploadPath(store, identity), identity);
+      const upload = await buildUpload(files, getUploadPath(store, identity), identity);
       await insertUpload(store.database, upload);
     }
   }

@@ -2,7 +2,7 @@ import type { Coordinates } from '@jurat/domain/model/fieldRecords';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LocationFix, LocationProvider } from '../../platform/capture';
 import type { Unsubscribe } from '../../platform/subscription';
-import { isFreshLocationFix } from '../media/locationFreshness';
+import { isFreshLocationFix } from './locationFreshness';
 
 const SEARCH_TIMEOUT_MS = 20_000;
 const EXPIRY_CHECK_INTERVAL_MS = 1000;

@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '../../platform/subscription';
-import type { SyncEngine } from '../sync/syncEngine';
+import type { SyncEngine } from './syncEngine';
 
 /** Calls `listener` after each sync run, whether it succeeded or failed. */
 export function subscribeToSyncEnd(syncEngine: SyncEngine, listener: () => void): Unsubscribe {

@@ -12,8 +12,8 @@ import {
 } from '../../database/uploads';
 import type { Unsubscribe } from '../../platform/subscription';
 import type { FailureCode } from '../failureCode';
+import { subscribeToSyncEnd } from '../sync/subscribeToSyncEnd';
 import type { SyncEngine } from '../sync/syncEngine';
-import { subscribeToSyncEnd } from './subscribeToSyncEnd';
 import { attemptUpload, getRetryDelayMs, type UploadDependencies } from './uploadAttempt';
 import { getUploadPath } from './uploadDirectory';
 

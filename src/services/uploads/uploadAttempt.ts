@@ -4,8 +4,8 @@ import { deleteUploads, type Upload } from '../../database/uploads';
 import type { Platform } from '../../platform';
 import { getFailureCode, recordUnexpectedError, type FailureCode } from '../failureCode';
 import type { LocalStore } from '../localStore';
-import type { FileCache } from './fileCache';
-import { getMediaCacheKey } from './mediaFile';
+import type { FileCache } from '../media/fileCache';
+import { getMediaCacheKey } from '../media/mediaFile';
 import { findFileFailure, getUploadPath } from './uploadDirectory';
 
 /** The waits before the second and the third attempt. */

@@ -3,13 +3,13 @@ import { reportBodySchema } from '@jurat/domain/validation/text';
 import type { OrphanedDraft } from '../../database/orphanedDrafts';
 import { deleteTextDraft, findTextDraft } from '../../database/textDrafts';
 import type { Upload } from '../../database/uploads';
+import { getUploadMediaFile } from '../media/mediaFile';
+import { buildPhotoPayload, IMPORTED_PROVENANCE } from '../media/photoMutation';
+import { shareMedia } from '../media/shareFile';
 import type { Session } from '../session/session';
 import { discardMutation, listEntriesToDiscard, retryMutation } from '../sync/rejectedMutations';
 import { discardUpload } from './failedItems';
-import { getUploadMediaFile } from './mediaFile';
-import { buildPhotoPayload, IMPORTED_PROVENANCE } from './photoMutation';
 import type { QueueItem } from './queueItems';
-import { shareMedia } from './shareFile';
 
 /** `false` for a draft past its length limit, which can only be shared or discarded. */
 export function canSendItem(item: QueueItem): boolean {

@@ -12,7 +12,7 @@ import { addSyncedCase, readQueueCounts, syncDevice } from '../../../test/helper
 import { advanceClock, runAllUploadAttempts } from '../../../test/helpers/uploadAttempts';
 import { dropRequest } from '../../../test/platform/testNetwork';
 import { listUploads } from '../../database/uploads';
-import { retryFailedItems } from './failedItems';
+import { retryFailedItems } from '../syncQueue/failedItems';
 
 const firm = setUpFakeServer();
 let device;

@@ -4,7 +4,7 @@ import { loadRowSet } from '../../database/rowSets';
 import { deleteUploads, listUploads, type Upload } from '../../database/uploads';
 import type { Session } from '../session/session';
 import { retryMutation } from '../sync/rejectedMutations';
-import { getUploadPath } from './uploadDirectory';
+import { getUploadPath } from '../uploads/uploadDirectory';
 
 /** An omitted field matches every item. */
 interface FailedItemFilter {

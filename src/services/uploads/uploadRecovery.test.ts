@@ -19,8 +19,8 @@ import {
 import { runAllUploadAttempts } from '../../../test/helpers/uploadAttempts';
 import { dropRequest } from '../../../test/platform/testNetwork';
 import { moveTestStorage } from '../../../test/platform/testStorage';
-import { discardItem } from './queueActions';
-import { loadQueueItems } from './queueItems';
+import { discardItem } from '../syncQueue/queueActions';
+import { loadQueueItems } from '../syncQueue/queueItems';
 
 const firm = setUpFakeServer();
 let device;
