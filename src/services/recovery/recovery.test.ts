@@ -1,9 +1,14 @@
 import { readdirSync } from 'node:fs';
-import { pullAll } from '../../../test/helpers/apiClient';
-import { listUploadFiles, syncAndUpload, takePhoto } from '../../../test/helpers/deviceMedia';
+import { listUploadFiles } from '../../../test/helpers/deviceMedia';
+import {
+  createCorruptDevice,
+  createDeviceWithPendingWork,
+  PENDING_NOTE,
+  restartWithCorruptTable,
+  runRecovery,
+} from '../../../test/helpers/recoveryDevices';
 import { setUpFakeServer } from '../../../test/helpers/setUpFakeServer';
 import {
-  interruptStorage,
   overwriteHeader,
   overwritePagesWith,
   restartWithDamage,
@@ -13,8 +18,6 @@ import {
   addSyncedCase,
   readCaseRows,
   readQueueCounts,
-  restartDevice,
-  signInDevice,
   stopDevice,
   syncDevice,
   waitForSessionTransitions,
@@ -26,17 +29,9 @@ import { createRuntime } from '../runtime';
 import { loadQueueItems } from '../syncQueue/queueItems';
 
 const SYNCED_NOTE = 'The meter read 04512';
-const PENDING_NOTE = 'The door was locked';
 const DISK_FULL_ERROR = new Error('database or disk is full');
-/** An upper bound on the file operations and transactions of one rebuild and its download. */
-const REBUILD_OPERATION_COUNT = 22;
 
 const firm = setUpFakeServer();
-
-async function runRecovery({ runtime: { recovery } }) {
-  await recovery.runRecovery();
-  return recovery.state.getState();
-}
 
 async function readNoteTexts(device, caseId) {
   return (await readCaseRows(device, caseId)).notes.map(note => note.text).sort();
@@ -44,25 +39,6 @@ async function readNoteTexts(device, caseId) {
 
 function listDamagedFiles({ platform }) {
   return readdirSync(platform.sqlite.databaseDirectory).filter(name => name.startsWith('damaged-'));
-}
-
-async function createDeviceWithPendingWork() {
-  const device = await firm.createAdminDevice();
-  const caseId = await addSyncedCase(device);
-  await addNote(device, caseId, PENDING_NOTE);
-  const photo = await takePhoto(device, caseId);
-  return { device, caseId, photo };
-}
-
-/** Damages a table that holds no unsynced work, and that opening the store does not read. */
-async function restartWithCorruptTable(device) {
-  await device.session.store.database.execute("INSERT INTO stale_rows VALUES ('damage marker')");
-  return restartWithDamage(device, overwritePagesWith('damage marker'));
-}
-
-async function createCorruptDevice() {
-  const { device, ...pendingWork } = await createDeviceWithPendingWork();
-  return { device: await restartWithCorruptTable(device), ...pendingWork };
 }
 
 describe('an intact store', () => {
@@ -79,7 +55,7 @@ describe('an intact store', () => {
   });
 
   it('reports the cases downloaded and the items still queued', async () => {
-    const { device } = await createDeviceWithPendingWork();
+    const { device } = await createDeviceWithPendingWork(firm.admin);
 
     expect(await runRecovery(device)).toMatchObject({
       status: 'succeeded',
@@ -92,7 +68,7 @@ describe('an intact store', () => {
   it.each(['/account', '/sync/push', '/sync/pull'])(
     'keeps pending work visible when %s fails',
     async path => {
-      const { device, caseId } = await createDeviceWithPendingWork();
+      const { device, caseId } = await createDeviceWithPendingWork(firm.admin);
       device.platform.network.dropNextResponse(path);
 
       const { status } = await runRecovery(device);
@@ -115,14 +91,14 @@ describe('an intact store', () => {
 
 describe('a store that fails quick_check', () => {
   it('is replaced by one that passes', async () => {
-    const { device } = await createCorruptDevice();
+    const { device } = await createCorruptDevice(firm.admin);
 
     expect(await runRecovery(device)).toMatchObject({ status: 'succeeded', repair: 'complete' });
     expect(await passesQuickCheck(device.session.store.database)).toBe(true);
   });
 
   it('is left as it is while offline', async () => {
-    const { device, caseId } = await createCorruptDevice();
+    const { device, caseId } = await createCorruptDevice(firm.admin);
     device.platform.connectivity.setConnected(false);
 
     await runRecovery(device);
@@ -131,7 +107,7 @@ describe('a store that fails quick_check', () => {
   });
 
   it('keeps an unsaved draft', async () => {
-    const { device: intactDevice, caseId } = await createDeviceWithPendingWork();
+    const { device: intactDevice, caseId } = await createDeviceWithPendingWork(firm.admin);
     const draftKey = { caseId, kind: 'note' };
     await upsertTextDraft(intactDevice.session.store.database, draftKey, { text: 'Half a' });
     const device = await restartWithCorruptTable(intactDevice);
@@ -144,7 +120,7 @@ describe('a store that fails quick_check', () => {
   });
 
   it('keeps a rejected note, visible in its case', async () => {
-    const { device: intactDevice, caseId } = await createDeviceWithPendingWork();
+    const { device: intactDevice, caseId } = await createDeviceWithPendingWork(firm.admin);
     await intactDevice.session.store.database.execute(
       "UPDATE outbox SET state = 'rejected' WHERE type = 'note.create'",
     );
@@ -182,7 +158,7 @@ describe('a store that cannot be opened', () => {
   });
 
   it('lists a photo whose rows were lost in the sync queue', async () => {
-    const { device: intactDevice, photo } = await createDeviceWithPendingWork();
+    const { device: intactDevice, photo } = await createDeviceWithPendingWork(firm.admin);
     const device = await restartWithDamage(intactDevice, overwriteHeader);
 
     await runRecovery(device);
@@ -193,7 +169,7 @@ describe('a store that cannot be opened', () => {
   });
 
   it('keeps a photo whose rows were lost through a sign-out', async () => {
-    const { device } = await createDeviceWithPendingWork();
+    const { device } = await createDeviceWithPendingWork(firm.admin);
     await device.session.store.database.execute('DELETE FROM outbox');
     await device.session.store.database.execute('DELETE FROM uploads');
     const { platform, session } = device;
@@ -218,7 +194,7 @@ describe('a full disk', () => {
   });
 
   it('fails Recover with its own error, and keeps pending work', async () => {
-    const { device, caseId } = await createDeviceWithPendingWork();
+    const { device, caseId } = await createDeviceWithPendingWork(firm.admin);
     jest.spyOn(device.session.store.database, 'runTransaction').mockRejectedValue(DISK_FULL_ERROR);
 
     const { error } = await runRecovery(device);
@@ -230,7 +206,7 @@ describe('a full disk', () => {
 
 describe('the damaged file', () => {
   it('is kept after the rebuild', async () => {
-    const { device } = await createCorruptDevice();
+    const { device } = await createCorruptDevice(firm.admin);
 
     await runRecovery(device);
 
@@ -261,7 +237,7 @@ describe('the damaged file', () => {
   });
 
   it('is deleted when a device with pending work is revoked', async () => {
-    const { device } = await createCorruptDevice();
+    const { device } = await createCorruptDevice(firm.admin);
     await runRecovery(device);
     firm.server.revokeDevices();
 
@@ -269,52 +245,5 @@ describe('the damaged file', () => {
     await waitForSessionTransitions(device);
 
     expect(listDamagedFiles(device)).toEqual([]);
-  });
-});
-
-describe('an interrupted rebuild', () => {
-  const operationLimits = [...Array(REBUILD_OPERATION_COUNT).keys()];
-  const deliveredWork = {
-    notes: [{ text: PENDING_NOTE }],
-    photos: [{ mediaUrl: expect.any(String) }],
-  };
-
-  async function restartAfterInterruption(operationLimit) {
-    const { device } = await createCorruptDevice();
-    interruptStorage(device, operationLimit);
-    await runRecovery(device);
-    return restartDevice(device);
-  }
-
-  it('is tested at each of its operations', async () => {
-    const { device } = await createCorruptDevice();
-    const countOperations = interruptStorage(device, Infinity);
-
-    await runRecovery(device);
-
-    expect(countOperations()).toBeLessThanOrEqual(REBUILD_OPERATION_COUNT);
-  });
-
-  it.each(operationLimits)(
-    'loses nothing after %i operations and a second Recover',
-    async limit => {
-      const device = await restartAfterInterruption(limit);
-
-      await runRecovery(device);
-      await syncAndUpload(device);
-
-      expect((await pullAll(firm.admin)).changes).toMatchObject(deliveredWork);
-    },
-  );
-
-  it.each(operationLimits)('loses nothing after %i operations and a sign-out', async limit => {
-    const device = await restartAfterInterruption(limit);
-
-    await device.runtime.sessionManager.signOut();
-    await signInDevice(device, firm.admin);
-    await runRecovery(device);
-    await syncAndUpload(device);
-
-    expect((await pullAll(firm.admin)).changes).toMatchObject(deliveredWork);
   });
 });
