@@ -3,7 +3,6 @@ import { updateAccountSchema } from '@jurat/domain/api/account';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { updateAccount } from '../api/accountApi';
-import { OnlineSubmitBar } from '../components/account/OnlineSubmitBar';
 import {
   Avatar,
   Card,
@@ -12,6 +11,7 @@ import {
   FormTextField,
   ListGroup,
   ListRow,
+  OnlineSubmitBar,
   StackHeader,
 } from '../components/common';
 import { ROLE_APPEARANCE } from '../constants/appearance';

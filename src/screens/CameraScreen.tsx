@@ -7,8 +7,8 @@ import { UnsavedCapturesGuard } from '../components/camera/UnsavedCapturesGuard'
 import { useCamera } from '../components/camera/useCamera';
 import { useGalleryImport } from '../components/camera/useGalleryImport';
 import { CaseUnavailable } from '../components/caseDetail/CaseUnavailable';
+import { DarkAppearance } from '../components/common';
 import { useReturnCapturedPhoto } from '../components/fieldRecords/inventory/useReturnCapturedPhoto';
-import { DarkAppearance } from '../components/media/DarkAppearance';
 import { useSession } from '../context/SessionContext';
 import { useCaseRows } from '../hooks/useCaseRows';
 import { usePromptedPermission } from '../hooks/usePromptedPermission';

@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CaseUnavailable } from '../components/caseDetail/CaseUnavailable';
 import { CaseForm } from '../components/cases/CaseForm';
@@ -8,14 +7,15 @@ import { ScrollScreen, SkeletonRows, StackHeader } from '../components/common';
 import { useSession } from '../context/SessionContext';
 import { showToast } from '../context/toast';
 import { useCaseRows } from '../hooks/useCaseRows';
+import { useNewRowId } from '../hooks/useNewRowId';
 import { getChangedValues } from '../services/changedValues';
 import type { MainScreenProps } from '../types/navigation';
 
 function NewCaseForm() {
   const { t } = useTranslation('cases');
   const navigation = useNavigation();
-  const { platform, writer } = useSession();
-  const [caseId] = useState(() => platform.createUuid());
+  const { writer } = useSession();
+  const caseId = useNewRowId();
   return (
     <CaseForm
       header={<StackHeader title={t('newCase')} backVariant="close" onBack={navigation.goBack} />}

@@ -4,7 +4,6 @@ import { hasErrorCode } from '@jurat/domain/errors';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { changePassword } from '../api/accountApi';
-import { OnlineSubmitBar } from '../components/account/OnlineSubmitBar';
 import {
   CURRENT_PASSWORD_INPUT_PROPS,
   NEW_PASSWORD_INPUT_PROPS,
@@ -14,6 +13,7 @@ import {
   DiscardDialog,
   FormScreen,
   FormTextField,
+  OnlineSubmitBar,
   StackHeader,
 } from '../components/common';
 import { useSession } from '../context/SessionContext';

@@ -4,8 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { fetchDeletionRequest, requestDeletion } from '../api/accountApi';
 import { DeletionDialog } from '../components/account/DeletionDialog';
 import { DeletionScope } from '../components/account/DeletionScope';
-import { OnlineSubmitBar } from '../components/account/OnlineSubmitBar';
-import { AppText, Banner, Card, ListRow, ScrollScreen, StackHeader } from '../components/common';
+import {
+  AppText,
+  Banner,
+  Card,
+  ListRow,
+  OnlineSubmitBar,
+  ScrollScreen,
+  StackHeader,
+} from '../components/common';
 import { useFirmContext, useSession } from '../context/SessionContext';
 import { useErrorMessage } from '../hooks/useErrorMessage';
 import { useFormatters } from '../hooks/useFormatters';

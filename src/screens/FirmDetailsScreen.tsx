@@ -3,12 +3,12 @@ import { letterheadSchema } from '@jurat/domain/api/account';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { updateFirm } from '../api/firmsApi';
-import { OnlineSubmitBar } from '../components/account/OnlineSubmitBar';
 import {
   AppText,
   DiscardDialog,
   FormScreen,
   FormTextField,
+  OnlineSubmitBar,
   StackHeader,
 } from '../components/common';
 import { ReportSettingsFields } from '../components/team/ReportSettingsFields';

@@ -1,8 +1,7 @@
 import { excludeDeleted, findById } from '@jurat/domain/model/rowSet';
 import { useTranslation } from 'react-i18next';
 import { CaseUnavailable } from '../components/caseDetail/CaseUnavailable';
-import { EmptyState, ScrollScreen, StackHeader } from '../components/common';
-import { DarkAppearance } from '../components/media/DarkAppearance';
+import { DarkAppearance, EmptyState, ScrollScreen, StackHeader } from '../components/common';
 import { PhotoViewer } from '../components/media/viewer/PhotoViewer';
 import { useCaseRows, useQueueStates } from '../hooks/useCaseRows';
 import type { MainScreenProps } from '../types/navigation';

@@ -3,14 +3,13 @@ import { resetPasswordSchema } from '@jurat/domain/api/account';
 import { hasErrorCode } from '@jurat/domain/errors';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { OnlineSubmitBar } from '../components/account/OnlineSubmitBar';
 import {
   CODE_INPUT_PROPS,
   EMAIL_INPUT_PROPS,
   NEW_PASSWORD_INPUT_PROPS,
 } from '../components/auth/inputProps';
 import { StepIntroduction } from '../components/auth/StepIntroduction';
-import { FormScreen, FormTextField, StackHeader } from '../components/common';
+import { FormScreen, FormTextField, OnlineSubmitBar, StackHeader } from '../components/common';
 import { useRuntime } from '../context/RuntimeContext';
 import { useAction } from '../hooks/useAction';
 import type { AuthScreenProps } from '../types/navigation';

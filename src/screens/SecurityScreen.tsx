@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AppLockRow } from '../components/account/AppLockRow';
 import { DeviceList } from '../components/account/DeviceList';
 import {
   AppText,
@@ -8,7 +9,6 @@ import {
   SectionLabel,
   StackHeader,
 } from '../components/common';
-import { AppLockRow } from '../components/lock/AppLockRow';
 import type { MainScreenProps } from '../types/navigation';
 
 export function SecurityScreen({ navigation }: MainScreenProps<'Security'>) {

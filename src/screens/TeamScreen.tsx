@@ -1,7 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConnectionBanner } from '../components/account/ConnectionBanner';
-import { Banner, ScrollScreen, SkeletonRows, StackHeader } from '../components/common';
+import {
+  Banner,
+  ConnectionBanner,
+  ScrollScreen,
+  SkeletonRows,
+  StackHeader,
+} from '../components/common';
 import { InviteCodeCard } from '../components/team/InviteCodeCard';
 import { MemberOverlays } from '../components/team/MemberOverlays';
 import { MemberSections } from '../components/team/MemberSections';

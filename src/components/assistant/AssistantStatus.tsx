@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { AppText, Banner, Icon } from '../common';
-import { RequestProgress } from '../reports/RequestProgress';
+import { AppText, Banner, Icon, RequestProgress } from '../common';
 import type { Assistant } from './useAssistant';
 
 export function AssistantStatus({ assistant }: { assistant: Assistant }) {

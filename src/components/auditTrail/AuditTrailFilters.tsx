@@ -9,8 +9,15 @@ import type { AuditTrailFilter } from '../../hooks/useAuditTrail';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMemberName } from '../../hooks/useMemberName';
 import type { DateRange } from '../../types/dateRange';
-import { Avatar, Button, FilterPill, OptionSheet, PillRow, Sheet } from '../common';
-import { DateRangePicker } from '../settings/DateRangePicker';
+import {
+  Avatar,
+  Button,
+  DateRangePicker,
+  FilterPill,
+  OptionSheet,
+  PillRow,
+  Sheet,
+} from '../common';
 
 const CATEGORY_ICONS: Record<AuditCategory, IconName> = {
   cases: 'briefcase-outline',

@@ -13,11 +13,11 @@ import {
   Banner,
   BottomBar,
   Button,
+  DateRangePicker,
   ScrollScreen,
   SectionLabel,
   SkeletonRows,
 } from '../common';
-import { DateRangePicker } from '../settings/DateRangePicker';
 import { BackupContents } from './BackupContents';
 import { BackupWarnings } from './BackupWarnings';
 

@@ -5,9 +5,8 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { deduplicateAreas } from '../../services/capture/photoAreas';
-import { FilterPill, FormTextField, PillRow } from '../common';
+import { FilterPill, FormSheet, FormTextField, PillRow } from '../common';
 import { AreaPills, useAreaSuggestions } from '../media/AreaPills';
-import { FormSheet } from '../media/FormSheet';
 
 const areaSchema = photoFieldsSchema.pick({ areaLabel: true });
 

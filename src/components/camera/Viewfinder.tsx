@@ -9,8 +9,8 @@ import {
 import { RADIUS, SPACING } from '../../constants/theme';
 import { usePlatform } from '../../context/RuntimeContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useTransientState } from '../../hooks/useTransientState';
 import type { Camera } from './useCamera';
-import { useTransientState } from './useTransientState';
 import { ZoomSteps } from './ZoomSteps';
 
 const FOCUS_RING_SIZE = 72;

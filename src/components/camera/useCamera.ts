@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react';
 import { usePlatform } from '../../context/RuntimeContext';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
+import { useTransientState } from '../../hooks/useTransientState';
 import type {
   CameraCapabilities,
   CameraHandle,
   CameraViewProps,
   FlashMode,
 } from '../../platform/capture';
-import { useTransientState } from './useTransientState';
 
 /** How long the viewfinder darkens to acknowledge a photo. */
 const SHUTTER_FEEDBACK_MS = 120;

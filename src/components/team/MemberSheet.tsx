@@ -6,8 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMembershipAction } from '../../hooks/useMembershipAction';
 import type { TeamMember } from '../../hooks/useTeamMembers';
-import { ConnectionBanner } from '../account/ConnectionBanner';
-import { Banner, Button, ListGroup, ListRow, Sheet } from '../common';
+import { Banner, Button, ConnectionBanner, ListGroup, ListRow, Sheet } from '../common';
 import { RoleOptions } from './RoleOptions';
 import { useWorkloadText } from './useWorkloadText';
 

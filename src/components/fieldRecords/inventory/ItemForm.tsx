@@ -11,13 +11,13 @@ import {
   BottomBar,
   Button,
   Columns,
+  DestructiveButton,
   DiscardDialog,
   FormScreen,
   FormTextField,
   StackHeader,
 } from '../../common';
 import { useAnnouncement } from '../../common/useAnnouncement';
-import { DestructiveButton } from '../DestructiveButton';
 import { AmountQuerySheet } from './AmountQuerySheet';
 import { ItemPhotoField } from './ItemPhotoField';
 import { useInventorySummary } from './useInventorySummary';

@@ -4,8 +4,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sortByPhotoNumber } from '../../../services/capture/photoOrder';
-import { Button, ButtonRow, Field, IconButton, ListGroup, ListRow, Sheet } from '../../common';
-import { SheetList } from '../../reports/SheetList';
+import {
+  Button,
+  ButtonRow,
+  Field,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Sheet,
+  SheetList,
+} from '../../common';
 import { useMediaRowProps } from '../../reports/useMediaRowProps';
 
 interface ItemPhotoFieldProps {

@@ -5,8 +5,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../context/SessionContext';
 import { useAction } from '../../../hooks/useAction';
+import { useNewRowId } from '../../../hooks/useNewRowId';
 import { saveInventoryItem } from '../../../services/fieldRecords/inventory';
-import { useNewRowId } from '../useNewRowId';
 import { createItemFormSchema, type ItemFormValues } from './itemFormSchema';
 import { useMoneyFormat } from './useMoneyFormat';
 

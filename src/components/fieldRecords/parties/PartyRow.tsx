@@ -1,9 +1,8 @@
 import type { CaseParty } from '@jurat/domain/model/fieldRecords';
 import { joinLines } from '@jurat/domain/reports/reportFormats';
 import { useTranslation } from 'react-i18next';
-import { AppText, ListRow } from '../../common';
+import { AppText, ChipRow, ListRow } from '../../common';
 import { QueueStateChip } from '../../sync/QueueStateChip';
-import { ChipRow } from '../ChipRow';
 import { isCaseEditable, joinDetails, type FieldRecords } from '../fieldRecords';
 
 interface PartyRowProps {

@@ -9,12 +9,11 @@ import type { z } from 'zod';
 import { SPACING } from '../../../constants/theme';
 import { useSession } from '../../../context/SessionContext';
 import { useAction } from '../../../hooks/useAction';
+import { useNewRowId } from '../../../hooks/useNewRowId';
 import { getChangedValues } from '../../../services/changedValues';
 import { getDefaultRole } from '../../../services/fieldRecords/parties';
-import { Button, FormTextField } from '../../common';
-import { FormSheet } from '../../media/FormSheet';
+import { Button, FormSheet, FormTextField } from '../../common';
 import type { FieldRecords } from '../fieldRecords';
-import { useNewRowId } from '../useNewRowId';
 import { RemovePartyButton } from './RemovePartyButton';
 import { RoleField } from './RoleField';
 

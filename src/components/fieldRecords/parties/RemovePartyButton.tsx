@@ -1,7 +1,7 @@
 import type { CaseParty, Visit } from '@jurat/domain/model/fieldRecords';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../context/SessionContext';
-import { DestructiveButton } from '../DestructiveButton';
+import { DestructiveButton } from '../../common';
 
 interface RemovePartyButtonProps {
   party: CaseParty;

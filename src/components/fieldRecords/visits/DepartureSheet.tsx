@@ -9,7 +9,7 @@ import { useAction } from '../../../hooks/useAction';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useToday';
 import { getCalendarDate } from '../../../services/calendar';
-import { FormSheet } from '../../media/FormSheet';
+import { FormSheet } from '../../common';
 import { DateTimeField } from './DateTimeField';
 import { getLocalDateTime, getTimestamp } from './localDateTime';
 import { usePastTimeSchema } from './usePastTimeSchema';

@@ -7,8 +7,7 @@ import { useSession } from '../../../context/SessionContext';
 import { useAction } from '../../../hooks/useAction';
 import { useToday } from '../../../hooks/useToday';
 import { shiftDate } from '../../../services/calendar';
-import { FormSheet } from '../../media/FormSheet';
-import { DestructiveButton } from '../DestructiveButton';
+import { DestructiveButton, FormSheet } from '../../common';
 import { DateTimeField } from './DateTimeField';
 import { getLocalDateTime, getTimestamp } from './localDateTime';
 

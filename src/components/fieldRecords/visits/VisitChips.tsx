@@ -1,9 +1,8 @@
 import type { Visit } from '@jurat/domain/model/fieldRecords';
 import { useTranslation } from 'react-i18next';
 import { isVisitOpen } from '../../../services/fieldRecords/visitSelectors';
-import { Chip } from '../../common';
+import { Chip, ChipRow } from '../../common';
 import { QueueStateChip } from '../../sync/QueueStateChip';
-import { ChipRow } from '../ChipRow';
 import type { FieldRecords } from '../fieldRecords';
 
 export function VisitChips({ records, visit }: { records: FieldRecords; visit: Visit }) {

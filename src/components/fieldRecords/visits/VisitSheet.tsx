@@ -9,8 +9,15 @@ import { useFirmContext, useSession } from '../../../context/SessionContext';
 import { useAction } from '../../../hooks/useAction';
 import { useSheetDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useMemberName } from '../../../hooks/useMemberName';
-import { AppText, Banner, Button, DiscardDialog, FormTextField, Sheet } from '../../common';
-import { DestructiveButton } from '../DestructiveButton';
+import {
+  AppText,
+  Banner,
+  Button,
+  DestructiveButton,
+  DiscardDialog,
+  FormTextField,
+  Sheet,
+} from '../../common';
 import { isCaseEditable, type FieldRecords } from '../fieldRecords';
 import { PresentPartiesField } from '../parties/PresentPartiesField';
 import { useVisitTexts } from './useVisitTexts';

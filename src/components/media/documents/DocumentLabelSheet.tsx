@@ -7,8 +7,7 @@ import { showToast } from '../../../context/toast';
 import { useAction } from '../../../hooks/useAction';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { InspectedDocument } from '../../../services/media/inspectDocument';
-import { FormTextField } from '../../common';
-import { FormSheet } from '../FormSheet';
+import { FormSheet, FormTextField } from '../../common';
 import { formatDocumentType } from './documentType';
 
 interface DocumentLabelSheetProps {

@@ -7,9 +7,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../context/SessionContext';
 import { useAction } from '../../../hooks/useAction';
-import { FormTextField, PillRow } from '../../common';
+import { FormSheet, FormTextField, PillRow } from '../../common';
 import { AreaPills, useAreaSuggestions } from '../AreaPills';
-import { FormSheet } from '../FormSheet';
 
 interface PhotoEditSheetProps {
   photo: Photo;

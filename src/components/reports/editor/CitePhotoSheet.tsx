@@ -5,8 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFirmContext } from '../../../context/SessionContext';
 import { sortByPhotoNumber } from '../../../services/capture/photoOrder';
-import { Button, CheckRow, EmptyState, Sheet } from '../../common';
-import { SheetList } from '../SheetList';
+import { Button, CheckRow, EmptyState, Sheet, SheetList } from '../../common';
 import { useMediaRowProps } from '../useMediaRowProps';
 
 interface CitePhotoSheetProps {

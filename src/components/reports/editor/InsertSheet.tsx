@@ -12,9 +12,10 @@ import {
   ListRow,
   SectionLabel,
   Sheet,
+  SHEET_ROW_HEIGHT,
+  SheetList,
   Touchable,
 } from '../../common';
-import { SHEET_ROW_HEIGHT, SheetList } from '../SheetList';
 
 interface InsertSheetProps {
   rows: RowSet;

@@ -5,8 +5,7 @@ import type { ApprovedContent } from '@jurat/domain/reports/reportSnapshot';
 import { useTranslation } from 'react-i18next';
 import { sortByPhotoNumber } from '../../../services/capture/photoOrder';
 import { listApprovedMediaIds } from '../../../services/reports/reportMedia';
-import { Button, CheckRow, Chip, ListRow, Sheet } from '../../common';
-import { SheetList } from '../SheetList';
+import { Button, CheckRow, Chip, ListRow, Sheet, SheetList } from '../../common';
 import { useMediaRowProps } from '../useMediaRowProps';
 
 interface IncludedMediaSheetProps {

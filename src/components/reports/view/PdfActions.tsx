@@ -4,10 +4,9 @@ import { showToast } from '../../../context/toast';
 import { useCancellableAction } from '../../../hooks/useCancellableAction';
 import { listAwaitedPhotoNumbers, selectReportMedia } from '../../../services/reports/reportMedia';
 import { prepareReportPdf } from '../../../services/reports/reportPdf';
-import { Banner, Button, ButtonRow } from '../../common';
+import { Banner, Button, ButtonRow, RequestProgress } from '../../common';
 import type { ReportContents } from '../ReportLoader';
 import { getReportState } from '../reportState';
-import { RequestProgress } from '../RequestProgress';
 import { useReportLabels } from '../useReportLabels';
 import { useRetryUploads } from '../useRetryUploads';
 

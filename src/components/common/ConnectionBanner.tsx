@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { Banner } from '../common';
+import { Banner } from './Banner';
 
 /** Explains, while offline, why a screen's controls are disabled. */
 export function ConnectionBanner() {

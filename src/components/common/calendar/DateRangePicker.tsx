@@ -7,12 +7,16 @@ import { subMonths } from 'date-fns/subMonths';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useToday } from '../../hooks/useToday';
-import { getCalendarDate } from '../../services/calendar';
-import { UNBOUNDED_DATE_RANGE, type DateRange } from '../../types/dateRange';
-import { AppText, DateSheet, FilterPill, ListGroup, ListRow } from '../common';
+import { SPACING } from '../../../constants/theme';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useToday } from '../../../hooks/useToday';
+import { getCalendarDate } from '../../../services/calendar';
+import { UNBOUNDED_DATE_RANGE, type DateRange } from '../../../types/dateRange';
+import { AppText } from '../AppText';
+import { FilterPill } from '../FilterPill';
+import { ListGroup } from '../ListGroup';
+import { ListRow } from '../ListRow';
+import { DateSheet } from './DateSheet';
 
 const BOUNDS = ['fromDate', 'toDate'] as const;
 

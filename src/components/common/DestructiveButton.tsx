@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import type { IconName } from '../../constants/appearance';
 import { useAction } from '../../hooks/useAction';
-import { Button, ConfirmDialog } from '../common';
+import { Button } from './Button';
+import { ConfirmDialog } from './ConfirmDialog';
 
 interface DestructiveButtonProps {
   label: string;

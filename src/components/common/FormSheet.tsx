@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSheetDiscardGuard } from '../../hooks/useDiscardGuard';
-import { Button, ButtonRow, DiscardDialog, Sheet } from '../common';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { DiscardDialog } from './DiscardDialog';
+import { Sheet } from './Sheet';
 
 interface FormSheetProps {
   title: string;

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Card, CARD_PADDING, Divider } from '../common';
+import { Card, CARD_PADDING } from './Card';
+import { Divider } from './Divider';
 
 export const SHEET_ROW_HEIGHT = 76;
 /** Covers the divider under a row, and the border of the card. */

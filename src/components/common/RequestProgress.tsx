@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
-import { AppText, Button } from '../common';
+import { AppText } from './AppText';
+import { Button } from './Button';
 
 /** Takes the place of the buttons that started a request. */
 export function RequestProgress({ message, onCancel }: { message: string; onCancel: () => void }) {

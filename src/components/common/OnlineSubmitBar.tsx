@@ -1,6 +1,7 @@
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { Banner, BottomBar, Button } from '../common';
-import type { ButtonProps } from '../common/Button';
+import { Banner } from './Banner';
+import { BottomBar } from './BottomBar';
+import { Button, type ButtonProps } from './Button';
 import { ConnectionBanner } from './ConnectionBanner';
 
 /** The footer of a form whose change goes straight to the server and cannot be queued. */
