@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
+import { computeSha256 } from '../../server/src/sha256';
 import type { DemoCase, DemoDocument, DemoPhoto } from './demoCase';
 
 export function readDemoPhoto({ image }: DemoPhoto): Promise<Buffer> {
@@ -23,5 +23,5 @@ export function renderDemoDocument(
 }
 
 export function getFileFields(content: Buffer): { sizeBytes: number; sha256: string } {
-  return { sizeBytes: content.length, sha256: createHash('sha256').update(content).digest('hex') };
+  return { sizeBytes: content.length, sha256: computeSha256(content) };
 }

@@ -1,7 +1,8 @@
 import { ASSISTANT_ACTIONS, ASSISTANT_REQUEST_SCHEMAS } from '@jurat/domain/api/assistant';
 import { CatalogueError } from '@jurat/domain/errors';
 import { Router } from 'express';
-import { parseInput, requireMembership, type FakeState } from './fakeState';
+import { parseInput } from '../../server/src/routes/parseInput';
+import { requireMembership, type FakeState } from './fakeState';
 
 export interface FakeAssistant {
   /** `timeout` leaves each request unanswered until the client aborts it. */

@@ -10,12 +10,12 @@ import type { AuditEvent } from '@jurat/domain/model/audit';
 import { findById } from '@jurat/domain/model/rowSet';
 import { capTimestamp } from '@jurat/domain/mutations/timestamps';
 import { Router } from 'express';
+import { parseInput } from '../../server/src/routes/parseInput';
 import { appendAuditEvent, getRemovedAtByCaseId, listVisibleCaseIds } from './fakeFirm';
 import {
   assertAdmin,
   assertCaseVisible,
   getTimestamp,
-  parseInput,
   requireMembership,
   type FakeMembership,
   type FakeState,

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { loginSchema, refreshSchema, signUpSchema, type Tokens } from '@jurat/domain/api/account';
 import { CatalogueError } from '@jurat/domain/errors';
 import { Router } from 'express';
+import { parseInput } from '../../server/src/routes/parseInput';
 import {
   assertNotDeactivated,
   findSession,
-  parseInput,
   requireLiveSession,
   type FakeSession,
   type FakeState,

@@ -1,9 +1,7 @@
 import { MAX_PULL_ROW_COUNT } from '@jurat/domain/api/sync';
 import { CatalogueError } from '@jurat/domain/errors';
 import type { Member } from '@jurat/domain/model/firm';
-import { describeValidationError } from '@jurat/domain/validation/messages';
 import type { Request } from 'express';
-import type { z } from 'zod';
 import { listVisibleCaseIds, type FakeFirm } from './fakeFirm';
 
 export interface FakeUser {
@@ -37,14 +35,6 @@ export function createFakeState(): FakeState {
 
 export function getTimestamp(state: FakeState): string {
   return (state.fixedTime ?? new Date()).toISOString();
-}
-
-export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown) {
-  const parsed = schema.safeParse(input);
-  if (!parsed.success) {
-    throw new CatalogueError('invalid_request', describeValidationError(parsed.error));
-  }
-  return parsed.data;
 }
 
 export function requireLiveSession(session: FakeSession | undefined): FakeSession {

@@ -8,6 +8,7 @@ import {
 import { CatalogueError } from '@jurat/domain/errors';
 import type { Member, Role } from '@jurat/domain/model/firm';
 import { Router, type Request } from 'express';
+import { parseInput } from '../../server/src/routes/parseInput';
 import {
   appendAuditEvent,
   createFakeFirm,
@@ -18,7 +19,6 @@ import {
 import {
   findMembership,
   getTimestamp,
-  parseInput,
   requireUser,
   type FakeMembership,
   type FakeState,

@@ -7,12 +7,12 @@ import { Router } from 'express';
 import multer from 'multer';
 import sharp from 'sharp';
 import { z } from 'zod';
+import { parseInput } from '../../server/src/routes/parseInput';
 import { computeSha256 } from '../helpers/apiClient';
 import { appendAuditEvent, markChanged } from './fakeFirm';
 import {
   assertCaseVisible,
   getTimestamp,
-  parseInput,
   requireMembership,
   type FakeMembership,
   type FakeState,

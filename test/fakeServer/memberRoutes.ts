@@ -4,6 +4,7 @@ import type { AuditEntry } from '@jurat/domain/model/audit';
 import type { Member, Role } from '@jurat/domain/model/firm';
 import { findById } from '@jurat/domain/model/rowSet';
 import { Router } from 'express';
+import { parseInput } from '../../server/src/routes/parseInput';
 import {
   appendAuditEvent,
   listVisibleCaseIds,
@@ -11,13 +12,7 @@ import {
   recordRemoval,
   type FakeFirm,
 } from './fakeFirm';
-import {
-  assertAdmin,
-  getTimestamp,
-  parseInput,
-  requireMembership,
-  type FakeState,
-} from './fakeState';
+import { assertAdmin, getTimestamp, requireMembership, type FakeState } from './fakeState';
 
 function isActiveAdmin({ role, active }: Pick<Member, 'role' | 'active'>): boolean {
   return role === 'admin' && active;

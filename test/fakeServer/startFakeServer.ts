@@ -1,8 +1,7 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { MAX_PUSH_BYTES } from '@jurat/domain/api/sync';
 import { CatalogueError, ERROR_CATALOGUE } from '@jurat/domain/errors';
 import express, { type ErrorRequestHandler } from 'express';
+import { startLoopbackServer } from '../helpers/loopbackServer';
 import { createAssistantRoutes, createFakeAssistant } from './assistantRoutes';
 import { createAuditRoutes } from './auditRoutes';
 import { createAuthRoutes } from './authRoutes';
@@ -14,7 +13,7 @@ import { createSyncRoutes } from './syncRoutes';
 
 export type FakeServer = Awaited<ReturnType<typeof startFakeServer>>;
 
-function toCatalogueError(error: Error & { status?: number }): CatalogueError {
+function convertToCatalogueError(error: Error & { status?: number }): CatalogueError {
   if (error instanceof CatalogueError) {
     return error;
   }
@@ -26,7 +25,7 @@ function toCatalogueError(error: Error & { status?: number }): CatalogueError {
 }
 
 const sendError: ErrorRequestHandler = (error, _request, response, _next) => {
-  const { code, message } = toCatalogueError(error);
+  const { code, message } = convertToCatalogueError(error);
   response.status(ERROR_CATALOGUE[code].status).json({ error: { code, message } });
 };
 
@@ -50,11 +49,10 @@ export async function startFakeServer() {
     throw new CatalogueError('not_found');
   });
   app.use(sendError);
-  const httpServer = app.listen(0, '127.0.0.1');
-  await once(httpServer, 'listening');
+  const { url, close } = await startLoopbackServer(app);
 
   return {
-    baseUrl: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`,
+    baseUrl: url,
     state,
     assistant,
     /** Stops the server's clock at `time`. */
@@ -77,10 +75,6 @@ export async function startFakeServer() {
     revokeDevices() {
       state.sessions = state.sessions.map(session => ({ ...session, isRevoked: true }));
     },
-    async close() {
-      httpServer.close();
-      httpServer.closeAllConnections();
-      await once(httpServer, 'close');
-    },
+    close,
   };
 }

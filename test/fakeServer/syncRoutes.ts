@@ -11,6 +11,7 @@ import { NO_RESTORE } from '@jurat/domain/sync/pushState';
 import { getReferenceYear } from '@jurat/domain/sync/serverValues';
 import { Router } from 'express';
 import { z } from 'zod';
+import { parseInput } from '../../server/src/routes/parseInput';
 import { computeSha256 } from '../helpers/apiClient';
 import {
   appendAuditEvent,
@@ -22,13 +23,7 @@ import {
   writeRows,
   type FakeFirm,
 } from './fakeFirm';
-import {
-  getTimestamp,
-  parseInput,
-  requireMembership,
-  type FakeMembership,
-  type FakeState,
-} from './fakeState';
+import { getTimestamp, requireMembership, type FakeMembership, type FakeState } from './fakeState';
 
 /** A cursor is `memberId:scopeEpoch.changeSeq`. */
 const cursorSchema = z.string().regex(/^[\w-]+:\d+\.\d+$/);

@@ -17,13 +17,22 @@ export async function createDatabase(namePrefix: string, templateName: string): 
   return databaseName;
 }
 
+export async function terminateConnections(databaseName: string): Promise<void> {
+  await runMaintenanceQuery(
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user',
+    [databaseName],
+  );
+}
+
 export async function dropDatabases(namePrefix: string): Promise<void> {
   const { rows } = await runMaintenanceQuery(
     'SELECT datname FROM pg_database WHERE starts_with(datname, $1)',
     [namePrefix],
   );
   for (const { datname } of rows) {
-    await runMaintenanceQuery(`DROP DATABASE ${escapeIdentifier(datname)} WITH (FORCE)`);
+    // WITH (FORCE) is denied to an ordinary role while an autovacuum worker is connected.
+    await terminateConnections(datname);
+    await runMaintenanceQuery(`DROP DATABASE ${escapeIdentifier(datname)}`);
   }
 }
 

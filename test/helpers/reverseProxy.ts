@@ -1,12 +1,13 @@
-import { once } from 'node:events';
-import { createServer, request as sendRequest } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { request as sendRequest, type RequestListener } from 'node:http';
 import { afterAll, beforeAll } from '@jest/globals';
+import { startLoopbackServer, type LoopbackServer } from './loopbackServer';
 
 /** Runs a proxy to `upstreamPort` on this machine, with the headers of one that terminates TLS. */
 export function setUpReverseProxy() {
   const proxy: { url: string; upstreamPort: number | null } = { url: '', upstreamPort: null };
-  const server = createServer((request, response) => {
+  let server: LoopbackServer;
+
+  const forwardRequest: RequestListener = (request, response) => {
     const abortResponse = () => response.destroy();
     if (proxy.upstreamPort === null) {
       abortResponse();
@@ -25,12 +26,12 @@ export function setUpReverseProxy() {
       upstreamResponse.on('error', abortResponse).pipe(response);
     });
     request.pipe(upstreamRequest);
-  });
+  };
 
   beforeAll(async () => {
-    await once(server.listen(0, '127.0.0.1'), 'listening');
-    proxy.url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+    server = await startLoopbackServer(forwardRequest);
+    proxy.url = server.url;
   });
-  afterAll(() => server.close().closeAllConnections());
+  afterAll(() => server.close());
   return proxy;
 }

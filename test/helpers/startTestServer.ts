@@ -1,6 +1,4 @@
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Pool } from 'pg';
@@ -12,6 +10,7 @@ import { createLogger } from '../../server/src/logger';
 import { DEFAULT_RATE_LIMITS, type RateLimits } from '../../server/src/services/rateLimiter';
 import { createDirectoryStorage } from '../../server/src/storage/directoryStorage';
 import { createTestDatabase } from './databaseServer';
+import { startLoopbackServer } from './loopbackServer';
 
 /** Pass another test server's `pool` to start a second instance on its database. */
 export interface DependencyOverrides extends Partial<Omit<AppDependencies, 'rateLimits'>> {
@@ -56,11 +55,10 @@ export async function startTestServer(overrides: DependencyOverrides = {}): Prom
     ...overrides,
     rateLimits: { ...TEST_RATE_LIMITS, ...overrides.rateLimits },
   };
-  const server = createApp(dependencies).listen(0, '127.0.0.1');
-  await once(server, 'listening');
+  const server = await startLoopbackServer(createApp(dependencies));
 
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: server.url,
     databaseUrl: database.url,
     pool: dependencies.pool,
     dependencies,
@@ -70,8 +68,7 @@ export async function startTestServer(overrides: DependencyOverrides = {}): Prom
       fixedTime = time;
     },
     async close() {
-      server.close();
-      server.closeAllConnections();
+      await server.close();
       await pool.end();
       await database.drop();
       await rm(mediaDirectory, { recursive: true });

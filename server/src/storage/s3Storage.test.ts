@@ -1,26 +1,27 @@
-import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
-import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { text } from 'node:stream/consumers';
+import { startLoopbackServer } from '../../../test/helpers/loopbackServer';
 import { createS3Storage } from './s3Storage';
 import { initializeMediaStorage } from './storageSettings';
 import { withTemporaryFile } from './temporaryFiles';
 
 const handleRequest = jest.fn();
-const stubServer = createServer(async (request, response) => {
+let stubServer;
+let storage;
+
+async function sendStubResponse(request, response) {
   const { method, url, headers } = request;
   const { status, body } = handleRequest({ method, url, headers, body: await text(request) });
   response.writeHead(status, { 'Content-Length': body.length, Connection: 'close' }).end(body);
-});
-let storage;
+}
 
 beforeAll(async () => {
   // The SDK warns about each failed streaming request.
   jest.spyOn(console, 'warn').mockImplementation();
-  await once(stubServer.listen(0, '127.0.0.1'), 'listening');
+  stubServer = await startLoopbackServer(sendStubResponse);
   const settings = {
-    endpoint: `http://127.0.0.1:${stubServer.address().port}`,
+    endpoint: stubServer.url,
     region: 'us-east-1',
     bucket: 'evidence',
     accessKeyId: 'test-key',
@@ -29,7 +30,7 @@ beforeAll(async () => {
   storage = createS3Storage(settings, tmpdir());
 });
 
-afterAll(() => once(stubServer.close(), 'close'));
+afterAll(() => stubServer.close());
 
 function storeText(key, content) {
   return withTemporaryFile(storage, async temporaryPath => {
@@ -91,7 +92,7 @@ it('names S3_BUCKET at start when the bucket does not exist', async () => {
 
   const initialization = initializeMediaStorage({
     MEDIA_DIRECTORY: tmpdir(),
-    S3_ENDPOINT: `http://127.0.0.1:${stubServer.address().port}`,
+    S3_ENDPOINT: stubServer.url,
     S3_BUCKET: 'evidence',
     S3_ACCESS_KEY_ID: 'test-key',
     S3_SECRET_ACCESS_KEY: 'test-secret',

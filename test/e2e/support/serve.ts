@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import express, { Router } from 'express';
@@ -12,6 +11,7 @@ import { readConfiguration } from '../../../server/src/configuration';
 import createTemplateDatabase from '../../helpers/databaseGlobalSetup';
 import dropTestDatabases from '../../helpers/databaseGlobalTeardown';
 import { createTestDatabase } from '../../helpers/databaseServer';
+import { startLoopbackServer } from '../../helpers/loopbackServer';
 import { TEST_RATE_LIMITS } from '../../helpers/startTestServer';
 import { SEED_DEMO_FIRM_PATH } from './urls';
 
@@ -54,9 +54,8 @@ async function startServer(temporaryDirectory: string): Promise<void> {
   const app = express();
   app.use(API_PROXY_PATH, await createApiRouter(path.join(temporaryDirectory, 'media')));
   app.use(express.static(previewDirectory));
-  const server = app.listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  console.log(`E2E_BASE_URL=http://127.0.0.1:${(server.address() as AddressInfo).port}`);
+  const server = await startLoopbackServer(app);
+  console.log(`E2E_BASE_URL=${server.url}`);
 }
 
 async function main(): Promise<void> {
