@@ -15,6 +15,7 @@ test('sign-in', async ({ openDevice, t }) => {
   await device.setAirplaneMode(true);
   await device.getByRole('button', { name: t('auth:signIn') }).click();
   await captureScreen(device, 'auth-sign-in-offline');
+  await device.setAirplaneMode(false);
 
   await device.getByRole('button', { name: t('auth:resetPassword.link') }).click();
   await captureScreen(device, 'auth-reset-password');

@@ -20,6 +20,7 @@ export function NoEntriesState({ isFiltered, onClearFilter }: NoEntriesStateProp
   }
   return (
     <EmptyState
+      compact
       icon="calendar-check-outline"
       title={t('empty.title')}
       message={t(isFiltered ? 'empty.filteredMessage' : 'empty.message')}

@@ -14,7 +14,7 @@ export const agenda: Translation<typeof en.agenda> = {
   emptyDay: 'Aucune échéance ni aucun passage ce jour.',
   visitAt: 'Passage à {{time}}',
   attempts_one: '{{count, number}} tentative · {{outcome}}, {{date}}',
-  attempts_other: '{{count, number}} tentatives · Dernière\u00A0: {{outcome}}, {{date}}',
+  attempts_other: '{{count, number}} tentatives · {{outcome}}, {{date}}',
   marker: {
     overdue_one: 'dossier en retard',
     overdue_other: 'dossiers en retard',

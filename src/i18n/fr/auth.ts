@@ -10,7 +10,7 @@ export const auth: Translation<typeof en.auth> = {
   signIn: 'Se connecter',
   signOut: 'Se déconnecter',
   newUser: 'Vous découvrez Jurat\u00A0?',
-  unsentWorkKept: 'Le travail qui n’a pas encore été envoyé reste sur ce téléphone.',
+  unsentWorkKept: 'Le travail non envoyé reste sur ce téléphone.',
   memberDeactivated:
     'Le travail qui n’a pas encore été envoyé reste sur ce téléphone. Un admin peut rétablir votre accès ou, à votre demande, supprimer votre compte.',
   accountDeleted: 'Vos données personnelles ont été effacées. Vous pouvez créer un nouveau compte.',

@@ -10,7 +10,7 @@ export const reminders: Translation<typeof en.reminders> = {
   },
   permission: {
     title: 'Ne manquez aucune échéance',
-    message: 'Recevez un rappel avant l’échéance de vos dossiers.',
+    message: 'Jurat vous prévient pour vos dossiers.',
     allow: 'Activer les rappels',
     blockedTitle: 'Notifications désactivées',
     blockedMessage:
