@@ -1,6 +1,7 @@
 import type { ServiceOutcome } from '@jurat/domain/model/fieldRecords';
 import { listReportSections, type ReportSectionId } from '@jurat/domain/reports/reportSections';
-import { addMinutes, format } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { format } from 'date-fns/format';
 import type { DemoCase, DemoInventoryItem, DemoVisit } from './demoCase';
 import { getOfficeTime } from './officeTime';
 

@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { addStep, createChildKey, type CaseHistory } from './caseHistory';
 import { PRIYA } from './demoAccounts';
 import { getFileFields, renderDemoDocument } from './demoFiles';

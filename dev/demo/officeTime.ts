@@ -1,5 +1,7 @@
 import { TZDate } from '@date-fns/tz';
-import { addBusinessDays, format, parse } from 'date-fns';
+import { addBusinessDays } from 'date-fns/addBusinessDays';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
 
 export const DEMO_TIME_ZONE = 'Europe/London';
 

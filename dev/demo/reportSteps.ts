@@ -1,6 +1,6 @@
 import { CASE_STATUSES, type CaseStatus } from '@jurat/domain/model/case';
 import { getCitedPhotoNumbers } from '@jurat/domain/reports/photoCitations';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { addStep, createChildKey, listCreatedRows, type CaseHistory } from './caseHistory';
 import { AMARA, PRIYA, type DemoAccount } from './demoAccounts';
 import { composeReportBody } from './demoReport';

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@jurat/domain/model/fieldRecords';
 import { getNextPhotoNumber } from '@jurat/domain/mutations/mediaHandlers';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { addStep, createChildKey, listCreatedRows, type CaseHistory } from './caseHistory';
 import type { DemoPhoto, DemoVisit } from './demoCase';
 import { getFileFields, readDemoPhoto } from './demoFiles';

@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { createFirmWithAdmin } from '../../test/helpers/apiClient';
 import { setUpTestServer } from '../../test/helpers/serverLifecycle';
 import { runMaintenance } from './maintenance';

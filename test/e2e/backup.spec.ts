@@ -1,14 +1,9 @@
 import { readFileSync } from 'node:fs';
-import {
-  fetchAuditEvents,
-  pushCase,
-  requireSuccess,
-  uploadMedia,
-  type TestMember,
-} from '../helpers/apiClient';
+import { fetchAuditEvents, pushCase, requireSuccess, type TestMember } from '../helpers/apiClient';
 import { unpackBackup } from '../helpers/backupArchive';
-import { pushDocumentRow, pushPhotoRow } from '../helpers/mediaRows';
+import { pushUploadedDocument, pushUploadedPhoto } from '../helpers/mediaRows';
 import { createPdf } from '../helpers/sampleFiles';
+import { openSettingsRow } from './support/accountSteps';
 import { getDemoPhotoPath } from './support/demoPhotos';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
@@ -17,13 +12,8 @@ const PHOTO = readFileSync(getDemoPhotoPath('damp-ceiling.jpg'));
 
 async function pushCaseWithMedia(member: TestMember): Promise<void> {
   const caseId = await pushCase(member, { title: 'Dégât des eaux' });
-  await requireSuccess(uploadMedia(member, await pushPhotoRow(member, caseId, PHOTO)));
-  await requireSuccess(uploadMedia(member, await pushDocumentRow(member, caseId, createPdf())));
-}
-
-async function openSetting(device: Device, name: string): Promise<void> {
-  await device.getByRole('tab', { name: 'Settings' }).click();
-  await device.getByRole('button', { name }).click();
+  await pushUploadedPhoto(member, caseId, PHOTO);
+  await pushUploadedDocument(member, caseId, createPdf());
 }
 
 async function exportAndUnpack(device: Device) {
@@ -45,7 +35,7 @@ test('acceptance check 12: exports a ZIP with cases.json and media, and audits i
 }) => {
   await pushCaseWithMedia(firmAdmin);
   const device = await openMemberDevice('clerk');
-  await openSetting(device, 'Export backup');
+  await openSettingsRow(device, 'Export backup');
 
   const { casesJson, readFile, verifyChecksums } = await exportAndUnpack(device);
 
@@ -63,7 +53,7 @@ test('says what an offline backup lacks, and audits it on reconnection', async (
   await pushCaseWithMedia(firmAdmin);
   const device = await openMemberDevice('clerk');
   await device.setAirplaneMode(true);
-  await openSetting(device, 'Export backup');
+  await openSettingsRow(device, 'Export backup');
   await expect(
     device.getByText('2 files that are not on this phone will be missing'),
   ).toBeVisible();
@@ -79,7 +69,7 @@ test('lets an admin find an export in the audit trail', async ({ firmAdmin, open
   await pushCase(firmAdmin, { title: 'Boundary wall' });
   await requireSuccess(firmAdmin.post('/audit', { action: 'export', caseCount: 1 }));
   const device = await openMemberDevice('admin');
-  await openSetting(device, 'Audit trail');
+  await openSettingsRow(device, 'Audit trail');
   const caseLink = device.getByRole('button', { name: /\d · Boundary wall/ });
   await expect(caseLink).toBeVisible();
 

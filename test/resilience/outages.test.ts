@@ -1,5 +1,4 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { runMaintenanceQuery } from '../../dev/database';
 import {
   createFirmWithAdmin,
   describeFile,
@@ -8,6 +7,7 @@ import {
   requireSuccess,
   uploadMedia,
 } from '../helpers/apiClient';
+import { terminateConnections } from '../helpers/databaseServer';
 import { buildCaseCreate, buildNoteCreate, buildPhotoCreate } from '../helpers/mutationBuilders';
 import { setUpProductionBuild } from '../helpers/productionServer';
 import { setUpReverseProxy } from '../helpers/reverseProxy';
@@ -36,10 +36,7 @@ async function killAndRestartServer() {
 }
 
 function terminateDatabaseConnections() {
-  return runMaintenanceQuery(
-    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user',
-    [new URL(build.getDatabaseUrl()).pathname.slice(1)],
-  );
+  return terminateConnections(new URL(build.getDatabaseUrl()).pathname.slice(1));
 }
 
 /** As on a phone, an acknowledged request is never sent again. */

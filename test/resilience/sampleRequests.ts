@@ -8,9 +8,8 @@ import {
   pushCase,
   requireSuccess,
   TEST_PASSWORD,
-  uploadMedia,
 } from '../helpers/apiClient';
-import { pushPhotoRow } from '../helpers/mediaRows';
+import { pushUploadedPhoto } from '../helpers/mediaRows';
 import { buildNoteCreate, buildReportSave } from '../helpers/mutationBuilders';
 import { createJpeg } from '../helpers/sampleFiles';
 
@@ -21,8 +20,7 @@ export async function createSampleFirm(baseUrl: string) {
   const admin = await createFirmWithAdmin(baseUrl);
   const [officer, colleague] = await Promise.all([joinAsMember(admin), joinAsMember(admin)]);
   const caseId = await pushCase(admin, { assigneeId: officer.member.id });
-  const photo = await pushPhotoRow(officer, caseId, await createJpeg());
-  await requireSuccess(uploadMedia(officer, photo));
+  const photo = await pushUploadedPhoto(officer, caseId, await createJpeg());
   const reportSave = buildReportSave({ caseId });
   await pushAcceptedMutations(officer, [reportSave]);
   return { admin, officer, colleague, caseId, photo, reportId: reportSave.payload.id };

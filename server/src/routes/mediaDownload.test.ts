@@ -7,9 +7,12 @@ import {
   pushAcceptedMutations,
   pushCase,
   requireSuccess,
-  uploadMedia,
 } from '../../../test/helpers/apiClient';
-import { pushDocumentRow, pushPhotoRow } from '../../../test/helpers/mediaRows';
+import {
+  pushPhotoRow,
+  pushUploadedDocument,
+  pushUploadedPhoto,
+} from '../../../test/helpers/mediaRows';
 import { buildMutation } from '../../../test/helpers/mutationBuilders';
 import { createJpeg, createPdf } from '../../../test/helpers/sampleFiles';
 import { startTestServer } from '../../../test/helpers/startTestServer';
@@ -25,25 +28,25 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 async function uploadPhoto(content) {
-  return requireSuccess(uploadMedia(admin, await pushPhotoRow(admin, caseId, content)));
+  return pushUploadedPhoto(admin, caseId, content);
 }
 
 async function uploadDocument(content) {
-  return requireSuccess(uploadMedia(admin, await pushDocumentRow(admin, caseId, content)));
+  return pushUploadedDocument(admin, caseId, content);
 }
 
 describe('an original', () => {
   it('has the uploaded bytes', async () => {
     const content = await createJpeg();
-    const { mediaUrl } = await uploadPhoto(content);
+    const { id } = await uploadPhoto(content);
 
-    expect((await admin.get(mediaUrl)).body).toEqual(content);
+    expect((await admin.get(`/media/${id}`)).body).toEqual(content);
   });
 
   it('has headers that prevent caching, sniffing and scripts', async () => {
-    const { mediaUrl } = await uploadDocument(createPdf());
+    const { id } = await uploadDocument(createPdf());
 
-    const { headers } = await admin.get(mediaUrl);
+    const { headers } = await admin.get(`/media/${id}`);
 
     expect(Object.fromEntries(headers)).toMatchObject({
       'cache-control': 'no-store',
@@ -55,10 +58,10 @@ describe('an original', () => {
   });
 
   it('is a server error when storage has lost the file', async () => {
-    const { mediaUrl } = await uploadDocument(createPdf());
+    const { id } = await uploadDocument(createPdf());
     jest.spyOn(server.dependencies.mediaStorage, 'openFile').mockResolvedValueOnce(null);
 
-    expect((await admin.get(mediaUrl)).body.error.code).toBe('internal_error');
+    expect((await admin.get(`/media/${id}`)).body.error.code).toBe('internal_error');
   });
 });
 
@@ -147,9 +150,9 @@ describe('a thumbnail', () => {
     [7, 'southeast', 300, 400],
     [8, 'northeast', 300, 400],
   ])('is upright for EXIF orientation %i', async (orientation, corner, width, height) => {
-    const { mediaUrl } = await uploadPhoto(await createMarkedJpeg(orientation, corner));
+    const { id } = await uploadPhoto(await createMarkedJpeg(orientation, corner));
 
-    const { body } = await admin.get(`${mediaUrl}/thumbnail`);
+    const { body } = await admin.get(`/media/${id}/thumbnail`);
 
     const [topLeftBrightness] = await sharp(body).greyscale().raw().toBuffer();
     expect(topLeftBrightness).toBeLessThan(32);
@@ -157,23 +160,23 @@ describe('a thumbnail', () => {
   });
 
   it('is stored once', async () => {
-    const { mediaUrl } = await uploadPhoto(await createJpeg());
+    const { id } = await uploadPhoto(await createJpeg());
     const storeFile = jest.spyOn(server.dependencies.mediaStorage, 'storeFile');
 
-    await requireSuccess(admin.get(`${mediaUrl}/thumbnail`));
-    await requireSuccess(admin.get(`${mediaUrl}/thumbnail`));
+    await requireSuccess(admin.get(`/media/${id}/thumbnail`));
+    await requireSuccess(admin.get(`/media/${id}/thumbnail`));
 
     expect(storeFile).toHaveBeenCalledTimes(1);
   });
 
   it('is a JPEG for a PNG document', async () => {
-    const { mediaUrl } = await uploadDocument(
+    const { id } = await uploadDocument(
       await sharp(await createJpeg())
         .png()
         .toBuffer(),
     );
 
-    const { body } = await admin.get(`${mediaUrl}/thumbnail`);
+    const { body } = await admin.get(`/media/${id}/thumbnail`);
 
     expect((await sharp(body).metadata()).format).toBe('jpeg');
   });
@@ -183,8 +186,8 @@ describe('a thumbnail', () => {
     ['a HEIC image', Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic')],
     ['a TIFF that cannot be decoded', Buffer.from('II*\0\x08\0\0\0'.padEnd(64, '\0'))],
   ])('does not exist for %s', async (_description, content) => {
-    const { mediaUrl } = await uploadDocument(content);
+    const { id } = await uploadDocument(content);
 
-    expect((await admin.get(`${mediaUrl}/thumbnail`)).body.error.code).toBe('not_found');
+    expect((await admin.get(`/media/${id}/thumbnail`)).body.error.code).toBe('not_found');
   });
 });

@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { createFirmWithAdmin, joinAsMember, pushCase } from '../../../test/helpers/apiClient';
 import { startTestServer } from '../../../test/helpers/startTestServer';
 import { runMaintenance } from '../maintenance';

@@ -1,5 +1,5 @@
-import { SAMPLE_CASE_FIELDS } from '../../helpers/mutationBuilders';
 import type { Device } from './device';
+import { openCase } from './fieldSteps';
 
 /** An overlay comes after its screen, so the last match is the button that can be pressed. */
 export function getButton(device: Device, name: string) {
@@ -10,9 +10,8 @@ export function getReportInput(device: Device) {
   return device.getByRole('textbox', { name: /Report text|Texte du rapport/ });
 }
 
-export async function openReportsSection(device: Device, title = SAMPLE_CASE_FIELDS.title) {
-  await device.getByRole('searchbox').fill(title);
-  await device.getByRole('button', { name: title }).click();
+export async function openReportsSection(device: Device, title?: string) {
+  await openCase(device, title);
   await device.getByRole('tab', { name: /Reports|Rapports/ }).click();
 }
 
