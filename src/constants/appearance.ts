@@ -32,3 +32,9 @@ export const ROLE_APPEARANCE: Record<Role, Appearance> = {
   clerk: { icon: 'clipboard-text-outline', colorVariant: 'blue' },
   admin: { icon: 'shield-account-outline', colorVariant: 'indigo' },
 };
+
+export const SYNC_STATE_APPEARANCE: Record<'pending' | 'failed' | 'synced', Appearance> = {
+  pending: { icon: 'cloud-upload-outline', colorVariant: 'amber' },
+  failed: { icon: 'cloud-alert-outline', colorVariant: 'red' },
+  synced: { icon: 'cloud-check-outline', colorVariant: 'green' },
+};

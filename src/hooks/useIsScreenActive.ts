@@ -1,10 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
-import { usePlatform } from '../context/RuntimeContext';
+import { useLifecycleState } from './useLifecycleState';
 
 /** Whether the calling screen is focused and the app is not in the background. */
 export function useIsScreenActive(): boolean {
-  const { lifecycle } = usePlatform();
-  const lifecycleState = useSyncExternalStore(lifecycle.subscribe, lifecycle.getState);
+  const lifecycleState = useLifecycleState();
   return useIsFocused() && lifecycleState !== 'background';
 }

@@ -1,14 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { useSession } from '../context/SessionContext';
 import type { PermissionStatus } from '../platform/system';
 import { useAction } from './useAction';
+import { useLifecycleState } from './useLifecycleState';
 
 /** Checks the permission, without a prompt, on each return to the screen or to the app. */
 export function useNotificationPermission() {
   const { platform, reminderScheduler } = useSession();
-  const { permissions, lifecycle, crashReporter } = platform;
-  const lifecycleState = useSyncExternalStore(lifecycle.subscribe, lifecycle.getState);
+  const { permissions, crashReporter } = platform;
+  const lifecycleState = useLifecycleState();
   const isFocused = useIsFocused();
   const [status, setStatus] = useState<PermissionStatus>();
 

@@ -20,6 +20,8 @@ const RELATIVE_DAY_KEYS = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
   [0, 'today'],
   [1, 'tomorrow'],
 ]);
+/** About one metre. */
+const COORDINATE_DECIMALS = 5;
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
 const GIGABYTE = 1024 * MEGABYTE;
@@ -38,6 +40,11 @@ function countDaysFromToday(input: DateInput): number {
 
 function capitaliseText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** "48.85661, 2.35222", with decimal points in every language, as maps expect. */
+function formatCoordinates(lat: number, lng: number): string {
+  return `${lat.toFixed(COORDINATE_DECIMALS)}, ${lng.toFixed(COORDINATE_DECIMALS)}`;
 }
 
 /** Returns formatters for `languageTag`. Timestamps are displayed in the device's time zone. */
@@ -136,6 +143,7 @@ export function createFormatters(instance: i18n, languageTag: string = instance.
   }
 
   return {
+    formatCoordinates,
     formatCount,
     formatDateTime,
     formatDayHeading,

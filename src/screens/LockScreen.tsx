@@ -1,16 +1,16 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Banner, ConfirmDialog, EmptyState, ScrollScreen } from '../components/common';
 import { useAndroidBackButton } from '../components/common/overlay/useAndroidBackButton';
 import { useRuntime } from '../context/RuntimeContext';
 import { useAction } from '../hooks/useAction';
+import { useLifecycleState } from '../hooks/useLifecycleState';
 
 export function LockScreen() {
   const { t } = useTranslation(['lock', 'settings', 'common']);
-  const { appLock, platform, sessionManager } = useRuntime();
-  const { subscribe, getState } = platform.lifecycle;
-  const isInForeground = useSyncExternalStore(subscribe, getState) === 'active';
+  const { appLock, sessionManager } = useRuntime();
+  const isInForeground = useLifecycleState() === 'active';
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   // Toasts are underneath this screen, so a failure is shown in a banner.
   const [errorMessage, setErrorMessage] = useState<string | null>(null);

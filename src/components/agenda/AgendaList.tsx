@@ -4,9 +4,9 @@ import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { MAX_FILTER_COUNT } from '../../database/caseListPage';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { AgendaPage } from '../../services/agenda/agendaPage';
+import { formatFilterCount } from '../cases/filterLabels';
 import { AppText, Button, SectionLabel } from '../common';
 import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
 import { buildAgendaItems, type AgendaItem } from './agendaItems';
@@ -44,8 +44,7 @@ export function AgendaList({
     switch (item.kind) {
       case 'overdueHeading': {
         const title = t(startDate < today ? 'overdueEarlier' : 'overdue');
-        const count =
-          page.overdueCount > MAX_FILTER_COUNT ? `${MAX_FILTER_COUNT}+` : page.overdueCount;
+        const count = formatFilterCount(page.overdueCount);
         return (
           <View style={styles.heading}>
             <SectionLabel label={`${title} · ${count}`} tone="red" />

@@ -1,10 +1,11 @@
 import type { PreparedRequest } from '@jurat/domain/assistant/prepareAssistantRequest';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Card, FilterPill, PillRow, SectionLabel, Sheet } from '../common';
+import { AppText, Button, Card, PillRow, RadioPills, SectionLabel, Sheet } from '../common';
 import { useRequestSections } from './useRequestSections';
 
 const DISPLAY_MODES = ['readable', 'exact'] as const;
+type DisplayMode = (typeof DISPLAY_MODES)[number];
 
 function ReadableRequest({ prepared }: { prepared: PreparedRequest }) {
   return useRequestSections(prepared).map(({ label, lines }) => (
@@ -26,7 +27,7 @@ interface SentRequestSheetProps {
 
 export function SentRequestSheet({ prepared, onClose }: SentRequestSheetProps) {
   const { t } = useTranslation(['assistant', 'common']);
-  const [displayMode, setDisplayMode] = useState('readable');
+  const [displayMode, setDisplayMode] = useState<DisplayMode>('readable');
 
   return (
     <Sheet
@@ -38,15 +39,12 @@ export function SentRequestSheet({ prepared, onClose }: SentRequestSheetProps) {
       onClose={onClose}
     >
       <PillRow>
-        {DISPLAY_MODES.map(mode => (
-          <FilterPill
-            key={mode}
-            role="radio"
-            label={t(`request.${mode}`)}
-            selected={mode === displayMode}
-            onPress={() => setDisplayMode(mode)}
-          />
-        ))}
+        <RadioPills
+          options={DISPLAY_MODES}
+          value={displayMode}
+          getLabel={mode => t(`request.${mode}`)}
+          onChange={setDisplayMode}
+        />
       </PillRow>
       {displayMode === 'readable' ? (
         <ReadableRequest prepared={prepared} />

@@ -9,9 +9,9 @@ import {
   Button,
   ButtonRow,
   Card,
-  FilterPill,
   Icon,
   PillRow,
+  RadioPills,
   Sheet,
 } from '../common';
 import { DiffText } from '../reports/DiffText';
@@ -19,6 +19,7 @@ import { FactWarning } from './FactWarning';
 import { SentRequestSheet } from './SentRequestSheet';
 
 const DISPLAY_MODES = ['changes', 'newText'] as const;
+type DisplayMode = (typeof DISPLAY_MODES)[number];
 
 interface SuggestionSheetProps {
   suggestion: ReviewedSuggestion;
@@ -29,7 +30,9 @@ interface SuggestionSheetProps {
 export function SuggestionSheet({ suggestion, onAccept, onDiscard }: SuggestionSheetProps) {
   const { t } = useTranslation(['assistant', 'common']);
   const { segments, unsupportedFacts, droppedFacts, bodyAtRequest } = suggestion;
-  const [displayMode, setDisplayMode] = useState(bodyAtRequest.trim() ? 'changes' : 'newText');
+  const [displayMode, setDisplayMode] = useState<DisplayMode>(
+    bodyAtRequest.trim() ? 'changes' : 'newText',
+  );
   const [isRequestOpen, setIsRequestOpen] = useState(false);
   const hasChanges = segments.some(({ kind }) => kind !== 'unchanged');
   const newTextSegments = useMemo(
@@ -64,15 +67,12 @@ export function SuggestionSheet({ suggestion, onAccept, onDiscard }: SuggestionS
         <FactWarning kind="dropped" facts={droppedFacts} />
         {hasChanges ? (
           <PillRow>
-            {DISPLAY_MODES.map(mode => (
-              <FilterPill
-                key={mode}
-                role="radio"
-                label={t(`suggestion.${mode}`)}
-                selected={mode === displayMode}
-                onPress={() => setDisplayMode(mode)}
-              />
-            ))}
+            <RadioPills
+              options={DISPLAY_MODES}
+              value={displayMode}
+              getLabel={mode => t(`suggestion.${mode}`)}
+              onChange={setDisplayMode}
+            />
           </PillRow>
         ) : (
           <Banner colorVariant="green" message={t('suggestion.unchanged')} />

@@ -2,12 +2,11 @@ import type { AuditEvent } from '@jurat/domain/model/audit';
 import { findById } from '@jurat/domain/model/rowSet';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopify/flash-list';
-import { isSameDay } from 'date-fns/isSameDay';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { listCases } from '../../database/cases';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { convertAuditEvent } from '../../services/history/historyEvents';
+import { areOnSameDay, convertAuditEvent } from '../../services/history/historyEvents';
 import { DayHeading } from '../history/DayHeading';
 import { HistoryRow } from '../history/HistoryRow';
 
@@ -26,8 +25,6 @@ export function AuditTrailList({ events, ...listProps }: AuditTrailListProps) {
   );
 
   function renderEvent({ item: event, index }: ListRenderItemInfo<AuditEvent>) {
-    const isOnSameDay = (other?: AuditEvent) =>
-      other !== undefined && isSameDay(event.at, other.at);
     const caseRow = findById(cases ?? [], event.caseId);
     const link = caseRow && {
       label: [caseRow.reference, caseRow.title].filter(Boolean).join(' · '),
@@ -35,10 +32,10 @@ export function AuditTrailList({ events, ...listProps }: AuditTrailListProps) {
     };
     return (
       <View style={styles.item}>
-        {!isOnSameDay(events[index - 1]) && <DayHeading timestamp={event.at} />}
+        {!areOnSameDay(event, events[index - 1]) && <DayHeading timestamp={event.at} />}
         <HistoryRow
           event={convertAuditEvent(event)}
-          hasConnector={isOnSameDay(events[index + 1])}
+          hasConnector={areOnSameDay(event, events[index + 1])}
           link={link}
         />
       </View>

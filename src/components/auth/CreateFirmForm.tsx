@@ -4,12 +4,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useAction } from '../../hooks/useAction';
-import { selectLanguage } from '../../i18n/selectLanguage';
+import { useLanguage } from '../../hooks/useLanguage';
 import { Button, FormTextField } from '../common';
 import { StepIntroduction } from './StepIntroduction';
 
 export function CreateFirmForm() {
-  const { t, i18n } = useTranslation('auth');
+  const { t } = useTranslation('auth');
+  const language = useLanguage();
   const { platform, sessionManager } = useRuntime();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(createFirmSchema.pick({ name: true })),
@@ -21,7 +22,7 @@ export function CreateFirmForm() {
   const submitForm = handleSubmit(({ name }) =>
     createFirm.mutate({
       name,
-      language: selectLanguage([i18n.language]),
+      language,
       timeZone: platform.deviceInfo.getTimeZone(),
     }),
   );

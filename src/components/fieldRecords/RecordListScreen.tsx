@@ -4,18 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/appearance';
-import { RADIUS, SPACING } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeContext';
+import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import {
-  Banner,
-  BottomBar,
-  CARD_PADDING,
-  Divider,
-  EmptyState,
-  Screen,
-  StackHeader,
-} from '../common';
+import { Banner, BottomBar, EmptyState, ListGroupCell, Screen, StackHeader } from '../common';
 import { isCaseEditable, joinDetails, type FieldRecords } from './fieldRecords';
 
 interface RecordListScreenProps<Row> {
@@ -42,7 +33,6 @@ export function RecordListScreen<Row extends { id: string }>({
 }: RecordListScreenProps<Row>) {
   const { t } = useTranslation(['fieldRecords', 'caseDetail']);
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const { formatFullDate } = useFormatters();
   const archivedMessage =
     caseRow.archivedAt &&
@@ -50,17 +40,9 @@ export function RecordListScreen<Row extends { id: string }>({
   const openQueue = () => navigation.navigate('SyncQueue', { caseId: caseRow.id });
 
   const renderCell = ({ item, index }: ListRenderItemInfo<Row>) => (
-    <View
-      style={[
-        styles.cell,
-        { backgroundColor: colors.surface, borderColor: colors.border },
-        index === 0 && styles.firstCell,
-        index === listRows.length - 1 && styles.lastCell,
-      ]}
-    >
-      {index > 0 && <Divider inset={CARD_PADDING} />}
+    <ListGroupCell isFirst={index === 0} isLast={index === listRows.length - 1}>
       {renderRow(item)}
-    </View>
+    </ListGroupCell>
   );
 
   const listHeader = (
@@ -114,16 +96,5 @@ export function RecordListScreen<Row extends { id: string }>({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   listHeader: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
-  cell: { borderLeftWidth: 1, borderRightWidth: 1 },
-  firstCell: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  lastCell: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-  },
   empty: { paddingTop: SPACING.lg },
 });

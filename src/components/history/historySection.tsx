@@ -1,6 +1,5 @@
 import type { RowSet } from '@jurat/domain/model/rowSet';
-import { isSameDay } from 'date-fns/isSameDay';
-import type { HistoryEvent } from '../../services/history/historyEvents';
+import { areOnSameDay, type HistoryEvent } from '../../services/history/historyEvents';
 import type { CaseContents, CaseSection, CaseSectionItem } from '../caseDetail/caseSection';
 import { SkeletonRows } from '../common';
 import { AddNoteButton } from '../notes/AddNoteButton';
@@ -13,10 +12,6 @@ const SKELETON_ITEM: CaseSectionItem = {
   itemType: 'historySkeleton',
   element: <SkeletonRows rowCount={3} />,
 };
-
-function areOnSameDay(event: HistoryEvent, otherEvent: HistoryEvent | undefined): boolean {
-  return otherEvent !== undefined && isSameDay(event.at, otherEvent.at);
-}
 
 function buildTimelineItems(events: HistoryEvent[], rows: RowSet): CaseSectionItem[] {
   const items: CaseSectionItem[] = [];

@@ -3,8 +3,8 @@ import { createEmptyRowSet, type RowSet } from '@jurat/domain/model/rowSet';
 import { useTranslation } from 'react-i18next';
 import { useFirmContext } from '../../context/SessionContext';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useMemberName } from '../../hooks/useMemberName';
-import { selectLanguage } from '../../i18n/selectLanguage';
 import type { HistoryEvent } from '../../services/history/historyEvents';
 import { describeEvent, type EventDescription } from './describeEvent';
 import { HISTORY_NAMESPACES } from './descriptionContext';
@@ -13,11 +13,11 @@ export function useEventDescription(
   event: HistoryEvent,
   rows: RowSet = createEmptyRowSet(),
 ): EventDescription {
-  const { t, i18n } = useTranslation(HISTORY_NAMESPACES);
+  const { t } = useTranslation(HISTORY_NAMESPACES);
+  const language = useLanguage();
   const { firm } = useFirmContext();
   const formatters = useFormatters();
   const getMemberName = useMemberName();
-  const formatAmount = (cents: number) =>
-    formatMoney(cents, firm.currency, selectLanguage([i18n.language]));
+  const formatAmount = (cents: number) => formatMoney(cents, firm.currency, language);
   return describeEvent({ t, formatters, formatAmount, getMemberName, rows }, event);
 }

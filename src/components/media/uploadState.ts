@@ -1,19 +1,15 @@
 import type { MediaItem } from '@jurat/domain/model/media';
-import type { IconName } from '../../constants/appearance';
-import type { ColorVariant } from '../../constants/theme';
+import { SYNC_STATE_APPEARANCE, type Appearance } from '../../constants/appearance';
 import type { QueueState } from '../../database/queuedItems';
 
 /** `remote`: the file is still only on another phone. */
 export type UploadState = QueueState | 'remote' | 'uploaded';
 
-export const UPLOAD_STATE_APPEARANCE: Record<
-  UploadState,
-  { icon: IconName; colorVariant: ColorVariant }
-> = {
-  pending: { icon: 'cloud-upload-outline', colorVariant: 'amber' },
-  failed: { icon: 'cloud-alert-outline', colorVariant: 'red' },
+export const UPLOAD_STATE_APPEARANCE: Record<UploadState, Appearance> = {
+  pending: SYNC_STATE_APPEARANCE.pending,
+  failed: SYNC_STATE_APPEARANCE.failed,
   remote: { icon: 'cloud-clock-outline', colorVariant: 'grey' },
-  uploaded: { icon: 'cloud-check-outline', colorVariant: 'green' },
+  uploaded: SYNC_STATE_APPEARANCE.synced,
 };
 
 export function getUploadState(

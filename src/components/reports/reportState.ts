@@ -1,14 +1,10 @@
 import type { Report } from '@jurat/domain/model/report';
-import type { IconName } from '../../constants/appearance';
-import type { ColorVariant } from '../../constants/theme';
+import type { Appearance } from '../../constants/appearance';
 
 /** `locked` is a report finalised on this phone, which the server has not confirmed. */
 type ReportState = 'draft' | 'conflict' | 'superseded' | 'locked' | 'final';
 
-export const REPORT_STATE_APPEARANCE: Record<
-  ReportState,
-  { icon: IconName; colorVariant: ColorVariant }
-> = {
+export const REPORT_STATE_APPEARANCE: Record<ReportState, Appearance> = {
   draft: { icon: 'file-document-edit-outline', colorVariant: 'amber' },
   conflict: { icon: 'call-split', colorVariant: 'red' },
   superseded: { icon: 'history', colorVariant: 'grey' },

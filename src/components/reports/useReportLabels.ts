@@ -4,16 +4,17 @@ import type { CitationProblem } from '@jurat/domain/reports/citationTracking';
 import { formatList, formatPhotoCitation } from '@jurat/domain/reports/reportFormats';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useMemberName } from '../../hooks/useMemberName';
 
 const MAX_DESCRIBED_PROBLEMS = 2;
 
 /** Returns the phrases that several report screens share, in the interface's language. */
 export function useReportLabels() {
-  const { t, i18n } = useTranslation(['reports', 'common']);
+  const { t } = useTranslation(['reports', 'common']);
   const { formatDateTime } = useFormatters();
   const getMemberName = useMemberName();
-  const language = i18n.language === 'fr' ? 'fr' : 'en';
+  const language = useLanguage();
 
   function describeProblem(problem: CitationProblem): string {
     return problem.kind === 'renumbered'

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { SYNC_STATE_APPEARANCE } from '../../constants/appearance';
 import { useSession } from '../../context/SessionContext';
 import type { UnsyncedWorkCounts } from '../../database/storeContents';
 import { useAction } from '../../hooks/useAction';
@@ -59,16 +60,14 @@ export function UnsyncedWorkSheet({
       <ListGroup>
         {failedCount > 0 && (
           <ListRow
-            icon="cloud-alert-outline"
-            colorVariant="red"
+            {...SYNC_STATE_APPEARANCE.failed}
             title={t('failedCount', { count: failedCount })}
             onPress={openQueue}
           />
         )}
         {pendingCount > 0 && (
           <ListRow
-            icon="cloud-upload-outline"
-            colorVariant="amber"
+            {...SYNC_STATE_APPEARANCE.pending}
             title={t('pendingCount', { count: pendingCount })}
             onPress={openQueue}
           />

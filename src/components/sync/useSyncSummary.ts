@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { IconName } from '../../constants/appearance';
-import type { ColorVariant } from '../../constants/theme';
+import { SYNC_STATE_APPEARANCE, type Appearance } from '../../constants/appearance';
 import type { QueueCounts } from '../../database/queuedItems';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useQueueCounts, useSyncStatus } from '../../hooks/useSyncStatus';
@@ -8,13 +7,11 @@ import type { SyncStatus } from '../../services/sync/syncEngine';
 
 type SummaryState = 'failed' | 'offline' | 'pending' | 'error' | 'syncing' | 'synced';
 
-const APPEARANCES: Record<SummaryState, { icon: IconName; colorVariant: ColorVariant }> = {
-  failed: { icon: 'cloud-alert-outline', colorVariant: 'red' },
+const APPEARANCES: Record<SummaryState, Appearance> = {
+  ...SYNC_STATE_APPEARANCE,
   offline: { icon: 'cloud-off-outline', colorVariant: 'grey' },
-  pending: { icon: 'cloud-upload-outline', colorVariant: 'amber' },
   error: { icon: 'cloud-off-outline', colorVariant: 'amber' },
   syncing: { icon: 'cloud-sync-outline', colorVariant: 'indigo' },
-  synced: { icon: 'cloud-check-outline', colorVariant: 'green' },
 };
 
 function getWorstState(counts: QueueCounts, status: SyncStatus, isOnline: boolean): SummaryState {

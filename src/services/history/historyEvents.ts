@@ -1,4 +1,5 @@
 import { parseAuditEntry, type AuditEntry, type AuditEvent } from '@jurat/domain/model/audit';
+import { isSameDay } from 'date-fns/isSameDay';
 import { listAuditEvents } from '../../database/auditEvents';
 import type { QueueState } from '../../database/queuedItems';
 import type { SqlExecutor } from '../../platform/sqlite';
@@ -60,4 +61,11 @@ export async function listHistoryEvents(
   return [...queuedEvents.reverse(), ...storedEvents].sort(
     (first, second) => Date.parse(second.at) - Date.parse(first.at),
   );
+}
+
+export function areOnSameDay(
+  event: { at: string },
+  otherEvent: { at: string } | undefined,
+): boolean {
+  return otherEvent !== undefined && isSameDay(event.at, otherEvent.at);
 }

@@ -1,12 +1,12 @@
 import { formatMoney } from '@jurat/domain/fieldRecords/money';
 import { useTranslation } from 'react-i18next';
 import { useFirmContext } from '../../../context/SessionContext';
-import { selectLanguage } from '../../../i18n/selectLanguage';
+import { useLanguage } from '../../../hooks/useLanguage';
 
 export function useMoneyFormat() {
-  const { t, i18n } = useTranslation('fieldRecords');
+  const { t } = useTranslation('fieldRecords');
   const { currency } = useFirmContext().firm;
-  const language = selectLanguage([i18n.language]);
+  const language = useLanguage();
 
   /** "£1,250.50" or "Not valued". */
   function formatValue(cents: number | null): string {

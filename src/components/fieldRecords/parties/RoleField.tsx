@@ -2,7 +2,7 @@ import { PARTY_ROLES, type PartyRole } from '@jurat/domain/model/fieldRecords';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme';
-import { Field, FilterPill } from '../../common';
+import { Field, RadioPills } from '../../common';
 
 export function RoleField({
   value,
@@ -15,15 +15,12 @@ export function RoleField({
   return (
     <Field label={t('parties.role')}>
       <View role="radiogroup" aria-label={t('parties.role')} style={styles.pills}>
-        {PARTY_ROLES.map(role => (
-          <FilterPill
-            key={role}
-            role="radio"
-            label={t(`common:partyRole.${role}`)}
-            selected={role === value}
-            onPress={() => onChange(role)}
-          />
-        ))}
+        <RadioPills
+          options={PARTY_ROLES}
+          value={value}
+          getLabel={role => t(`common:partyRole.${role}`)}
+          onChange={onChange}
+        />
       </View>
     </Field>
   );

@@ -9,8 +9,6 @@ import { DepartureSheet } from './DepartureSheet';
 import { getOutcomeAppearance } from './outcomeAppearance';
 import { useVisitTexts } from './useVisitTexts';
 
-const COORDINATE_DECIMALS = 5;
-
 interface VisitFactsProps {
   records: FieldRecords;
   visit: Visit;
@@ -19,17 +17,13 @@ interface VisitFactsProps {
 
 export function VisitFacts({ records, visit, canEdit }: VisitFactsProps) {
   const { t } = useTranslation(['fieldRecords', 'common']);
-  const { formatDateTime } = useFormatters();
+  const { formatCoordinates, formatDateTime } = useFormatters();
   const { formatLocation, formatRecipient } = useVisitTexts(records);
   const [isAskingDeparture, setIsAskingDeparture] = useState(false);
   const isStruckThrough = visit.retractedAt !== null;
 
   function getEventRowProps(label: string, timestamp: string, coordinates: Coordinates | null) {
-    const degrees =
-      coordinates &&
-      [coordinates.lat, coordinates.lng]
-        .map(value => value.toFixed(COORDINATE_DECIMALS))
-        .join(', ');
+    const degrees = coordinates && formatCoordinates(coordinates.lat, coordinates.lng);
     return {
       title: joinDetails([label, formatDateTime(timestamp)]),
       subtitle: joinDetails([degrees, formatLocation(coordinates)]),

@@ -9,8 +9,6 @@ import type { UploadState } from '../uploadState';
 import { usePhotoTexts } from '../usePhotoTexts';
 
 const TIMESTAMP_PATTERN = 'd MMMM yyyy, HH:mm:ss';
-/** About one metre. */
-const COORDINATE_DECIMALS = 5;
 
 function DetailRow({ label, value }: { label: string; value: string }) {
   return (
@@ -33,7 +31,7 @@ interface PhotoDetailsSheetProps {
 
 export function PhotoDetailsSheet({ photo, uploadState, onClose }: PhotoDetailsSheetProps) {
   const { t } = useTranslation(['media', 'common']);
-  const { formatFileSize, formatPattern } = useFormatters();
+  const { formatCoordinates, formatFileSize, formatPattern } = useFormatters();
   const { formatPhotoName, formatProvenance } = usePhotoTexts();
   const getMemberName = useMemberName();
   const { lat, lng } = photo;
@@ -41,7 +39,7 @@ export function PhotoDetailsSheet({ photo, uploadState, onClose }: PhotoDetailsS
   const coordinates =
     lat === null || lng === null
       ? t('noLocation')
-      : `${lat.toFixed(COORDINATE_DECIMALS)}, ${lng.toFixed(COORDINATE_DECIMALS)} (${formatProvenance(photo)})`;
+      : `${formatCoordinates(lat, lng)} (${formatProvenance(photo)})`;
 
   return (
     <Sheet

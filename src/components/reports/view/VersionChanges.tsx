@@ -17,10 +17,10 @@ import {
   Card,
   Chip,
   EmptyState,
-  FilterPill,
   ListGroup,
   ListRow,
   PillRow,
+  RadioPills,
   Screen,
   StackHeader,
 } from '../../common';
@@ -97,15 +97,12 @@ export function VersionChanges({ caseRow, rows, report }: ReportContents) {
       {earlierReports.length > 1 && (
         <View style={styles.item}>
           <PillRow>
-            {earlierReports.map(({ version }) => (
-              <FilterPill
-                key={version}
-                role="radio"
-                label={t('changes.since', { version })}
-                selected={version === oldVersion}
-                onPress={() => setOldVersion(version)}
-              />
-            ))}
+            <RadioPills
+              options={earlierReports.map(({ version }) => version)}
+              value={oldVersion}
+              getLabel={version => t('changes.since', { version })}
+              onChange={setOldVersion}
+            />
           </PillRow>
         </View>
       )}
