@@ -33,6 +33,7 @@ test('acceptance check 7: a suggestion changes the report only once it is accept
 }) => {
   await getButton(device, 'Draft from case material').click();
   await expect(device.getByRole('dialog', { name: 'Suggestion' })).toContainText('12 mm');
+  await expect(device.getByLabel('Report text')).toHaveValue(BODY);
   await device.runBackgroundTask();
   expect((await pullAll(firmAdmin)).changes.reports).toMatchObject([
     { body: BODY, aiAssisted: false },
@@ -54,6 +55,15 @@ test('acceptance check 8: a timeout says that the assistant is unavailable and c
   await expect(device.getByText('Assistant unavailable, try again')).toBeVisible({
     timeout: 35_000,
   });
+  await expect(getReportInput(device)).toHaveValue(BODY);
+});
+
+test('leaves the report unchanged when a suggestion is discarded', async () => {
+  await getButton(device, 'Draft from case material').click();
+
+  await getButton(device, 'Discard').click();
+
+  await expect(device.getByRole('dialog', { name: 'Suggestion' })).toBeHidden();
   await expect(getReportInput(device)).toHaveValue(BODY);
 });
 
