@@ -60,7 +60,7 @@ function draftVisits(context: PromptContext, language: Language): SectionParagra
       index === 0
         ? phrases.arrival(date, time, context.address ?? placeholders.address)
         : phrases.laterArrival(date, time),
-      names && phrases.peoplePresent(names),
+      names && phrases.presentParties(names),
       outcome || phrases.departure(visit.leftAt?.time ?? placeholders.departureTime),
     ]);
     const datedOutcome = joinSentences([phrases.datedEvent(outcome, date, time)]);
@@ -126,7 +126,7 @@ function draftInventory(context: PromptContext, language: Language): SectionPara
     ? phrases.total
     : phrases.partialTotal;
   return [
-    { sectionId: 'inventory', text: writeList(phrases.goodsIntroduction, lines) },
+    { sectionId: 'inventory', text: writeList(phrases.inventoryIntroduction, lines) },
     { sectionId: 'inventory', text: inventoryTotal ? `${describeTotal(inventoryTotal)}.` : '' },
   ];
 }

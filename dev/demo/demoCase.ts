@@ -14,7 +14,7 @@ export interface DemoPhoto {
   hasNoCoordinates?: boolean;
 }
 
-export interface DemoParty {
+interface DemoParty {
   name: string;
   role: PartyRole;
   phone?: string;

@@ -4,12 +4,13 @@ import type { AppDependencies } from '../../server/src/dependencies';
 import { findUserByEmail } from '../../server/src/queries/users';
 import { storeUpload } from '../../server/src/services/mediaUpload';
 import { pushMutations } from '../../server/src/services/push';
-import { withTemporaryFile } from '../../server/src/storage/temporaryFiles';
+import { runWithTemporaryFile } from '../../server/src/storage/temporaryFiles';
 import type { DemoStep } from './caseHistory';
-import { AMARA } from './demoAccounts';
+import { DEMO_ACCOUNTS } from './demoAccounts';
 import { createDemoTeam } from './demoTeam';
 import { buildDemoTimeline } from './demoTimeline';
 import { getOfficeTime } from './officeTime';
+import { runInSingleTransaction } from './singleTransaction';
 
 const FIRM_CREATION_DAY = -65;
 
@@ -26,34 +27,44 @@ async function runStep(
   if (fileContent && 'sha256' in mutation.payload) {
     const kind = mutation.type === 'photo.create' ? 'photo' : 'document';
     const fields = { ...mutation.payload, kind } as const;
-    await withTemporaryFile(dependencies.mediaStorage, async temporaryPath => {
+    await runWithTemporaryFile(dependencies.mediaStorage, async temporaryPath => {
       await writeFile(temporaryPath, fileContent);
       await storeUpload(dependencies, member, fields, temporaryPath);
     });
   }
 }
 
-function withFixedClock(dependencies: AppDependencies, time: Date | string): AppDependencies {
+function overrideCurrentTime(dependencies: AppDependencies, time: Date | string): AppDependencies {
   return { ...dependencies, getCurrentTime: () => new Date(time) };
 }
 
-/**
- * Replays three months of an office's work through the server's own services, so that references,
- * counters and the audit chain are real. Does nothing if the demo admin already has an account.
- */
-export async function seedDemoFirm(dependencies: AppDependencies): Promise<void> {
-  if (await findUserByEmail(dependencies.pool, AMARA.email)) {
-    return;
-  }
+/** Uses the server's own services, so that references, counters and the audit chain are real. */
+async function replayDemoHistory(dependencies: AppDependencies): Promise<void> {
   const now = dependencies.getCurrentTime();
   const firmCreatedAt = getOfficeTime(now, FIRM_CREATION_DAY, '09:00');
-  const membersByAccount = await createDemoTeam(withFixedClock(dependencies, firmCreatedAt));
+  const membersByAccount = await createDemoTeam(overrideCurrentTime(dependencies, firmCreatedAt));
 
   for (const step of await buildDemoTimeline(membersByAccount, now)) {
     const member = membersByAccount.get(step.account);
     if (!member) {
       throw new Error(`DEMO_ACCOUNTS does not include ${step.account.email}`);
     }
-    await runStep(withFixedClock(dependencies, step.mutation.occurredAt), member, step);
+    await runStep(overrideCurrentTime(dependencies, step.mutation.occurredAt), member, step);
   }
+}
+
+/**
+ * Creates the demo firm with three months of work, unless a demo account exists. An interrupted
+ * run stores no row, so the next one starts again.
+ */
+export async function seedDemoFirm(dependencies: AppDependencies): Promise<void> {
+  const demoUsers = await Promise.all(
+    DEMO_ACCOUNTS.map(({ email }) => findUserByEmail(dependencies.pool, email)),
+  );
+  if (demoUsers.some(Boolean)) {
+    return;
+  }
+  await runInSingleTransaction(dependencies.pool, pool =>
+    replayDemoHistory({ ...dependencies, pool }),
+  );
 }

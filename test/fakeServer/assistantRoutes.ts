@@ -4,7 +4,7 @@ import { Router } from 'express';
 import { parseInput } from '../../server/src/routes/parseInput';
 import { requireMembership, type FakeState } from './fakeState';
 
-export interface FakeAssistant {
+interface FakeAssistant {
   /** `timeout` leaves each request unanswered until the client aborts it. */
   mode: 'success' | 'failure' | 'timeout';
   suggestion: string;

@@ -16,7 +16,7 @@ import { buildCaseCreate } from './mutationBuilders';
 
 export const TEST_PASSWORD = 'correct horse battery';
 
-export interface ApiResponse<Body> {
+interface ApiResponse<Body> {
   status: number;
   headers: Headers;
   /** The parsed JSON, or a `Buffer` for any other content type. */

@@ -3,7 +3,7 @@ import { createUuid } from '../platform/testUuid';
 
 // Each builder returns a valid wire mutation with new ids. Its argument overrides payload fields.
 
-export interface BuiltMutation<Type extends MutationType> {
+interface BuiltMutation<Type extends MutationType> {
   id: string;
   type: Type;
   occurredAt: string;

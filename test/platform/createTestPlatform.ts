@@ -16,8 +16,6 @@ import { TestTimePicker } from './TestTimePicker';
 import { createUuid } from './testUuid';
 import { createTestZipArchiver } from './testZipArchiver';
 
-export type TestPlatform = ReturnType<typeof createTestPlatform>;
-
 function createTestCrashReporter() {
   const recordedErrors: unknown[] = [];
   return {

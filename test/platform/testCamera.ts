@@ -8,7 +8,7 @@ import type {
 import { createJpeg } from '../helpers/sampleFiles';
 import type { TestFileSystem } from './testFileSystem';
 
-export interface TestCamera {
+interface TestCamera {
   /** Set it before the view mounts. `null` simulates a phone without a camera. */
   capabilities: CameraCapabilities | null;
   captures: { flashMode: FlashMode; zoom: number }[];

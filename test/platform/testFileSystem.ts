@@ -12,7 +12,7 @@ const DEFAULT_FREE_BYTES = 10 * 1024 ** 3;
 export interface TestFileSystem extends FileSystem {
   /** Sets what `getFreeBytes` reports. Writes still succeed. */
   setFreeBytes(freeBytes: number): void;
-  /** While the disk is full, writes fail with ENOSPC, including those of the other stand-ins. */
+  /** While the disk is full, writes fail with ENOSPC, including those of the other fakes. */
   setDiskFull(isDiskFull: boolean): void;
   writeFile(path: string, content: Uint8Array | string): Promise<void>;
   /** Writes `content` under a new name in `temporaryDirectory` and returns its path. */

@@ -1,13 +1,13 @@
 import type { BackgroundTasks, Lifecycle, LifecycleState } from '../../src/platform/system';
 import { createListenerSet } from './listenerSet';
 
-export interface TestLifecycle extends Lifecycle {
+interface TestLifecycle extends Lifecycle {
   /** Notifies subscribers. The initial state is `active`. */
   setState(state: LifecycleState): void;
   isSplashScreenVisible: boolean;
 }
 
-export interface TestBackgroundTasks extends BackgroundTasks {
+interface TestBackgroundTasks extends BackgroundTasks {
   /** Runs the registered task, as the OS does periodically. */
   runTask(): Promise<void>;
 }

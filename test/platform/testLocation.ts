@@ -3,7 +3,7 @@ import { createListenerSet } from './listenerSet';
 import type { TestPermissions } from './testPermissions';
 
 /** Starts with no signal, and reports nothing unless the location permission is granted. */
-export interface TestLocation extends LocationProvider {
+interface TestLocation extends LocationProvider {
   /** Notifies watchers. `timestamp` defaults to the current time; `null` is no signal. */
   setLocationFix(fix: (Omit<LocationFix, 'timestamp'> & { timestamp?: number }) | null): void;
   countWatchers(): number;

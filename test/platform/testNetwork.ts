@@ -10,7 +10,7 @@ const { AxiosError } = nodeAxios;
 
 const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost', '[::1]'];
 
-export interface LoggedRequest {
+interface LoggedRequest {
   /** In upper case. */
   method: string;
   /** Without the query string. */
@@ -22,18 +22,18 @@ export interface LoggedRequest {
 }
 
 /** Can delay, fail or answer `request`, or pass it on to the server with `sendRequest`. */
-export type Interceptor = (
+type Interceptor = (
   request: LoggedRequest,
   sendRequest: () => Promise<AxiosResponse>,
 ) => Promise<AxiosResponse>;
 
-export interface TestConnectivity extends Connectivity {
+interface TestConnectivity extends Connectivity {
   /** Notifies subscribers. While disconnected, every request fails with a network error. */
   setConnected(isConnected: boolean): void;
 }
 
 /** The `…Next…` methods each affect one request to exactly `path`, in the order of the calls. */
-export interface TestNetwork extends Network {
+interface TestNetwork extends Network {
   /** Every attempted request and download, oldest first. */
   requests: LoggedRequest[];
   listRequests(path: string): LoggedRequest[];

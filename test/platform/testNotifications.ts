@@ -1,7 +1,7 @@
 import type { Notifications, ScheduledNotification } from '../../src/platform/system';
 import { createListenerSet } from './listenerSet';
 
-export interface TestNotifications extends Notifications {
+interface TestNotifications extends Notifications {
   scheduledNotifications: ScheduledNotification[];
   channelName: string | null;
   pressNotification(caseId: string | null): void;

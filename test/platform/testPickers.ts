@@ -3,14 +3,14 @@ import type { PickedFile, Pickers } from '../../src/platform/capture';
 import type { TestFileSystem } from './testFileSystem';
 
 /** A file on the phone. The picker reports `null` for an omitted `fileName` or `mimeType`. */
-export interface PickableFile {
+interface PickableFile {
   content: Uint8Array | string;
   fileName?: string | null;
   mimeType?: string | null;
 }
 
 /** A picker that opens with nothing queued is cancelled. */
-export interface TestPickers extends Pickers {
+interface TestPickers extends Pickers {
   queuePhotos(photos: PickableFile[]): void;
   queueDocument(file: PickableFile): void;
 }

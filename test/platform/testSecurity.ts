@@ -2,12 +2,12 @@ import type { SecureStorage } from '../../src/platform/storage';
 import type { DeviceAuthentication } from '../../src/platform/system';
 import type { TestStorage } from './testStorage';
 
-export interface TestSecureStorage extends SecureStorage {
+interface TestSecureStorage extends SecureStorage {
   /** While `false`, every call rejects, as before the first unlock after a reboot. */
   isAvailable: boolean;
 }
 
-export interface TestDeviceAuthentication extends DeviceAuthentication {
+interface TestDeviceAuthentication extends DeviceAuthentication {
   /** `false` by default, so that the app lock stays out of unrelated tests. */
   hasPasscode: boolean;
   /** What the next prompts resolve. `true` by default. */

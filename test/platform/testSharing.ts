@@ -9,7 +9,7 @@ interface SharedFile {
   content: Buffer;
 }
 
-export interface TestSharing extends Sharing {
+interface TestSharing extends Sharing {
   sharedFiles: SharedFile[];
   sharedTexts: string[];
   openedFiles: (SharedFile & { title: string })[];

@@ -8,7 +8,7 @@ import type { TestStorage } from './testStorage';
 
 const DATABASE_FILE_SUFFIXES = ['', '-wal', '-shm'];
 
-export interface TestSqlite extends Sqlite {
+interface TestSqlite extends Sqlite {
   databaseDirectory: string;
 }
 

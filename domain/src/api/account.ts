@@ -37,7 +37,7 @@ export const passwordSchema = storableTextSchema
 export const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH, 'passwordTooShort');
 
 /** A code as people type or paste it: in any letter case, with spaces or hyphens. */
-export const typedCodeSchema = storableTextSchema
+const typedCodeSchema = storableTextSchema
   .overwrite(text => text.replace(/[\s-]/g, ''))
   .toUpperCase();
 

@@ -11,7 +11,7 @@ export type AssistantAction = (typeof ASSISTANT_ACTIONS)[number];
 export const ASSISTANT_TIMEOUT_MS = 30_000;
 
 /** The length of a request's JSON: a full report body and as much case material again. */
-export const MAX_ASSISTANT_REQUEST_LENGTH = 120_000;
+const MAX_ASSISTANT_REQUEST_LENGTH = 120_000;
 
 /** Dates, times and amounts are written as a report prints them, in the firm's time zone. */
 const localTimeSchema = z.object({ date: z.string(), time: z.string() });

@@ -7,7 +7,7 @@ import {
 } from '../reports/textAlignment';
 import { applyEdits, type TextEdit } from './textEdits';
 
-export interface ApplySuggestionInput {
+interface ApplySuggestionInput {
   bodyAtRequest: string;
   /** The range of `bodyAtRequest` that `suggestion` replaces; `null` for the whole body. */
   selection: TextRange | null;
@@ -15,7 +15,7 @@ export interface ApplySuggestionInput {
   currentBody: string;
 }
 
-export interface AppliedSuggestion {
+interface AppliedSuggestion {
   body: string;
   /**
    * - `replaced`: the body had not changed since the request.

@@ -3,7 +3,7 @@ import type { Fact } from './facts/fact';
 import { findFacts } from './facts/findFacts';
 import { findMissingPhotoFacts } from './facts/photoFacts';
 
-export interface ValidationInput {
+interface ValidationInput {
   /** The suggestion with its placeholders restored. */
   suggestion: string;
   /** Everything that the request stated, unredacted. */

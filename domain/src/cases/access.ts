@@ -10,12 +10,12 @@ const GRACE_PERIOD_MS = 30 * millisecondsInDay;
  * - `evidence_only`: the member lost the case, or it was archived, within the grace period.
  *   What they captured offline in the meantime is still accepted.
  */
-export type WriteAccess = 'full' | 'evidence_only' | 'none';
+type WriteAccess = 'full' | 'evidence_only' | 'none';
 
 interface WriteAccessInput {
   actor: Pick<Member, 'id' | 'role'>;
   caseRow: Pick<Case, 'assigneeId' | 'createdBy' | 'archivedAt'>;
-  /** When `actor` last lost sight of the case; `null` if they never did. */
+  /** When `actor` last lost read access to the case; `null` if they never did. */
   removedAt: string | null;
   receivedAt: string;
   /** Access that ended at or after this time counts as current. Set only for a resent mutation. */
@@ -36,7 +36,7 @@ export function getWriteAccess(input: WriteAccessInput): WriteAccess {
   if (accessTime && accessEndedAt && accessEndedAt >= accessTime) {
     return 'full';
   }
-  // Losing sight of an archived case does not start a second grace period.
+  // Losing read access to an archived case does not start a second grace period.
   if (caseRow.archivedAt !== null && !isInGracePeriod(caseRow.archivedAt, receivedAt)) {
     return 'none';
   }

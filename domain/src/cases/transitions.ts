@@ -12,7 +12,7 @@ const NEXT_STATUSES: Record<CaseStatus, CaseStatus[]> = {
   archived: [],
 };
 
-export function isClosedStatus(status: CaseStatus): boolean {
+function isClosedStatus(status: CaseStatus): boolean {
   return status === 'closed' || status === 'archived';
 }
 

@@ -2,7 +2,7 @@ import type { InventoryItem } from '../model/fieldRecords';
 
 type ValuedItem = Pick<InventoryItem, 'quantity' | 'unitValueCents'>;
 
-export interface InventoryTotal {
+interface InventoryTotal {
   /** `null` when no item has a value. */
   totalCents: number | null;
   /** The number of items that `totalCents` omits because they have no value. */

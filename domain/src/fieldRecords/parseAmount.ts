@@ -8,7 +8,7 @@ export type InvalidAmountCause =
   | 'tooManyDecimals'
   | 'tooLarge';
 
-export type ParsedAmount =
+type ParsedAmount =
   | { kind: 'empty' }
   | { kind: 'valid'; cents: number }
   | { kind: 'ambiguous'; thousandsCents: number; decimalCents: number }

@@ -99,7 +99,7 @@ export interface NewAuditEvent {
 export interface AuditEvent extends Omit<NewAuditEvent, 'entry'> {
   id: string;
   firmId: string;
-  /** The event's position in the firm's chain, from 1. */
+  /** The event's index in the firm's chain, from 1. */
   eventIndex: number;
   action: AuditAction;
   /** The JSON of the entry's fields other than `action`. */

@@ -16,7 +16,7 @@ export const DOCUMENT_MIME_TYPES = [
 export type DocumentMimeType = (typeof DOCUMENT_MIME_TYPES)[number];
 
 export const CAPTURE_SOURCES = ['camera', 'gallery'] as const;
-export type CaptureSource = (typeof CAPTURE_SOURCES)[number];
+type CaptureSource = (typeof CAPTURE_SOURCES)[number];
 
 export interface MediaItem {
   id: string;

@@ -1,14 +1,14 @@
 import type { CaseType } from './case';
 import type { Photo } from './media';
 
-export type ReportStatus = 'draft' | 'final';
+type ReportStatus = 'draft' | 'final';
 
 /**
  * - `current`: the draft that the editor opens. A case has at most one.
  * - `conflict`: text saved concurrently with another report, waiting to be resolved.
  * - `superseded`: text that a resolution replaced or that was discarded, kept for retrieval.
  */
-export type DraftState = 'current' | 'conflict' | 'superseded';
+type DraftState = 'current' | 'conflict' | 'superseded';
 
 export type FinaliseFailure = 'stale_revision' | 'media_changed' | 'visit_retracted';
 

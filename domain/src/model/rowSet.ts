@@ -42,12 +42,12 @@ export function excludeRetracted<Row extends { retractedAt: string | null }>(row
 }
 
 function mergeById<Row extends { id: string }>(rowLists: (Row[] | undefined)[]): Row[] {
-  const filledLists = rowLists.filter(rows => rows?.length);
-  if (filledLists.length <= 1) {
-    return [...(filledLists[0] ?? [])];
+  const nonEmptyLists = rowLists.filter(rows => rows?.length);
+  if (nonEmptyLists.length <= 1) {
+    return [...(nonEmptyLists[0] ?? [])];
   }
   const rowsById = new Map<string, Row>();
-  for (const rows of filledLists) {
+  for (const rows of nonEmptyLists) {
     rows?.forEach(row => rowsById.set(row.id, row));
   }
   return [...rowsById.values()];

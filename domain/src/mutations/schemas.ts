@@ -223,7 +223,7 @@ export const mutationSchema = z.discriminatedUnion('type', [
 ]);
 
 export type Mutation = z.output<typeof mutationSchema>;
-export type MutationInput = z.input<typeof mutationSchema>;
+type MutationInput = z.input<typeof mutationSchema>;
 export type MutationType = Mutation['type'];
 
 export type Payload<Type extends MutationType> = Extract<Mutation, { type: Type }>['payload'];

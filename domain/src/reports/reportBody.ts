@@ -1,4 +1,4 @@
-export type BodyBlockKind = 'heading' | 'subheading' | 'listItem' | 'paragraph';
+type BodyBlockKind = 'heading' | 'subheading' | 'listItem' | 'paragraph';
 
 export interface BodyBlock {
   kind: BodyBlockKind;
@@ -6,7 +6,7 @@ export interface BodyBlock {
   text: string;
 }
 
-export interface UnresolvedPlaceholder {
+interface UnresolvedPlaceholder {
   /** The offsets in the body of the opening bracket, and just after the closing one. */
   start: number;
   end: number;

@@ -24,12 +24,9 @@ export type SnapshotPhoto = Pick<
   | 'sha256'
 >;
 
-export type SnapshotDocument = Pick<
-  CaseDocument,
-  'id' | 'label' | 'mimeType' | 'sizeBytes' | 'sha256'
->;
+type SnapshotDocument = Pick<CaseDocument, 'id' | 'label' | 'mimeType' | 'sizeBytes' | 'sha256'>;
 
-export type SnapshotParty = Pick<CaseParty, 'id' | 'name' | 'role' | 'address' | 'phone'>;
+type SnapshotParty = Pick<CaseParty, 'id' | 'name' | 'role' | 'address' | 'phone'>;
 
 export interface SnapshotVisit extends Pick<
   Visit,

@@ -20,7 +20,7 @@ import {
   findFormerAssignee,
   getAccessTime,
   getFirstReceivedAt,
-  isAwaitingColleague,
+  dependsOnPendingResend,
   listFieldWrites,
   omitSupersededFields,
 } from './resentMutations';
@@ -57,7 +57,7 @@ function createRejection({ id }: Mutation, code: ErrorCode): MutationResult {
 }
 
 /** A case that a restore lost gets its reference back. */
-function takeReference(progress: PushProgress, { resend }: Mutation): string {
+function allocateReference(progress: PushProgress, { resend }: Mutation): string {
   if (resend?.reference && progress.lostReferences.delete(resend.reference)) {
     return resend.reference;
   }
@@ -72,7 +72,7 @@ function assignServerValues(
   applied: AppliedMutation,
 ): AppliedMutation {
   if (mutation.type === 'case.create') {
-    return addReference(applied, takeReference(progress, mutation));
+    return addReference(applied, allocateReference(progress, mutation));
   }
   if (mutation.type === 'report.finalise') {
     const rows = getCaseRows(progress, mutation);
@@ -152,7 +152,7 @@ function processNewMutation(
     mutation,
   );
   if (applied.outcome === 'rejected') {
-    const isDeferred = isAwaitingColleague(state, mutation, applied.code);
+    const isDeferred = dependsOnPendingResend(state, mutation, applied.code);
     return createRejection(mutation, isDeferred ? 'restore_incomplete' : applied.code);
   }
   const overwritesAnotherCase = listRowIds(applied.changes).some(

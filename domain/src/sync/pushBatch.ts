@@ -5,7 +5,7 @@ import { isReportMutation } from '../mutations/mutationKinds';
 import { getMutationCaseId, mutationSchema, type Mutation } from '../mutations/schemas';
 import { describeValidationError } from '../validation/messages';
 
-export type BatchItem = { mutation: Mutation } | { invalidResult: MutationResult };
+type BatchItem = { mutation: Mutation } | { invalidResult: MutationResult };
 
 /** The validated mutations of one push, and the ids whose state the server must read for them. */
 export interface PushBatch {

@@ -7,7 +7,7 @@ import { capTimestamp } from '../mutations/timestamps';
 import type { CaseRemoval, FieldWrite, PushState } from './pushState';
 
 // After the database is restored from a backup, each phone sends its accepted mutations again,
-// marked with `resend`. Phones return in any order, so these rules restore the original one.
+// marked with `resend`. Phones return in any order, so these rules restore the original order.
 
 /** Returns the time that orders `mutation` among the edits of its row. */
 export function getFirstReceivedAt({ receivedAt }: PushState, { resend }: Mutation): string {
@@ -89,7 +89,7 @@ function getRecentRestoreTime(
 }
 
 /**
- * A reassignment or an archiving that came back first must not refuse the work that preceded it.
+ * A reassignment or an archiving that came back first must not reject the work that preceded it.
  * An assignment is the exception, because it could give a former assignee the case back.
  */
 export function getAccessTime(state: PushState, mutation: Mutation): string | undefined {
@@ -97,7 +97,7 @@ export function getAccessTime(state: PushState, mutation: Mutation): string | un
 }
 
 /** Whether `mutation` may succeed once a colleague's assignment or transition has come back. */
-export function isAwaitingColleague(
+export function dependsOnPendingResend(
   state: PushState,
   mutation: Mutation,
   code: ErrorCode,

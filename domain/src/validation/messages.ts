@@ -23,7 +23,7 @@ export const VALIDATION_MESSAGES = {
   departureBeforeArrival: 'The departure cannot be earlier than the arrival.',
 } as const;
 
-export type ValidationKey = keyof typeof VALIDATION_MESSAGES;
+type ValidationKey = keyof typeof VALIDATION_MESSAGES;
 
 export function isValidationKey(message: string): message is ValidationKey {
   return message in VALIDATION_MESSAGES;

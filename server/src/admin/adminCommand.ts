@@ -1,7 +1,7 @@
 import type { ServiceDependencies } from '../dependencies';
 import type { MediaStorage } from '../storage/mediaStorage';
 
-export interface AdminDependencies extends ServiceDependencies {
+interface AdminDependencies extends ServiceDependencies {
   databaseUrl: string;
   mediaStorage: MediaStorage;
   printLine(line: string): void;

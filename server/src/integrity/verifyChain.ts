@@ -48,7 +48,7 @@ function applyEvent(expected: ExpectedState, event: AuditEvent): void {
   }
 }
 
-function describeGap(firstIndex: number, lastIndex: number): string {
+function describeMissingEvents(firstIndex: number, lastIndex: number): string {
   return firstIndex === lastIndex
     ? `event ${firstIndex}: removed`
     : `events ${firstIndex} to ${lastIndex}: removed`;
@@ -71,7 +71,7 @@ export async function verifyChain(database: Queryable, firmId: string) {
   for await (const event of events) {
     const { eventIndex, hash } = event;
     if (eventIndex > head.eventIndex + 1) {
-      violations.push(describeGap(head.eventIndex + 1, eventIndex - 1));
+      violations.push(describeMissingEvents(head.eventIndex + 1, eventIndex - 1));
     } else if (hash !== computeAuditHash(head.hash, event)) {
       violations.push(`event ${eventIndex}: hash does not match its content and the previous hash`);
     }
@@ -85,7 +85,7 @@ export async function verifyChain(database: Queryable, firmId: string) {
 
   const storedHead = await getAuditChainHead(database, firmId);
   if (storedHead.eventIndex > head.eventIndex) {
-    violations.push(describeGap(head.eventIndex + 1, storedHead.eventIndex));
+    violations.push(describeMissingEvents(head.eventIndex + 1, storedHead.eventIndex));
   } else if (storedHead.eventIndex !== head.eventIndex || storedHead.hash !== head.hash) {
     violations.push(`event ${head.eventIndex}: differs from the head that table firms records`);
   }

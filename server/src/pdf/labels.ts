@@ -11,7 +11,7 @@ const englishLabels = {
   client: 'Client',
   address: 'Address',
 
-  people: 'People',
+  parties: 'People',
   name: 'Name',
   role: 'Role',
   phone: 'Telephone',
@@ -28,7 +28,7 @@ const englishLabels = {
   rowNumber: 'No.',
   arrival: 'Arrival',
   departure: 'Departure',
-  peoplePresent: 'People present',
+  presentParties: 'People present',
   presentNames: (names: string) => `Present: ${names}`,
   departureTime: (time: string) => `Departure: ${time}`,
   outcome: 'Outcome',
@@ -42,7 +42,7 @@ const englishLabels = {
     not_at_address: 'Not at this address',
   },
 
-  goods: 'Schedule of goods',
+  inventoryItems: 'Schedule of goods',
   description: 'Description',
   serialNumber: 'Serial number',
   quantity: 'Qty',
@@ -91,7 +91,7 @@ const frenchLabels: PdfLabels = {
   client: 'Requérant',
   address: 'Adresse',
 
-  people: 'Personnes',
+  parties: 'Personnes',
   name: 'Nom',
   role: 'Qualité',
   phone: 'Téléphone',
@@ -108,7 +108,7 @@ const frenchLabels: PdfLabels = {
   rowNumber: 'N°',
   arrival: 'Arrivée',
   departure: 'Départ',
-  peoplePresent: 'Personnes présentes',
+  presentParties: 'Personnes présentes',
   presentNames: names => `Sur place\u00A0: ${names}`,
   departureTime: time => `Départ\u00A0: ${time}`,
   outcome: 'Résultat',
@@ -122,7 +122,7 @@ const frenchLabels: PdfLabels = {
     not_at_address: 'Introuvable à cette adresse',
   },
 
-  goods: 'État des biens',
+  inventoryItems: 'État des biens',
   description: 'Désignation',
   serialNumber: 'N° de série',
   quantity: 'Qté',

@@ -8,7 +8,7 @@ import { getMember } from '../middleware/authentication';
 import { openMedia, openThumbnail, type MediaDownload } from '../services/mediaDownload';
 import { storeUpload } from '../services/mediaUpload';
 import { hasSystemErrorCode } from '../storage/systemErrors';
-import { removeAbandonedFiles, withTemporaryFile } from '../storage/temporaryFiles';
+import { removeAbandonedFiles, runWithTemporaryFile } from '../storage/temporaryFiles';
 import { parseInput, parsePathId } from './parseInput';
 import { receiveUpload } from './receiveUpload';
 
@@ -42,7 +42,7 @@ export function createMediaRouter(dependencies: AppDependencies): Router {
 
   router.post('/media', async (request, response) => {
     const member = getMember(request);
-    const result = await withTemporaryFile(dependencies.mediaStorage, async temporaryPath => {
+    const result = await runWithTemporaryFile(dependencies.mediaStorage, async temporaryPath => {
       await removeAbandonedFiles(dependencies.mediaStorage);
       await receiveUpload(request, response, temporaryPath);
       const fields = parseInput(uploadFieldsSchema, request.body);

@@ -15,7 +15,7 @@ import {
   type MediaStorage,
   type StoredFile,
 } from '../storage/mediaStorage';
-import { withTemporaryFile } from '../storage/temporaryFiles';
+import { runWithTemporaryFile } from '../storage/temporaryFiles';
 import { getVisibleCase } from './authorization';
 
 const MIME_TYPES_WITHOUT_THUMBNAIL: DocumentMimeType[] = ['application/pdf', 'image/heic'];
@@ -50,7 +50,7 @@ function createThumbnail(
   mediaKey: string,
   thumbnailKey: string,
 ): Promise<StoredFile> {
-  return withTemporaryFile(storage, async temporaryPath => {
+  return runWithTemporaryFile(storage, async temporaryPath => {
     // sharp would hold a stream's whole content in memory, but reads a file as it decodes.
     const original = await openExistingFile(storage, mediaKey);
     await pipeline(original.stream, createWriteStream(temporaryPath));

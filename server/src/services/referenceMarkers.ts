@@ -8,7 +8,7 @@ const BLOCK_SIZE = 100;
 /** A push marks only the block in which it ends. */
 const MAX_UNMARKED_BLOCK_COUNT = MAX_PUSH_MUTATION_COUNT / BLOCK_SIZE;
 
-export interface ReferenceCounter {
+interface ReferenceCounter {
   firmId: string;
   year: number;
   lastNumber: number;
@@ -31,13 +31,11 @@ export async function getIssuedReferenceBound(
   counter: ReferenceCounter,
 ): Promise<number> {
   let lastBlockNumber = Math.ceil(counter.lastNumber / BLOCK_SIZE);
-  for (
-    let number = lastBlockNumber + 1;
-    number <= lastBlockNumber + MAX_UNMARKED_BLOCK_COUNT + 1;
-    number++
-  ) {
-    if (await hasMarker(storage, getBlockKey(counter, number))) {
-      lastBlockNumber = number;
+  let blockNumber = lastBlockNumber;
+  while (blockNumber - lastBlockNumber <= MAX_UNMARKED_BLOCK_COUNT) {
+    blockNumber += 1;
+    if (await hasMarker(storage, getBlockKey(counter, blockNumber))) {
+      lastBlockNumber = blockNumber;
     }
   }
   return lastBlockNumber * BLOCK_SIZE;

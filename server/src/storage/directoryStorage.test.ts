@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { createDirectoryStorage } from './directoryStorage';
-import { removeAbandonedFiles, withTemporaryFile } from './temporaryFiles';
+import { removeAbandonedFiles, runWithTemporaryFile } from './temporaryFiles';
 
 let mediaDirectory;
 let storage;
@@ -23,7 +23,7 @@ async function writeTemporaryFile(fileName, modifiedAt) {
 }
 
 it('returns a stored file with its size', async () => {
-  await withTemporaryFile(storage, async temporaryPath => {
+  await runWithTemporaryFile(storage, async temporaryPath => {
     await writeFile(temporaryPath, 'evidence');
     await storage.storeFile('firm/originals/file', temporaryPath);
   });
@@ -39,7 +39,7 @@ it('returns null for an unknown key', async () => {
 });
 
 it('removes a temporary file when its action fails', async () => {
-  const result = withTemporaryFile(storage, async temporaryPath => {
+  const result = runWithTemporaryFile(storage, async temporaryPath => {
     await writeFile(temporaryPath, 'partial');
     throw new Error('Connection reset');
   });

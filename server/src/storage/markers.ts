@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import type { MediaStorage } from './mediaStorage';
-import { withTemporaryFile } from './temporaryFiles';
+import { runWithTemporaryFile } from './temporaryFiles';
 
 // A marker is a file whose key records a fact. Restoring the database never rolls one back.
 
@@ -14,7 +14,7 @@ export async function storeMarker(storage: MediaStorage, key: string): Promise<v
   if (await hasMarker(storage, key)) {
     return;
   }
-  await withTemporaryFile(storage, async temporaryPath => {
+  await runWithTemporaryFile(storage, async temporaryPath => {
     await writeFile(temporaryPath, key);
     await storage.storeFile(key, temporaryPath);
   });

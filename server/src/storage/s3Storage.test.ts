@@ -4,7 +4,7 @@ import { text } from 'node:stream/consumers';
 import { startLoopbackServer } from '../../../test/helpers/loopbackServer';
 import { createS3Storage } from './s3Storage';
 import { initializeMediaStorage } from './storageSettings';
-import { withTemporaryFile } from './temporaryFiles';
+import { runWithTemporaryFile } from './temporaryFiles';
 
 const handleRequest = jest.fn();
 let stubServer;
@@ -33,7 +33,7 @@ beforeAll(async () => {
 afterAll(() => stubServer.close());
 
 function storeText(key, content) {
-  return withTemporaryFile(storage, async temporaryPath => {
+  return runWithTemporaryFile(storage, async temporaryPath => {
     await writeFile(temporaryPath, content);
     await storage.storeFile(key, temporaryPath);
   });

@@ -4,7 +4,7 @@ import { createDirectoryStorage } from './directoryStorage';
 import { hasMarker } from './markers';
 import type { MediaStorage } from './mediaStorage';
 import { createS3Storage, type S3Settings } from './s3Storage';
-import { removeAbandonedFiles, withTemporaryFile } from './temporaryFiles';
+import { removeAbandonedFiles, runWithTemporaryFile } from './temporaryFiles';
 
 export const storageSettingsSchema = z.object({
   /** Holds the media files; with an S3 store, only the uploads in progress. */
@@ -59,7 +59,7 @@ async function checkBucket(storage: MediaStorage): Promise<void> {
   try {
     // Without permission to list the bucket, a missing key is reported as an access error.
     await hasMarker(storage, 'startup-check/missing');
-    await withTemporaryFile(storage, async temporaryPath => {
+    await runWithTemporaryFile(storage, async temporaryPath => {
       await writeFile(temporaryPath, 'ok');
       await storage.storeFile('startup-check/written', temporaryPath);
     });

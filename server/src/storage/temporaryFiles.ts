@@ -11,7 +11,7 @@ const TEMPORARY_FILE_EXTENSION = '.jurat-tmp';
 const MAX_IDLE_MS = 60 * 60 * 1000;
 
 /** Calls `action` with an unused path, and then removes whatever is left at that path. */
-export async function withTemporaryFile<Result>(
+export async function runWithTemporaryFile<Result>(
   { temporaryDirectory }: MediaStorage,
   action: (temporaryPath: string) => Promise<Result>,
 ): Promise<Result> {

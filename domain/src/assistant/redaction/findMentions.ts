@@ -6,7 +6,7 @@ import type { Term, TermIndex } from './termIndex';
 import { tokenizeText, type Token } from './tokens';
 import { PARTICLES } from './vocabulary';
 
-export type Mention = TextRange & Pick<Term, 'label'>;
+type Mention = TextRange & Pick<Term, 'label'>;
 
 /** What may separate the tokens of one name or address. */
 const TERM_SEPARATOR = /^[\s,.'’‘ʼ`´&/()\u00ad\u200b\u2010-\u2015-]*$/;

@@ -11,7 +11,7 @@ import { findPlaceholders, formatPlaceholder, type PlaceholderValues } from './p
 import { buildTermIndex, type Entity } from './termIndex';
 
 /** Redacts the texts of one request, so that a string has the same placeholder in all of them. */
-export interface Redactor {
+interface Redactor {
   /**
    * Returns `text`, or its `excerpt`, redacted. An excerpt is analysed within the whole text, so
    * that a name or number that it cuts in two is still recognised.

@@ -79,14 +79,14 @@ function describeInventoryItem(context: TemplateContext, item: InventoryItem): s
 export function writeInventory(context: TemplateContext): string[] {
   const { rows, phrases } = context;
   if (rows.inventoryItems.length === 0) {
-    return [phrases.placeholders.goods];
+    return [phrases.placeholders.inventoryItems];
   }
   const { totalCents, unvaluedCount } = getInventoryTotal(rows.inventoryItems);
   const total = formatValue(context, totalCents);
   const isPartial = totalCents !== null && unvaluedCount > 0;
   return [
     writeList(
-      phrases.goodsIntroduction,
+      phrases.inventoryIntroduction,
       rows.inventoryItems.map(item => describeInventoryItem(context, item)),
     ),
     joinSentences([isPartial ? phrases.partialTotal(total) : phrases.total(total)]),

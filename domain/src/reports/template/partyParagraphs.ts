@@ -38,7 +38,7 @@ export function writeInstruction({ caseRow, phrases }: TemplateContext): string 
 }
 
 export function writeAllParties(context: TemplateContext): string {
-  return writePartyList(context, context.phrases.peopleIntroduction, context.rows.caseParties);
+  return writePartyList(context, context.phrases.partiesIntroduction, context.rows.caseParties);
 }
 
 /** Names the parties that have `mainRole` in a sentence, then lists the others. */

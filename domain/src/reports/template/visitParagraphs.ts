@@ -18,7 +18,7 @@ function describeArrival(context: TemplateContext, visit: Visit): string {
     : phrases.laterArrival(date, time);
 }
 
-function formatPeoplePresent(context: TemplateContext, visit: Visit): string {
+function formatPresentParties(context: TemplateContext, visit: Visit): string {
   const names = visit.presentPartyIds
     .flatMap(partyId => findById(context.allParties, partyId) ?? [])
     .map(party => formatNameAndRole(context, party));
@@ -68,12 +68,12 @@ function describeUnrecordedArrival(context: TemplateContext): string {
 }
 
 export function writeVisits(context: TemplateContext): string[] {
-  const { peoplePresent, departure, placeholders } = context.phrases;
+  const { presentParties, departure, placeholders } = context.phrases;
   if (context.rows.visits.length === 0) {
     return [
       joinSentences([
         describeUnrecordedArrival(context),
-        peoplePresent(placeholders.peoplePresent),
+        presentParties(placeholders.presentParties),
         departure(placeholders.departureTime),
       ]),
     ];
@@ -81,7 +81,7 @@ export function writeVisits(context: TemplateContext): string[] {
   return context.rows.visits.map(visit =>
     joinSentences([
       describeArrival(context, visit),
-      peoplePresent(formatPeoplePresent(context, visit) || placeholders.peoplePresent),
+      presentParties(formatPresentParties(context, visit) || placeholders.presentParties),
       describeDeparture(context, visit),
       ...describeProvenance(context, visit),
     ]),
@@ -97,12 +97,12 @@ export function writeAttempts(context: TemplateContext): string[] {
     ];
   }
   return rows.visits.map((visit, index) => {
-    const names = formatPeoplePresent(context, visit);
+    const names = formatPresentParties(context, visit);
     const hasDuration = visit.leftAt !== null && visit.leftAt !== visit.arrivedAt;
     return joinSentences([
       phrases.attempt(index + 1),
       describeArrival(context, visit),
-      names && phrases.peoplePresent(names),
+      names && phrases.presentParties(names),
       describeOutcome(context, visit),
       hasDuration ? describeDeparture(context, visit) : '',
       ...describeProvenance(context, visit),

@@ -66,7 +66,7 @@ export function hasUnprintableCharacter(text: string): boolean {
 }
 
 /** Writes each character that no font has as its code point, such as "[U+738B]". */
-export function toPrintableText(text: string): string {
+export function convertToPrintableText(text: string): string {
   return normalizeText(text).replace(NON_ASCII_CHARACTERS, character =>
     isPrintable(character) ? character : formatCodePoint(character),
   );

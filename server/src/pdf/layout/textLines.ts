@@ -1,7 +1,7 @@
 import { LineBreaker } from 'linebreak';
-import { splitFontRuns, toPrintableText, type FontRun } from './fonts';
+import { splitFontRuns, convertToPrintableText, type FontRun } from './fonts';
 import type { TextStyle } from './styles';
-import { toVisualOrder } from './visualOrder';
+import { convertToVisualOrder } from './visualOrder';
 
 // Lines are wrapped here because pdfkit's own wrapping has no font fallback or widow control.
 
@@ -66,8 +66,11 @@ export function* wrapText(
   style: TextStyle,
   width: number,
 ): Generator<TextLine> {
-  for (const paragraph of toPrintableText(text).split('\n').filter(Boolean)) {
-    for (const line of toVisualOrder(paragraph, wrapParagraph(pdf, paragraph, style, width))) {
+  for (const paragraph of convertToPrintableText(text).split('\n').filter(Boolean)) {
+    for (const line of convertToVisualOrder(
+      paragraph,
+      wrapParagraph(pdf, paragraph, style, width),
+    )) {
       yield { text: line.trimEnd(), style };
     }
   }

@@ -1,4 +1,4 @@
-import { toVisualOrder } from './visualOrder';
+import { convertToVisualOrder } from './visualOrder';
 
 // Escapes keep an editor from reordering the expected strings.
 const [ALEF, BEH, JEEM] = ['\u0627', '\u0628', '\u062c'];
@@ -14,11 +14,14 @@ it.each([
   ['brackets in Arabic text', `${ALEF} (${BEH})`, `(${BEH}) ${ALEF}`],
   ['an emoji between Arabic words', `Wrote ${ALEF} 👍 ${BEH}`, `Wrote ${BEH} 👍 ${ALEF}`],
 ])('orders %s', (_description, line, expected) => {
-  expect([...toVisualOrder(line, [line])]).toEqual([expected]);
+  expect([...convertToVisualOrder(line, [line])]).toEqual([expected]);
 });
 
 it('keeps the first words of a wrapped paragraph on its first line', () => {
   const lines = [`${ALEF} ${BEH} `, `12 ${JEEM}`];
 
-  expect([...toVisualOrder(lines.join(''), lines)]).toEqual([`${BEH} ${ALEF}`, `${JEEM} 12`]);
+  expect([...convertToVisualOrder(lines.join(''), lines)]).toEqual([
+    `${BEH} ${ALEF}`,
+    `${JEEM} 12`,
+  ]);
 });

@@ -10,7 +10,10 @@ function countMatches(text: string, pattern: RegExp): number {
  * Yields each of `lines`, which together are `paragraph`, with its characters in the order in which
  * they appear from left to right. Arabic is the only right-to-left script that the fonts cover.
  */
-export function* toVisualOrder(paragraph: string, lines: Iterable<string>): Generator<string> {
+export function* convertToVisualOrder(
+  paragraph: string,
+  lines: Iterable<string>,
+): Generator<string> {
   const arabicCount = countMatches(paragraph, /\p{Script_Extensions=Arabic}/gu);
   if (arabicCount === 0) {
     yield* lines;

@@ -41,7 +41,7 @@ export function buildInventoryTable(context: RenderContext): Promise<Block[]> {
   const { pdf, snapshot, labels } = context;
   const itemRows = snapshot.inventoryItems.map((item, index) => buildItemRow(context, item, index));
   return buildTitledTable(pdf, {
-    title: labels.goods,
+    title: labels.inventoryItems,
     columns: [
       { title: labels.rowNumber, share: 0.04 },
       { title: labels.description, share: 0.3 },

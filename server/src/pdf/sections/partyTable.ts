@@ -6,7 +6,7 @@ import type { RenderContext } from './renderContext';
 
 export function buildPartyTable({ pdf, snapshot, labels }: RenderContext): Promise<Block[]> {
   return buildTitledTable(pdf, {
-    title: labels.people,
+    title: labels.parties,
     columns: [
       { title: labels.name, share: 0.29 },
       { title: labels.role, share: 0.15 },

@@ -24,7 +24,7 @@ function buildDepartureCell(context: RenderContext, visit: SnapshotVisit): Cell 
   };
 }
 
-function formatPeoplePresent({ snapshot }: RenderContext, visit: SnapshotVisit): string {
+function formatPresentParties({ snapshot }: RenderContext, visit: SnapshotVisit): string {
   return formatList(visit.presentPartyNames, snapshot.letterhead.language);
 }
 
@@ -32,7 +32,7 @@ function buildOutcomeCell(context: RenderContext, visit: SnapshotVisit): Cell {
   const { labels } = context;
   const capacity = visit.recipientCapacity && `(${visit.recipientCapacity})`;
   const recipient = [visit.recipientName, capacity].filter(Boolean).join(' ');
-  const names = formatPeoplePresent(context, visit);
+  const names = formatPresentParties(context, visit);
   return {
     strong: visit.outcome ? labels.outcomes[visit.outcome] : NO_VALUE,
     text: `${recipient}\n${names && labels.presentNames(names)}`,
@@ -78,13 +78,13 @@ export function buildVisitTable(context: RenderContext): Promise<Block[]> {
       { title: labels.rowNumber, share: 0.04 },
       { title: labels.arrival, share: 0.31 },
       { title: labels.departure, share: 0.31 },
-      { title: labels.peoplePresent, share: 0.34 },
+      { title: labels.presentParties, share: 0.34 },
     ],
     rows: snapshot.visits.map((visit, index) => [
       { text: String(index + 1) },
       buildArrivalCell(context, visit),
       buildDepartureCell(context, visit),
-      { text: formatPeoplePresent(context, visit) || NO_VALUE },
+      { text: formatPresentParties(context, visit) || NO_VALUE },
     ]),
   });
 }
