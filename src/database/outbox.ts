@@ -35,6 +35,8 @@ export interface OutboxEntry {
   mutation: Mutation;
 }
 
+const IS_SENDABLE_SQL = "state IN ('pending', 'sent') AND sequence > ?";
+
 async function selectEntries(
   database: SqlExecutor,
   clauses: string,
@@ -55,11 +57,20 @@ export function listSendableEntries(
   afterSequence: number,
   limit: number,
 ): Promise<OutboxEntry[]> {
-  return selectEntries(
-    database,
-    "WHERE state IN ('pending', 'sent') AND sequence > ? ORDER BY sequence LIMIT ?",
-    [afterSequence, limit],
-  );
+  return selectEntries(database, `WHERE ${IS_SENDABLE_SQL} ORDER BY sequence LIMIT ?`, [
+    afterSequence,
+    limit,
+  ]);
+}
+
+export async function hasSendableEntries(
+  database: SqlExecutor,
+  afterSequence: number,
+): Promise<boolean> {
+  const rows = await database.execute(`SELECT 1 FROM outbox WHERE ${IS_SENDABLE_SQL} LIMIT 1`, [
+    afterSequence,
+  ]);
+  return rows.length > 0;
 }
 
 export function listRejectedEntries(database: SqlExecutor): Promise<OutboxEntry[]> {

@@ -7,6 +7,7 @@ import { millisecondsInWeek } from 'date-fns/constants';
 import type { ApiClient } from '../../api/apiClient';
 import { pushMutations } from '../../api/syncApi';
 import {
+  hasSendableEntries,
   listRejectedEntries,
   listSendableEntries,
   updateOutboxStates,
@@ -35,12 +36,9 @@ interface Batch {
   lastSequence: number;
 }
 
-/** Selects the next entries and marks them as sent. Returns `null` when none is left. */
-async function takeBatch(transaction: SqlExecutor, afterSequence: number): Promise<Batch | null> {
+/** Selects the next entries and marks them as sent. */
+async function takeBatch(transaction: SqlExecutor, afterSequence: number): Promise<Batch> {
   const candidates = await listSendableEntries(transaction, afterSequence, MAX_PUSH_MUTATION_COUNT);
-  if (candidates.length === 0) {
-    return null;
-  }
   const rejectedEntries = await listRejectedEntries(transaction);
   const batch: Batch = { entries: [], lastSequence: afterSequence };
   let batchBytes = 0;
@@ -106,14 +104,14 @@ async function sendBatch(store: LocalStore, api: ApiClient, entries: OutboxEntry
 
 /** Sends each queued mutation once, in order. If a request fails, its mutations stay queued. */
 export async function pushOutbox(store: LocalStore, api: ApiClient): Promise<void> {
-  const takeBatchAfter = (sequence: number) =>
-    store.database.runTransaction(transaction => takeBatch(transaction, sequence));
-
-  let batch = await takeBatchAfter(0);
-  while (batch) {
-    if (batch.entries.length > 0) {
-      await sendBatch(store, api, batch.entries);
+  let afterSequence = 0;
+  while (await hasSendableEntries(store.database, afterSequence)) {
+    const { entries, lastSequence } = await store.database.runTransaction(transaction =>
+      takeBatch(transaction, afterSequence),
+    );
+    if (entries.length > 0) {
+      await sendBatch(store, api, entries);
     }
-    batch = await takeBatchAfter(batch.lastSequence);
+    afterSequence = lastSequence;
   }
 }
