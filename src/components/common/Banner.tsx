@@ -76,9 +76,12 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+    paddingVertical: SPACING.md,
   },
-  message: { flexGrow: 1, flexBasis: 180, paddingVertical: SPACING.md, fontFamily: FONTS.medium },
+  message: { flexGrow: 1, flexBasis: 180, fontFamily: FONTS.medium },
   title: { fontFamily: FONTS.bold },
-  action: { justifyContent: 'center' },
+  // The touch target is taller than its line, and extends into the padding of `body`.
+  action: { justifyContent: 'center', marginVertical: -SPACING.md },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 import type { IconName } from '../../constants/appearance';
 import { SIZES, SPACING, type ColorVariant } from '../../constants/theme';
 import { CARD_PADDING } from './Card';
@@ -7,6 +7,11 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { RowText, type RowTextProps } from './RowText';
 import { Touchable } from './Touchable';
+
+// In points at the default text size. `trailing` wraps under the text, and `control` under the
+// content, rather than make them narrower.
+const MIN_TEXT_WIDTH = 100;
+const MIN_CONTENT_WIDTH = 186;
 
 export interface ListRowProps extends RowTextProps, AccessibilityProps {
   icon?: IconName;
@@ -39,11 +44,13 @@ export function ListRow({
   showChevron = Boolean(onPress) && !trailing && !control,
   ...accessibilityProps
 }: ListRowProps) {
+  const { fontScale } = useWindowDimensions();
+  const contentStyle = [styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }];
   const content = (
     <>
       {icon ? <IconTile icon={icon} colorVariant={colorVariant} /> : leading}
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <RowText
             title={title}
             subtitle={subtitle}
@@ -65,13 +72,13 @@ export function ListRow({
         <Touchable
           onPress={onPress}
           disabled={disabled}
-          style={styles.content}
+          style={contentStyle}
           {...accessibilityProps}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content} {...accessibilityProps}>
+        <View style={contentStyle} {...accessibilityProps}>
           {content}
         </View>
       )}
@@ -80,12 +87,11 @@ export function ListRow({
   );
 }
 
-// `trailing` and `control` wrap under the text when it would be narrower than its `flexBasis`.
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   content: {
     flexGrow: 1,
-    flexBasis: 186,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -94,6 +100,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  text: { flexGrow: 1, flexBasis: 100, flexDirection: 'row' },
+  text: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
   control: { maxWidth: '90%', marginRight: CARD_PADDING, marginVertical: SPACING.sm },
 });

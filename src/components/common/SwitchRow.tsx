@@ -1,5 +1,4 @@
-import { Switch } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { StyleSheet, Switch, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { ListRow, type ListRowProps } from './ListRow';
 
@@ -11,23 +10,29 @@ interface SwitchRowProps extends Pick<
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowProps) {
+/** The whole row is the control, because a `Switch` is smaller than the minimum touch target. */
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   const { colors } = useTheme();
   return (
     <ListRow
       {...rowProps}
-      control={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          onValueChange={onChange}
-          disabled={disabled}
-          hitSlop={SPACING.md}
-          trackColor={{ false: colors.switchTrack, true: colors.accent }}
-          ios_backgroundColor={colors.switchTrack}
-          thumbColor={colors.switchThumb}
-        />
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      trailing={
+        <View aria-hidden style={styles.indicator}>
+          <Switch
+            value={value}
+            trackColor={{ false: colors.switchTrack, true: colors.accent }}
+            ios_backgroundColor={colors.switchTrack}
+            thumbColor={colors.switchThumb}
+          />
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
+});
