@@ -23,7 +23,7 @@ export const media = {
     title: 'No photos yet',
     message: 'Each photo is numbered and saved with its time and location, even offline.',
   },
-  emptyArchived: 'None was added before this case was archived.',
+  emptyArchived: 'Nothing was added here before the case was archived.',
   area: {
     label: 'Area',
     new: 'New area',
@@ -54,6 +54,7 @@ export const media = {
     offline: 'The full photo is not on this phone. It loads when you are back online.',
     awaiting_upload: 'This photo is still on its author’s phone. It appears once uploaded.',
     failed: 'The photo could not be loaded.',
+    inFinalReport: 'In a final report · Cannot be deleted',
     deletedTitle: 'This photo was deleted',
     deletedMessage: 'The case’s history shows who deleted it, and when.',
   },

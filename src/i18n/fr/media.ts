@@ -55,6 +55,7 @@ export const media: Translation<typeof en.media> = {
     awaiting_upload:
       'Cette photo est encore sur le téléphone de son auteur. Elle apparaîtra après son envoi.',
     failed: 'La photo n’a pas pu être chargée.',
+    inFinalReport: 'Dans un rapport définitif · Non supprimable',
     deletedTitle: 'Cette photo a été supprimée',
     deletedMessage: 'L’historique du dossier indique par qui, et quand.',
   },

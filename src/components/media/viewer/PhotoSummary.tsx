@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_HEADER_FONT_SCALE, SPACING } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useMediaUri } from '../../../hooks/useMediaUri';
-import { AppText, Banner, Icon, Touchable } from '../../common';
+import { AppText, Banner, Chip, Icon, Touchable } from '../../common';
 import { PLACEHOLDER_ICONS } from '../PhotoThumbnail';
 import { UploadChip } from '../UploadChip';
 import type { UploadState } from '../uploadState';
@@ -29,11 +29,12 @@ function DownloadBanner({ photo }: { photo: Photo }) {
 interface PhotoSummaryProps {
   photo: Photo;
   uploadState: UploadState;
+  isInFinalReport: boolean;
   /** Omitted when the case is read-only. */
   onEdit?: () => void;
 }
 
-export function PhotoSummary({ photo, uploadState, onEdit }: PhotoSummaryProps) {
+export function PhotoSummary({ photo, uploadState, isInFinalReport, onEdit }: PhotoSummaryProps) {
   const { t } = useTranslation('media');
   const { formatDateTime } = useFormatters();
   const { formatProvenance } = usePhotoTexts();
@@ -76,6 +77,7 @@ export function PhotoSummary({ photo, uploadState, onEdit }: PhotoSummaryProps) 
       {(uploadState === 'pending' || uploadState === 'failed') && (
         <UploadChip media={photo} state={uploadState} />
       )}
+      {isInFinalReport && <Chip icon="lock-outline" label={t('viewer.inFinalReport')} />}
     </View>
   );
 }

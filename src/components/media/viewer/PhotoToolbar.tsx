@@ -36,7 +36,7 @@ interface PhotoToolbarProps {
   /** The name of the shared file, without its extension. */
   shareTitle: string;
   onShowDetails: () => void;
-  /** Omitted when the case is read-only. */
+  /** Omitted when the case is read-only, or a final report includes the photo. */
   onDelete?: () => void;
   /** Omitted on the first photo. */
   onPrevious?: () => void;

@@ -3,7 +3,6 @@ import { isMediaInFinalReport } from '@jurat/domain/reports/reportSelectors';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
-import { showToast } from '../../../context/toast';
 import { listPhotosInGridOrder } from '../../../services/capture/photoOrder';
 import type { CaseContents } from '../../caseDetail/caseSection';
 import { Screen, StackHeader } from '../../common';
@@ -15,6 +14,8 @@ import { PhotoEditSheet } from './PhotoEditSheet';
 import { PhotoPager } from './PhotoPager';
 import { PhotoSummary } from './PhotoSummary';
 import { PhotoToolbar } from './PhotoToolbar';
+
+type OverlayType = 'details' | 'edit' | 'delete';
 
 interface PhotoViewerProps extends Pick<CaseContents, 'caseRow' | 'rows' | 'queueStates'> {
   /** One of `rows.photos`, not deleted. */
@@ -31,13 +32,10 @@ export function PhotoViewer({
   onSelectPhoto,
   onClose,
 }: PhotoViewerProps) {
-  const { t } = useTranslation(['media', 'errors']);
+  const { t } = useTranslation('media');
   const { formatPhotoName } = usePhotoTexts();
   const pagerRef = useRef<GalleryRefType>(null);
-  const [overlay, setOverlay] = useState<{
-    type: 'details' | 'edit' | 'delete';
-    photoId: string;
-  }>();
+  const [overlay, setOverlay] = useState<{ type: OverlayType; photoId: string }>();
 
   const photos = listPhotosInGridOrder(rows.photos);
   const index = photos.indexOf(photo);
@@ -46,10 +44,12 @@ export function PhotoViewer({
   const name = formatPhotoName(photo);
   const uploadState = getUploadState(photo, queueStates);
   const isEditable = caseRow.status !== 'archived';
+  const isInFinalReport = isMediaInFinalReport(rows.reports, photo.id);
   // A swipe can end after an overlay has opened, which must not then act on the next photo.
   if (overlay && overlay.photoId !== photo.id) {
     setOverlay(undefined);
   }
+  const openOverlay = (type: OverlayType) => setOverlay({ type, photoId: photo.id });
   const closeOverlay = () => setOverlay(undefined);
 
   function selectPhoto(selectedPhoto: Photo | undefined) {
@@ -57,14 +57,6 @@ export function PhotoViewer({
       onSelectPhoto(selectedPhoto.id);
     } else {
       onClose();
-    }
-  }
-
-  function requestDeletion() {
-    if (isMediaInFinalReport(rows.reports, photo.id)) {
-      showToast({ type: 'info', message: t('errors:media_in_final_report') });
-    } else {
-      setOverlay({ type: 'delete', photoId: photo.id });
     }
   }
 
@@ -82,8 +74,8 @@ export function PhotoViewer({
         <PhotoToolbar
           photo={photo}
           shareTitle={caseRow.reference ? `${caseRow.reference} ${name}` : name}
-          onShowDetails={() => setOverlay({ type: 'details', photoId: photo.id })}
-          onDelete={isEditable ? requestDeletion : undefined}
+          onShowDetails={() => openOverlay('details')}
+          onDelete={isEditable && !isInFinalReport ? () => openOverlay('delete') : undefined}
           onPrevious={previousPhoto && (() => pagerRef.current?.setIndex(index - 1))}
           onNext={nextPhoto && (() => pagerRef.current?.setIndex(index + 1))}
         />
@@ -99,7 +91,8 @@ export function PhotoViewer({
       <PhotoSummary
         photo={photo}
         uploadState={uploadState}
-        onEdit={isEditable ? () => setOverlay({ type: 'edit', photoId: photo.id }) : undefined}
+        isInFinalReport={isInFinalReport}
+        onEdit={isEditable ? () => openOverlay('edit') : undefined}
       />
       {overlay?.type === 'details' && (
         <PhotoDetailsSheet photo={photo} uploadState={uploadState} onClose={closeOverlay} />
