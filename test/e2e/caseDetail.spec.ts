@@ -50,6 +50,16 @@ test('shows the officer the comment with which a clerk sent a case back', async 
   await expect(officer.getByText('Clara Benoit sent the case back to drafting')).toBeVisible();
 });
 
+test('opens the Reports section when drafting starts', async ({ firmAdmin, openMemberDevice }) => {
+  await pushCaseInStatus(firmAdmin, 'on_site');
+  const device = await openMemberDevice('admin');
+  await device.getByRole('button', { name: SAMPLE_CASE_FIELDS.title }).click();
+
+  await device.getByRole('button', { name: 'Start drafting' }).click();
+
+  await expect(device.getByRole('button', { name: 'Add report' })).toBeVisible();
+});
+
 test('hands the address to the maps app', async ({ firmAdmin, openMemberDevice }) => {
   await pushCase(firmAdmin);
   const clerk = await openMemberDevice('clerk');

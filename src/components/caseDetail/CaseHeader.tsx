@@ -16,11 +16,12 @@ interface CaseHeaderProps {
 export function CaseHeader({ contents, onOpenReports }: CaseHeaderProps) {
   const { t } = useTranslation();
   const { caseRow } = contents;
-  const unbreakableCounts = [
+  const counts = [
     t('photoCount', { count: caseRow.photoCount }),
     t('documentCount', { count: caseRow.docCount }),
-  ].map(text => text.replace(' ', '\u00A0'));
-  const summary = [t(`caseType.${caseRow.type}`), ...unbreakableCounts].join(' · ');
+  ].join(' · ');
+  // No-break spaces move both counts to the second line together.
+  const summary = `${t(`caseType.${caseRow.type}`)} · ${counts.replace(/ /g, '\u00A0')}`;
 
   return (
     <View style={styles.header}>
@@ -38,7 +39,7 @@ export function CaseHeader({ contents, onOpenReports }: CaseHeaderProps) {
         </View>
       </View>
       <CaseBanners caseRow={caseRow} onOpenReports={onOpenReports} />
-      <StatusCard {...contents} />
+      <StatusCard contents={contents} onStartDrafting={onOpenReports} />
       <FieldRecordsCard {...contents} />
     </View>
   );
@@ -53,7 +54,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     // Two lines of text, so that the screen does not shift when the badge widens.
     minHeight: 2 * TYPOGRAPHY.secondary.lineHeight,
-    marginBottom: -SPACING.sm,
+    marginBottom: -SPACING.xs,
   },
   summary: { flexGrow: 1, flexBasis: 170 },
   // The badge's touch target is taller than its line.

@@ -8,9 +8,8 @@ import { DueDate } from '../cases/DueDate';
 import { StatusChip } from '../cases/StatusChip';
 import { AppText, Avatar, Card } from '../common';
 import { CaseFacts } from './CaseFacts';
-import type { CaseContents } from './caseSection';
 import { StatusProgress } from './StatusProgress';
-import { TransitionButtons } from './TransitionButtons';
+import { TransitionButtons, type TransitionButtonsProps } from './TransitionButtons';
 
 function Assignee({ assigneeId }: { assigneeId: string | null }) {
   const { t } = useTranslation();
@@ -26,7 +25,7 @@ function Assignee({ assigneeId }: { assigneeId: string | null }) {
   );
 }
 
-export function StatusCard(contents: CaseContents) {
+export function StatusCard({ contents, onStartDrafting }: TransitionButtonsProps) {
   const { caseRow } = contents;
   return (
     <Card>
@@ -39,7 +38,9 @@ export function StatusCard(contents: CaseContents) {
       </View>
       <StatusProgress status={caseRow.status} />
       <CaseFacts caseRow={caseRow} />
-      {caseRow.withdrawnAt === null && <TransitionButtons {...contents} />}
+      {caseRow.withdrawnAt === null && (
+        <TransitionButtons contents={contents} onStartDrafting={onStartDrafting} />
+      )}
     </Card>
   );
 }

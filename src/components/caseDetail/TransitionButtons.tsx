@@ -13,21 +13,30 @@ import { AssignmentButtons } from './AssignmentButtons';
 import type { CaseContents } from './caseSection';
 import { CommentSheet } from './CommentSheet';
 
-export function TransitionButtons({ caseRow: { id, status }, rows }: CaseContents) {
+export interface TransitionButtonsProps {
+  contents: CaseContents;
+  onStartDrafting: () => void;
+}
+
+export function TransitionButtons({ contents, onStartDrafting }: TransitionButtonsProps) {
+  const { id, status } = contents.caseRow;
   const { t } = useTranslation('caseDetail');
   const { writer } = useSession();
   const { actor } = useFirmContext();
   const [overlay, setOverlay] = useState<'closed' | 'archived' | 'sendBack' | null>(null);
   const closeOverlay = () => setOverlay(null);
-  const transitionCase = useAction((toStatus: CaseStatus) =>
-    writer.commitMutation('case.transition', { id, fromStatus: status, toStatus }),
-  );
+  const transitionCase = useAction(async (toStatus: CaseStatus) => {
+    await writer.commitMutation('case.transition', { id, fromStatus: status, toStatus });
+    if (toStatus === 'drafting') {
+      onStartDrafting();
+    }
+  });
   const hasJustChanged = useHasJustChanged(status);
   const toStatuses = getAllowedTransitions(status, actor.role).reverse();
   const isSendBack = (toStatus: CaseStatus) => status === 'review' && toStatus === 'drafting';
 
   function requestTransition(toStatus: CaseStatus) {
-    const hasFinalReport = listFinalReports(rows.reports).length > 0;
+    const hasFinalReport = listFinalReports(contents.rows.reports).length > 0;
     if (isSendBack(toStatus)) {
       setOverlay('sendBack');
     } else if (toStatus === 'archived' || (toStatus === 'closed' && !hasFinalReport)) {

@@ -10,11 +10,11 @@ import { useHasJustChanged } from '../../../hooks/useHasJustChanged';
 import { recordArrival, recordDeparture } from '../../../services/fieldRecords/visitRecording';
 import { findOpenVisit, isVisitStale } from '../../../services/fieldRecords/visitSelectors';
 import { Button } from '../../common';
-import type { FieldRecords } from '../fieldRecords';
+import type { RecordButtonProps } from './AttemptButton';
 import { DepartureSheet } from './DepartureSheet';
 import { useLocateVisitEvent } from './useLocateVisitEvent';
 
-export function ArriveLeaveButton({ records, size }: { records: FieldRecords; size?: 'small' }) {
+export function ArriveLeaveButton({ records, size, variant }: RecordButtonProps) {
   const { t } = useTranslation('fieldRecords');
   const navigation = useNavigation();
   const session = useSession();
@@ -65,6 +65,7 @@ export function ArriveLeaveButton({ records, size }: { records: FieldRecords; si
     <>
       <Button
         size={size}
+        variant={variant}
         icon={size === 'small' ? undefined : icon}
         label={t(openVisit ? 'visit.leave' : 'visit.arrive')}
         disabled={hasJustChanged || startVisit.isPending || endVisit.isPending}

@@ -4,7 +4,13 @@ import { Button } from '../../common';
 import type { FieldRecords } from '../fieldRecords';
 import { AttemptSheet } from './AttemptSheet';
 
-export function AttemptButton({ records, size }: { records: FieldRecords; size?: 'small' }) {
+export interface RecordButtonProps {
+  records: FieldRecords;
+  size?: 'small';
+  variant?: 'primary' | 'tonal';
+}
+
+export function AttemptButton({ records, size, variant }: RecordButtonProps) {
   const { t } = useTranslation('fieldRecords');
   const [isRecording, setIsRecording] = useState(false);
   const isSmall = size === 'small';
@@ -12,6 +18,7 @@ export function AttemptButton({ records, size }: { records: FieldRecords; size?:
     <>
       <Button
         size={size}
+        variant={variant}
         icon={isSmall ? undefined : 'plus'}
         label={t(isSmall ? 'attempts.recordShort' : 'attempts.record')}
         aria-label={t('attempts.record')}

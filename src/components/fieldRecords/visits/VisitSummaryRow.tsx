@@ -22,6 +22,9 @@ export function VisitSummaryRow({ records }: { records: FieldRecords }) {
   const lastVisit = visits.at(-1);
   const plannedVisitAt = isCaseEditable(caseRow) ? caseRow.plannedVisitAt : null;
   const RecordButton = caseRow.type === 'service' ? AttemptButton : ArriveLeaveButton;
+  const isSiteWorkExpected =
+    caseRow.withdrawnAt === null && (caseRow.status === 'assigned' || caseRow.status === 'on_site');
+  const variant = isSiteWorkExpected || openVisit ? 'primary' : 'tonal';
 
   function getTexts(): { title: string; subtitle?: string } {
     if (!lastVisit) {
@@ -42,7 +45,9 @@ export function VisitSummaryRow({ records }: { records: FieldRecords }) {
     <ListRow
       {...getOutcomeAppearance(lastVisit?.outcome ?? null)}
       {...getTexts()}
-      control={isCaseEditable(caseRow) && <RecordButton records={records} size="small" />}
+      control={
+        isCaseEditable(caseRow) && <RecordButton records={records} size="small" variant={variant} />
+      }
       onPress={() => navigation.navigate('Visits', { caseId: caseRow.id })}
     >
       {plannedVisitAt !== null && (
