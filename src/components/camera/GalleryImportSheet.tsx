@@ -38,7 +38,11 @@ export function GalleryImportSheet({ galleryImport }: { galleryImport: GalleryIm
     <Sheet
       visible
       title={t('import.failedCount', { count: result.failures.length })}
-      subtitle={t('import.addedCount', { count: result.photos.length })}
+      subtitle={
+        result.photos.length > 0
+          ? t('import.addedCount', { count: result.photos.length })
+          : undefined
+      }
       onClose={dismissResult}
       footer={<Button label={t('common:actions.continue')} onPress={dismissResult} />}
     >

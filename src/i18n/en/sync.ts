@@ -60,7 +60,7 @@ export const sync = {
       withdraw: 'Case withdrawn',
       reinstate: 'Case reinstated',
     },
-    note: { create: 'Note', retract: 'Note retracted' },
+    note: { create: 'Note', retract: 'Note marked as entered in error' },
     photo: { create: '{{photo}}', update: '{{photo}} edited', delete: '{{photo}} deleted' },
     document: { create: 'Document', delete: 'Document deleted' },
     report: {

@@ -46,7 +46,7 @@ export const assistant: Translation<typeof en.assistant> = {
     notes: 'Notes',
     captions: 'Légendes des photos',
     parties: 'Personnes',
-    visits: 'Visites',
+    visits: 'Passages',
     inventoryItems: 'Biens',
     body: 'Texte du rapport',
     selection: 'Extrait sélectionné',

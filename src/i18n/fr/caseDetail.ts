@@ -17,7 +17,7 @@ export const caseDetail: Translation<typeof en.caseDetail> = {
   noMapsApp: 'Ce téléphone n’a pas d’application de cartes pour ouvrir l’adresse.',
   queueState: { pending: 'En attente', failed: 'Échec' },
   advanceFrom: {
-    assigned: 'Marquer sur place',
+    assigned: 'Marquer «\u00A0Sur place\u00A0»',
     on_site: 'Commencer la rédaction',
     drafting: 'Envoyer en relecture',
     review: 'Clore',

@@ -30,7 +30,7 @@ export const sync: Translation<typeof en.sync> = {
     emptyTitle: 'Rien en attente',
     emptyMessage: 'Tout ce que vous avez ajouté sur ce téléphone est arrivé sur le serveur.',
     emptyCaseMessage: 'Tout ce que vous avez ajouté à ce dossier est arrivé sur le serveur.',
-    removedCase: 'Dossier retiré du téléphone',
+    removedCase: 'Dossier absent de ce téléphone',
     retryAll: 'Tout réessayer',
     send: 'Envoyer au dossier',
     addToCase: 'Ajouter au dossier',
@@ -48,7 +48,7 @@ export const sync: Translation<typeof en.sync> = {
     fileMessage:
       'Le serveur n’a pas confirmé ce fichier, qui risque d’être perdu définitivement. Pour en garder une copie, partagez-le d’abord.',
     changeMessage:
-      'Cet élément sera retiré du téléphone et ne sera jamais envoyé. Cette action est irréversible.',
+      'Cet élément sera retiré du téléphone et ne sera jamais envoyé. Cette action est définitive.',
     dependentCount_one: '{{count, number}} autre élément sera aussi abandonné\u00A0:',
     dependentCount_other: '{{count, number}} autres éléments seront aussi abandonnés\u00A0:',
   },
@@ -61,11 +61,11 @@ export const sync: Translation<typeof en.sync> = {
       create: 'Nouveau dossier',
       update: 'Dossier modifié',
       transition: 'Nouveau statut\u00A0: {{status}}',
-      planVisit: 'Visite prévue modifiée',
+      planVisit: 'Passage prévu modifié',
       withdraw: 'Dossier retiré',
       reinstate: 'Dossier rétabli',
     },
-    note: { create: 'Note', retract: 'Note retirée' },
+    note: { create: 'Note', retract: 'Note marquée comme saisie par erreur' },
     photo: { create: '{{photo}}', update: '{{photo}} modifiée', delete: '{{photo}} supprimée' },
     document: { create: 'Document', delete: 'Document supprimé' },
     report: {
