@@ -56,6 +56,7 @@ test('camera denied and gallery import', async ({ t }) => {
     { name: 'IMG_2041.jpg', mimeType: 'image/jpeg', buffer: Buffer.alloc(0) },
     { name: 'IMG_2042.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('Plain text') },
   ]);
+  await getButton(t('common:actions.continue')).waitFor();
   await captureScreen(device, 'gallery-failures');
   await getButton(t('common:actions.continue')).click();
   await device.pickFiles(galleryButton, Array(40).fill(getDemoPhotoPath('front-door.jpg')));

@@ -160,6 +160,8 @@ test('late evidence in an offline history', async ({ firmAdmin, openMemberDevice
   await expect(device.getByRole('heading', { name: t('formats:today') })).toBeVisible();
   await device.setAirplaneMode(true);
   await pressButton(device, t('caseDetail:advanceFrom.on_site'));
+  await device.getByText(t('reports:section.emptyTitle')).waitFor();
+  await device.getByRole('tab', { name: t('caseDetail:sections.history') }).click();
   await expect(device.getByText(t('caseDetail:queueState.pending'), { exact: true })).toBeVisible();
   await captureScreen(device, 'history-offline');
   await device.mouse.wheel(0, 900);

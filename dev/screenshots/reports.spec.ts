@@ -62,7 +62,7 @@ test('assistant', async ({ openDemoDevice, t }) => {
   const device = await openDemoDevice();
   await openReportsSection(device, WATER_DAMAGE);
   // The assistant needs a connection, so the shared demo firm is protected by dropping pushes.
-  await device.route('**/sync/push', route => route.abort());
+  await device.route('**/sync/push*', route => route.abort());
   const suggestion =
     'On the bedroom ceiling I observed a brown stain in the north corner, about 120 cm across and 87 cm deep, damp to the touch.';
   await device.route('**/ai/rephrase', route => route.fulfill({ json: { suggestion } }));

@@ -7,8 +7,17 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../screenshots');
 /** Playwright cannot fast-forward or observe the animations and layouts that JavaScript drives. */
 const TRANSITION_DURATION_MS = 450;
 
+const LOADING_THUMBNAIL_SELECTOR = '[aria-hidden="true"][aria-busy="true"]';
+
+/** These disappear on a timer, so they would be in some variants of a picture and not in others. */
+const TRANSIENT_SELECTOR = '.system-request, [data-testid="toastAnimatedContainer"]';
+
 async function waitForRendering(page: Page): Promise<void> {
   await page.waitForTimeout(TRANSITION_DURATION_MS);
+  await page
+    .locator(LOADING_THUMBNAIL_SELECTOR)
+    .first()
+    .waitFor({ state: 'hidden', timeout: 60_000 });
   await page.waitForFunction(
     () => document.fonts.status === 'loaded' && [...document.images].every(image => image.complete),
   );
@@ -26,7 +35,7 @@ export async function captureScreen(device: Page, name: string): Promise<void> {
     await waitForRendering(device);
     await device.screenshot({
       path: path.join(OUTPUT_DIRECTORY, `${name}.${variant.name}.png`),
-      style: '.system-request { visibility: hidden; }',
+      style: `${TRANSIENT_SELECTOR} { visibility: hidden; }`,
     });
   }
 

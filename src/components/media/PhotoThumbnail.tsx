@@ -49,7 +49,7 @@ export function PhotoThumbnail({
   const frameStyle = { width: size, height: size, backgroundColor: variants.grey.background };
 
   return (
-    <View aria-hidden style={[styles.frame, frameStyle, style]}>
+    <View aria-hidden aria-busy={status === 'loading'} style={[styles.frame, frameStyle, style]}>
       {uri ? (
         // The key keeps a recycled list cell from showing its previous photo under a new number.
         <Image key={photo.id} source={{ uri }} style={StyleSheet.absoluteFill} />
