@@ -1,8 +1,9 @@
+import { parseReportBody } from '@jurat/domain/reports/reportBody';
 import type { DiffSegment } from '@jurat/domain/reports/textDiff';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FONTS, SPACING } from '../../constants/theme';
+import { FONTS, SPACING, type TextVariant } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { AppText } from '../common';
 
@@ -23,7 +24,27 @@ function splitIntoLines(segments: Segment[]): Segment[][] {
     .filter(line => line.some(({ text }) => text.trim() !== ''));
 }
 
-function SegmentText({ segment, followsRemoval }: { segment: Segment; followsRemoval: boolean }) {
+function isHeadingLine(line: Segment[]): boolean {
+  const [block] = parseReportBody(line.map(({ text }) => text).join(''));
+  return block?.kind === 'heading' || block?.kind === 'subheading';
+}
+
+/** A marker that was itself added or removed stays, because it may be the only change. */
+function removeHeadingMarker(line: Segment[]): Segment[] {
+  return line.map((segment, index) =>
+    index === 0 && segment.kind === 'unchanged' && !segment.isMarked
+      ? { ...segment, text: segment.text.replace(/^#+\s*/, '') }
+      : segment,
+  );
+}
+
+interface SegmentTextProps {
+  segment: Segment;
+  variant: TextVariant;
+  followsRemoval: boolean;
+}
+
+function SegmentText({ segment, variant, followsRemoval }: SegmentTextProps) {
   const { variants } = useTheme();
   const highlight = segment.isMarked ? 'marked' : segment.kind;
   if (highlight === 'unchanged') {
@@ -35,30 +56,44 @@ function SegmentText({ segment, followsRemoval }: { segment: Segment; followsRem
   return (
     <>
       {(followsRemoval || text !== segment.text) && ' '}
-      <AppText variant="serif" tone={colorVariant} style={[styles[highlight], { backgroundColor }]}>
+      <AppText
+        variant={variant}
+        tone={colorVariant}
+        style={[styles[highlight], { backgroundColor }]}
+      >
         {text}
       </AppText>
     </>
   );
 }
 
-export const DiffText = memo(function DiffLines({ segments }: { segments: Segment[] }) {
+function DiffLine({ line }: { line: Segment[] }) {
   const { t } = useTranslation('reports');
+  const isHeading = isHeadingLine(line);
+  const variant = isHeading ? 'serifHeading' : 'serif';
+  const segments = isHeading ? removeHeadingMarker(line) : line;
   const describeSegment = ({ kind, text }: Segment) =>
     kind === 'unchanged' ? text : ` (${t(`changes.${kind}`)}: ${text}) `;
 
   return (
+    <AppText variant={variant} aria-label={segments.map(describeSegment).join('')}>
+      {segments.map((segment, index) => (
+        <SegmentText
+          key={index}
+          segment={segment}
+          variant={variant}
+          followsRemoval={segments[index - 1]?.kind === 'removed'}
+        />
+      ))}
+    </AppText>
+  );
+}
+
+export const DiffText = memo(function DiffLines({ segments }: { segments: Segment[] }) {
+  return (
     <View style={styles.lines}>
-      {splitIntoLines(segments).map((line, lineIndex) => (
-        <AppText key={lineIndex} variant="serif" aria-label={line.map(describeSegment).join('')}>
-          {line.map((segment, index) => (
-            <SegmentText
-              key={index}
-              segment={segment}
-              followsRemoval={line[index - 1]?.kind === 'removed'}
-            />
-          ))}
-        </AppText>
+      {splitIntoLines(segments).map((line, index) => (
+        <DiffLine key={index} line={line} />
       ))}
     </View>
   );

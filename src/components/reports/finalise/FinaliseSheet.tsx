@@ -38,9 +38,13 @@ export function FinaliseSheet({ view, caseRow, onShowPlaceholder, onClose }: Fin
         navigation.dispatch(StackActions.popTo('CaseDetail', { caseId, section: 'reports' }));
         return;
       }
-      showToast({ type: 'success', message: t('finalise.done', { version }) });
+      // The review offer already says that the version is locked, and a toast would cover it.
+      const offersReview = caseRow.status === 'drafting';
+      if (!offersReview) {
+        showToast({ type: 'success', message: t('finalise.done', { version }) });
+      }
       navigation.dispatch(
-        StackActions.popTo('ReportView', { caseId, reportId: report.id, offersReview: true }),
+        StackActions.popTo('ReportView', { caseId, reportId: report.id, offersReview }),
       );
     },
   });
