@@ -27,7 +27,7 @@ function getStepTime({ mutation }: DemoStep): number {
   return Date.parse(mutation.occurredAt);
 }
 
-/** Returns every step of every demo case that has happened by `now`, in chronological order. */
+/** Returns every step of every demo case in chronological order, dated before the day of `now`. */
 export async function buildDemoTimeline(
   membersByAccount: Map<DemoAccount, Member>,
   now: Date,
@@ -51,7 +51,5 @@ export async function buildDemoTimeline(
     addReportSteps(history);
     steps.push(...history.steps);
   }
-  return steps
-    .filter(step => getStepTime(step) <= now.getTime())
-    .sort((first, second) => getStepTime(first) - getStepTime(second));
+  return steps.sort((first, second) => getStepTime(first) - getStepTime(second));
 }

@@ -1,4 +1,4 @@
-import { brotliCompressSync, deflateSync, gzipSync } from 'node:zlib';
+import { brotliCompressSync, constants as zlibConstants, deflateSync, gzipSync } from 'node:zlib';
 import { auditQuerySchema } from '@jurat/domain/api/audit';
 import { MAX_PUSH_BYTES } from '@jurat/domain/api/sync';
 import { DEFAULT_RATE_LIMITS } from '../../server/src/services/rateLimiter';
@@ -17,6 +17,7 @@ const MALFORMED_URL_VALUES = [
   ...['0000-01-01T00:00:00Z', '1900-01-01T00:00:00%2B23:59', '1&cursor=2&since=3&since[a]=4'],
 ];
 const OVERSIZED_JSON = `${' '.repeat(MAX_PUSH_BYTES)}{}`;
+const FAST_BROTLI = { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 4 } };
 const UNREADABLE_BODIES = [
   ['{"a":', {}, 'malformed_request'],
   [Buffer.from([0x7b, 0xff, 0xfe, 0x7d]), {}, 'malformed_request'],
@@ -25,7 +26,11 @@ const UNREADABLE_BODIES = [
   ['{}', { 'Content-Encoding': 'gzip' }, 'malformed_request'],
   [gzipSync(OVERSIZED_JSON), { 'Content-Encoding': 'gzip' }, 'request_too_large'],
   [deflateSync(OVERSIZED_JSON), { 'Content-Encoding': 'deflate' }, 'request_too_large'],
-  [brotliCompressSync(OVERSIZED_JSON), { 'Content-Encoding': 'br' }, 'request_too_large'],
+  [
+    brotliCompressSync(OVERSIZED_JSON, FAST_BROTLI),
+    { 'Content-Encoding': 'br' },
+    'request_too_large',
+  ],
   ['['.repeat(8000) + ']'.repeat(8000), {}, 'invalid_request'],
 ];
 

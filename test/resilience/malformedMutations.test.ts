@@ -1,4 +1,5 @@
 import { mutationSchema } from '@jurat/domain/mutations/schemas';
+import { parsePushBatch } from '@jurat/domain/sync/pushBatch';
 import { createFirmWithAdmin, pushMutations } from '../helpers/apiClient';
 import { setUpTestServer } from '../helpers/serverLifecycle';
 import { sampleCorruptions, stringifyCorrupted } from './malformedJson';
@@ -16,6 +17,11 @@ beforeAll(async () => {
   admin = await createFirmWithAdmin(server.url);
 });
 
+/** The server validates with `parsePushBatch`, and runs no query for a mutation that it rejects. */
+function passesValidation(mutationJson) {
+  return parsePushBatch([JSON.parse(mutationJson)]).mutations.length > 0;
+}
+
 describe.each(MUTATION_TYPES)('%s', type => {
   const resend = { firstReceivedAt: new Date().toISOString(), reference: '2026-0001' };
   const buildBatch = () => buildSampleBatch(type, admin.member.id);
@@ -30,7 +36,10 @@ describe.each(MUTATION_TYPES)('%s', type => {
     ['sent', {}],
     ['resent', { resend }],
   ])('has no server error when %s with a malformed field', async (_description, extraFields) => {
-    const corruptions = sampleCorruptions({ ...buildBatch().pop(), ...extraFields });
+    const validMutation = { ...buildBatch().pop(), ...extraFields };
+    const corruptions = sampleCorruptions(validMutation).filter(corruption =>
+      passesValidation(stringifyCorrupted(validMutation, corruption)),
+    );
 
     const failedInputs = await findServerErrors(corruptions, corruption => {
       const batch = buildBatch();

@@ -49,10 +49,10 @@ export const CLOSED_SERVICES: DemoCase[] = [
     address: '35 Cotham Grove',
     description: 'One interim injunction order, with the application and its evidence.',
     status: 'closed',
-    schedule: { openedDay: -3, dueDay: 0 },
+    schedule: { openedDay: -4, dueDay: 0 },
     assignee: INES,
     parties: [{ name: 'Philip Garner', role: 'addressee' }],
-    visits: [{ day: -2, time: '09:50', durationMinutes: 12, outcome: 'served_in_person' }],
+    visits: [{ day: -3, time: '09:50', durationMinutes: 12, outcome: 'served_in_person' }],
   },
   {
     title: 'Serve divorce application',

@@ -27,24 +27,16 @@ beforeAll(async () => {
 
 afterAll(() => server.close());
 
-async function uploadPhoto(content) {
-  return pushUploadedPhoto(admin, caseId, content);
-}
-
-async function uploadDocument(content) {
-  return pushUploadedDocument(admin, caseId, content);
-}
-
 describe('an original', () => {
   it('has the uploaded bytes', async () => {
     const content = await createJpeg();
-    const { id } = await uploadPhoto(content);
+    const { id } = await pushUploadedPhoto(admin, caseId, content);
 
     expect((await admin.get(`/media/${id}`)).body).toEqual(content);
   });
 
   it('has headers that prevent caching, sniffing and scripts', async () => {
-    const { id } = await uploadDocument(createPdf());
+    const { id } = await pushUploadedDocument(admin, caseId, createPdf());
 
     const { headers } = await admin.get(`/media/${id}`);
 
@@ -58,7 +50,7 @@ describe('an original', () => {
   });
 
   it('is a server error when storage has lost the file', async () => {
-    const { id } = await uploadDocument(createPdf());
+    const { id } = await pushUploadedDocument(admin, caseId, createPdf());
     jest.spyOn(server.dependencies.mediaStorage, 'openFile').mockResolvedValueOnce(null);
 
     expect((await admin.get(`/media/${id}`)).body.error.code).toBe('internal_error');
@@ -73,7 +65,7 @@ describe.each([
 
   beforeEach(async () => {
     content = await createJpeg();
-    ({ id } = await uploadPhoto(content));
+    ({ id } = await pushUploadedPhoto(admin, caseId, content));
   });
 
   async function fetchStatus(client, mediaId = id) {
@@ -150,7 +142,11 @@ describe('a thumbnail', () => {
     [7, 'southeast', 300, 400],
     [8, 'northeast', 300, 400],
   ])('is upright for EXIF orientation %i', async (orientation, corner, width, height) => {
-    const { id } = await uploadPhoto(await createMarkedJpeg(orientation, corner));
+    const { id } = await pushUploadedPhoto(
+      admin,
+      caseId,
+      await createMarkedJpeg(orientation, corner),
+    );
 
     const { body } = await admin.get(`/media/${id}/thumbnail`);
 
@@ -160,7 +156,7 @@ describe('a thumbnail', () => {
   });
 
   it('is stored once', async () => {
-    const { id } = await uploadPhoto(await createJpeg());
+    const { id } = await pushUploadedPhoto(admin, caseId, await createJpeg());
     const storeFile = jest.spyOn(server.dependencies.mediaStorage, 'storeFile');
 
     await requireSuccess(admin.get(`/media/${id}/thumbnail`));
@@ -170,7 +166,9 @@ describe('a thumbnail', () => {
   });
 
   it('is a JPEG for a PNG document', async () => {
-    const { id } = await uploadDocument(
+    const { id } = await pushUploadedDocument(
+      admin,
+      caseId,
       await sharp(await createJpeg())
         .png()
         .toBuffer(),
@@ -186,7 +184,7 @@ describe('a thumbnail', () => {
     ['a HEIC image', Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic')],
     ['a TIFF that cannot be decoded', Buffer.from('II*\0\x08\0\0\0'.padEnd(64, '\0'))],
   ])('does not exist for %s', async (_description, content) => {
-    const { id } = await uploadDocument(content);
+    const { id } = await pushUploadedDocument(admin, caseId, content);
 
     expect((await admin.get(`/media/${id}/thumbnail`)).body.error.code).toBe('not_found');
   });
