@@ -3,7 +3,7 @@ export type ColorScheme = 'light' | 'dark';
 export type ColorVariant =
   'grey' | 'blue' | 'teal' | 'amber' | 'violet' | 'green' | 'red' | 'indigo';
 
-export interface ColorPair {
+interface ColorPair {
   foreground: string;
   background: string;
 }

@@ -9,7 +9,7 @@ import type { SqlExecutor, SqlValue } from '../platform/sqlite';
  * - `acknowledged`: applied by the server; no completed pull holds its effects yet.
  * - `confirmed`: pulled. It is kept in case the server is restored from a backup.
  */
-export type OutboxState = 'pending' | 'sent' | 'rejected' | 'acknowledged' | 'confirmed';
+type OutboxState = 'pending' | 'sent' | 'rejected' | 'acknowledged' | 'confirmed';
 
 export interface OutboxStateChange {
   sequence: number;

@@ -1,11 +1,6 @@
 import type { PreparedRequest } from '@jurat/domain/assistant/prepareAssistantRequest';
 import { useTranslation } from 'react-i18next';
-
-type FieldValue = string | number | undefined;
-
-function joinValues(...values: FieldValue[]): string {
-  return values.filter(Boolean).join(' · ');
-}
+import { joinDetails } from '../common';
 
 /** Returns a request as labelled groups of lines, led by the values that it withholds. */
 export function useRequestSections({ request, placeholderValues }: PreparedRequest) {
@@ -24,31 +19,31 @@ export function useRequestSections({ request, placeholderValues }: PreparedReque
     {
       label: t('request.case'),
       lines: [
-        joinValues(t(`common:caseType.${request.caseType}`), request.client, request.address),
+        joinDetails([t(`common:caseType.${request.caseType}`), request.client, request.address]),
       ],
     },
     {
       label: t('request.notes'),
       lines: request.notes.map(({ text, recordedAt }) =>
-        joinValues(recordedAt?.date, recordedAt?.time, text),
+        joinDetails([recordedAt?.date, recordedAt?.time, text]),
       ),
     },
     {
       label: t('request.captions'),
       lines: request.captions.map(({ photoNumber, areaLabel, text }) =>
-        joinValues(formatPhoto(photoNumber), areaLabel, text),
+        joinDetails([formatPhoto(photoNumber), areaLabel, text]),
       ),
     },
     {
       label: t('request.parties'),
       lines: request.parties.map(({ placeholder, role, addressPlaceholder }) =>
-        joinValues(placeholder, t(`common:partyRole.${role}`), addressPlaceholder),
+        joinDetails([placeholder, t(`common:partyRole.${role}`), addressPlaceholder]),
       ),
     },
     {
       label: t('request.visits'),
       lines: request.visits.map(visit =>
-        joinValues(
+        joinDetails([
           visit.arrivedAt.date,
           visit.arrivedAt.time,
           visit.leftAt?.time,
@@ -56,18 +51,18 @@ export function useRequestSections({ request, placeholderValues }: PreparedReque
           visit.outcome && t(`common:serviceOutcome.${visit.outcome}`),
           visit.recipient,
           visit.recipientCapacity,
-        ),
+        ]),
       ),
     },
     {
-      label: joinValues(t('request.inventoryItems'), request.inventoryTotal),
+      label: joinDetails([t('request.inventoryItems'), request.inventoryTotal]),
       lines: request.inventoryItems.map(item =>
-        joinValues(
+        joinDetails([
           `${item.quantity} × ${item.description}`,
           item.serialNumber,
           item.unitValue,
           formatPhoto(item.photoNumber),
-        ),
+        ]),
       ),
     },
     { label: t('request.body'), lines: request.body.split('\n') },

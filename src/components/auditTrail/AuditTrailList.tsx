@@ -7,6 +7,7 @@ import { SPACING } from '../../constants/theme';
 import { listCases } from '../../database/cases';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { areOnSameDay, convertAuditEvent } from '../../services/history/historyEvents';
+import { joinDetails } from '../common';
 import { DayHeading } from '../history/DayHeading';
 import { HistoryRow } from '../history/HistoryRow';
 
@@ -27,7 +28,7 @@ export function AuditTrailList({ events, ...listProps }: AuditTrailListProps) {
   function renderEvent({ item: event, index }: ListRenderItemInfo<AuditEvent>) {
     const caseRow = findById(cases ?? [], event.caseId);
     const link = caseRow && {
-      label: [caseRow.reference, caseRow.title].filter(Boolean).join(' · '),
+      label: joinDetails([caseRow.reference, caseRow.title]),
       onPress: () => navigation.navigate('CaseDetail', { caseId: caseRow.id, section: 'history' }),
     };
     return (

@@ -4,7 +4,16 @@ import { usePlatform } from '../../context/RuntimeContext';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Backup } from '../../services/backup/backupExporter';
-import { Banner, BottomBar, Button, EmptyState, ListGroup, ListRow, ScrollScreen } from '../common';
+import {
+  Banner,
+  BottomBar,
+  Button,
+  EmptyState,
+  joinDetails,
+  ListGroup,
+  ListRow,
+  ScrollScreen,
+} from '../common';
 import { useAnnouncement } from '../common/useAnnouncement';
 
 /** The share sheet waits for a press: opened unprompted, it could appear above the app lock. */
@@ -52,7 +61,7 @@ export function BackupResult({ header, backup }: { header: ReactNode; backup: Ba
           icon="folder-zip-outline"
           colorVariant="blue"
           title={backup.fileName}
-          subtitle={details.join(' · ')}
+          subtitle={joinDetails(details)}
         />
       </ListGroup>
     </ScrollScreen>

@@ -10,7 +10,7 @@ import { useFirmContext } from '../../context/SessionContext';
 import { useLiveLocation } from '../../hooks/useLiveLocation';
 import type { Capture, CaptureQueue } from '../../services/capture/captureQueue';
 import { getInitialArea } from '../../services/capture/photoAreas';
-import { AppText, Screen, StackHeader } from '../common';
+import { AppText, joinDetails, Screen, StackHeader } from '../common';
 import { useAnnouncement } from '../common/useAnnouncement';
 import { AreaSelector } from './AreaSelector';
 import { CaptureFailureBanners } from './CaptureFailureBanners';
@@ -48,7 +48,7 @@ export function LiveCamera({ caseRow, photos, camera, queue, galleryImport }: Li
   const lastCapture = captures.at(-1);
   const savedCount = captures.filter(capture => capture.photo !== null).length;
   const savedTitle = savedCount > 0 ? t('savedCount', { count: savedCount }) : undefined;
-  const subtitle = [caseRow.reference ?? caseRow.title, areaLabel].filter(Boolean).join(' · ');
+  const subtitle = joinDetails([caseRow.reference ?? caseRow.title, areaLabel]);
   useAnnouncement(savedTitle);
 
   function takePhoto() {

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import type { IconName } from '../../constants/appearance';
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { Icon } from './Icon';
@@ -12,11 +11,10 @@ export const FAB_CLEARANCE = FAB_SIZE + 2 * SPACING.lg;
 
 interface FabProps {
   label: string;
-  icon?: IconName;
   onPress: () => void;
 }
 
-export function Fab({ label, icon = 'plus', onPress }: FabProps) {
+export function Fab({ label, onPress }: FabProps) {
   const { colors, shadows } = useTheme();
   return (
     <Touchable
@@ -24,7 +22,7 @@ export function Fab({ label, icon = 'plus', onPress }: FabProps) {
       onPress={onPress}
       style={[styles.fab, { backgroundColor: colors.accent, boxShadow: shadows.floating }]}
     >
-      <Icon name={icon} size={28} tone="onAccent" />
+      <Icon name="plus" size={28} tone="onAccent" />
     </Touchable>
   );
 }

@@ -2,14 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/appearance';
 import { RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
-import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 interface FilterPillProps {
   label: string;
-  count?: number;
   icon?: IconName;
   selected?: boolean;
   /** A `button` opens a sheet of options; a `radio` or `checkbox` is an option itself. */
@@ -19,15 +17,12 @@ interface FilterPillProps {
 
 export function FilterPill({
   label,
-  count,
   icon,
   selected = false,
   role = 'button',
   onPress,
 }: FilterPillProps) {
   const { colors } = useTheme();
-  const { formatCount } = useFormatters();
-  const text = count === undefined ? label : `${label} ${formatCount(count)}`;
   const tone = selected ? 'onAccent' : 'default';
   const pillColors = selected
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
@@ -37,7 +32,7 @@ export function FilterPill({
   return (
     <Touchable
       role={role}
-      aria-label={text}
+      aria-label={label}
       aria-checked={isButton ? undefined : selected}
       onPress={onPress}
       style={styles.target}
@@ -45,7 +40,7 @@ export function FilterPill({
       <View style={[styles.pill, pillColors]}>
         {icon && <Icon name={icon} size={18} tone={tone} />}
         <AppText variant="pill" tone={tone} numberOfLines={1} style={styles.label}>
-          {text}
+          {label}
         </AppText>
         {isButton && !icon && <Icon name="chevron-down" size={18} tone={tone} />}
       </View>

@@ -12,7 +12,6 @@ interface SelectFieldProps extends FieldTexts {
   value: string | null;
   placeholder?: string;
   icon?: IconName;
-  disabled?: boolean;
   onPress: () => void;
 }
 
@@ -24,7 +23,6 @@ export function SelectField({
   value,
   placeholder,
   icon = 'chevron-down',
-  disabled,
   onPress,
 }: SelectFieldProps) {
   const frameStyle = useInputFrameStyle({ hasError: Boolean(error) });
@@ -35,7 +33,7 @@ export function SelectField({
       <Touchable
         aria-label={text ? `${label}, ${text}` : label}
         accessibilityHint={error ?? hint}
-        disabled={disabled}
+
         onPress={onPress}
         style={[frameStyle, styles.frame]}
       >

@@ -37,6 +37,7 @@ export { FormTextField } from './FormTextField';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
+export { joinDetails } from './joinDetails';
 export { ListGroup } from './ListGroup';
 export { ListGroupCell } from './ListGroupCell';
 export { ListRow } from './ListRow';

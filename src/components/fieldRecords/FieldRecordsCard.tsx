@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/appearance';
 import { SPACING } from '../../constants/theme';
-import { Button, CARD_PADDING, ListGroup } from '../common';
-import { isCaseEditable, joinDetails, type FieldRecords } from './fieldRecords';
+import { Button, CARD_PADDING, joinDetails, ListGroup } from '../common';
+import { isCaseEditable, type FieldRecords } from './fieldRecords';
 import { PlanVisitSheet } from './visits/PlanVisitSheet';
 import { VisitSummaryRow } from './visits/VisitSummaryRow';
 

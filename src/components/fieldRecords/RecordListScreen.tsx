@@ -6,8 +6,16 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/appearance';
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { Banner, BottomBar, EmptyState, ListGroupCell, Screen, StackHeader } from '../common';
-import { isCaseEditable, joinDetails, type FieldRecords } from './fieldRecords';
+import {
+  Banner,
+  BottomBar,
+  EmptyState,
+  joinDetails,
+  ListGroupCell,
+  Screen,
+  StackHeader,
+} from '../common';
+import { isCaseEditable, type FieldRecords } from './fieldRecords';
 
 interface RecordListScreenProps<Row> {
   records: FieldRecords;

@@ -16,7 +16,3 @@ export function isCaseEditable(caseRow: Case): boolean {
 export function getVisitTextGroup(caseRow: Case): 'attempts' | 'visits' {
   return caseRow.type === 'service' ? 'attempts' : 'visits';
 }
-
-export function joinDetails(details: (string | number | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { ReportMediaItem } from '../../services/reports/reportMedia';
 import { useFormatters } from '../../hooks/useFormatters';
-import { IconTile } from '../common';
+import { IconTile, joinDetails } from '../common';
 import { PhotoThumbnail } from '../media/PhotoThumbnail';
 
 const THUMBNAIL_SIZE = 52;
@@ -14,7 +14,7 @@ export function useMediaRowProps() {
     'photoNumber' in media
       ? {
           title: t('photoTitle', { number: media.photoNumber }),
-          subtitle: [media.areaLabel, media.caption].filter(Boolean).join(' · '),
+          subtitle: joinDetails([media.areaLabel, media.caption]),
           leading: <PhotoThumbnail photo={media} size={THUMBNAIL_SIZE} />,
         }
       : {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { canSendItem } from '../../services/syncQueue/queueActions';
 import type { QueueItem } from '../../services/syncQueue/queueItems';
+import { joinDetails } from '../common';
 
 /** Returns functions that describe a queued item in the user's words. */
 export function useQueueItemText() {
@@ -24,15 +25,14 @@ export function useQueueItemText() {
   }
 
   function getCaseLabel({ caseRow }: QueueItem): string {
-    return caseRow
-      ? [caseRow.reference, caseRow.title].filter(Boolean).join(' · ')
-      : t('queue.removedCase');
+    return caseRow ? joinDetails([caseRow.reference, caseRow.title]) : t('queue.removedCase');
   }
 
   function getTimeAndSize({ createdAt, upload }: QueueItem): string {
-    return [createdAt && formatDateTime(createdAt), upload && formatFileSize(upload.sizeBytes)]
-      .filter(Boolean)
-      .join(' · ');
+    return joinDetails([
+      createdAt && formatDateTime(createdAt),
+      upload && formatFileSize(upload.sizeBytes),
+    ]);
   }
 
   /** Returns `null` for an item that only waits for its turn or for a connection. */

@@ -4,6 +4,7 @@ import type { QueueCounts } from '../../database/queuedItems';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useQueueCounts, useSyncStatus } from '../../hooks/useSyncStatus';
 import type { SyncStatus } from '../../services/sync/syncEngine';
+import { joinDetails } from '../common';
 
 type SummaryState = 'failed' | 'offline' | 'pending' | 'error' | 'syncing' | 'synced';
 
@@ -46,5 +47,5 @@ export function useSyncSummary(caseId?: string) {
     counts.failedCount > 0 && t('failedCount', { count: counts.failedCount }),
     counts.pendingCount > 0 && t('pendingCount', { count: counts.pendingCount }),
   ];
-  return { label: labelParts.filter(Boolean).join(' · '), ...APPEARANCES[state] };
+  return { label: joinDetails(labelParts), ...APPEARANCES[state] };
 }

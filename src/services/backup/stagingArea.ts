@@ -14,13 +14,13 @@ const MAX_CONSECUTIVE_NETWORK_FAILURES = 2 * MAX_CONCURRENT_COPIES;
 
 type MissingReason = 'not_uploaded' | 'not_downloaded' | 'damaged';
 
-export interface StagingRequest {
+interface StagingRequest {
   media: MediaFile;
   /** Relative to the archive's root. */
   path: string;
 }
 
-export type StagingResult = { file: string } | { file: null; missingReason: MissingReason };
+type StagingResult = { file: string } | { file: null; missingReason: MissingReason };
 
 /** Collects media in the directory that becomes the archive, with checksums and omissions. */
 export interface StagingArea {

@@ -8,7 +8,7 @@ import type { SessionManager } from '../session/sessionManager';
 import { hasLocalStore } from '../session/sessionState';
 import { assertSyncSucceeded } from '../sync/requireSync';
 
-export interface RecoveryState {
+interface RecoveryState {
   status: 'idle' | 'checking' | 'downloading' | 'succeeded' | 'failed';
   /** `null` unless the database had to be replaced. A retry keeps it. */
   repair: StoreRepair | null;

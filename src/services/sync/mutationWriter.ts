@@ -22,7 +22,7 @@ import type { SqlExecutor } from '../../platform/sqlite';
 import { loadTeam, type LocalStore } from '../localStore';
 import { rebuildCases } from './rebuildCases';
 
-export interface QueuedMutation {
+interface QueuedMutation {
   /** For a report mutation, this is the report's new revision. */
   mutationId: string;
   /** The rows written to the store; none if the member has just lost the case. */
@@ -30,7 +30,7 @@ export interface QueuedMutation {
 }
 
 /** Rejects with a `CatalogueError` if the payload is invalid or the domain's rules refuse it. */
-export type QueueMutation = <Type extends MutationType>(
+type QueueMutation = <Type extends MutationType>(
   type: Type,
   payload: PayloadInput<Type>,
 ) => Promise<QueuedMutation>;

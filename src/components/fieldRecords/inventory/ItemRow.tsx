@@ -4,10 +4,10 @@ import { excludeDeleted, findById } from '@jurat/domain/model/rowSet';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { AppText, ChipRow, IconTile, ListRow } from '../../common';
+import { AppText, ChipRow, IconTile, joinDetails, ListRow } from '../../common';
 import { PhotoThumbnail } from '../../media/PhotoThumbnail';
 import { QueueStateChip } from '../../sync/QueueStateChip';
-import { isCaseEditable, joinDetails, type FieldRecords } from '../fieldRecords';
+import { isCaseEditable, type FieldRecords } from '../fieldRecords';
 import { useMoneyFormat } from './useMoneyFormat';
 
 const THUMBNAIL_SIZE = 40;

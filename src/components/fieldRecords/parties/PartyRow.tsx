@@ -1,9 +1,9 @@
 import type { CaseParty } from '@jurat/domain/model/fieldRecords';
 import { joinLines } from '@jurat/domain/reports/reportFormats';
 import { useTranslation } from 'react-i18next';
-import { AppText, ChipRow, ListRow } from '../../common';
+import { AppText, ChipRow, joinDetails, ListRow } from '../../common';
 import { QueueStateChip } from '../../sync/QueueStateChip';
-import { isCaseEditable, joinDetails, type FieldRecords } from '../fieldRecords';
+import { isCaseEditable, type FieldRecords } from '../fieldRecords';
 
 interface PartyRowProps {
   records: FieldRecords;

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { LiveLocation } from '../../../hooks/useLiveLocation';
-import { Chip } from '../../common';
+import { Chip, joinDetails } from '../../common';
 import { usePhotoTexts } from '../../media/usePhotoTexts';
-import { joinDetails } from '../fieldRecords';
 
 export function LocationChip({
   location: { status, fix, openSettings },

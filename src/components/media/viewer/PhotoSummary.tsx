@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_HEADER_FONT_SCALE, SPACING } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useMediaUri } from '../../../hooks/useMediaUri';
-import { AppText, Banner, Chip, Icon, Touchable } from '../../common';
+import { AppText, Banner, Chip, Icon, joinDetails, Touchable } from '../../common';
 import { PLACEHOLDER_ICONS } from '../PhotoThumbnail';
 import { UploadChip } from '../UploadChip';
 import type { UploadState } from '../uploadState';
@@ -54,7 +54,7 @@ export function PhotoSummary({ photo, uploadState, isInFinalReport, onEdit }: Ph
         {photo.caption || t(onEdit ? 'viewer.addCaption' : 'noCaption')}
       </AppText>
       <AppText variant="secondary" tone="muted" {...TEXT_PROPS}>
-        {facts.filter(Boolean).join(' · ')}
+        {joinDetails(facts)}
       </AppText>
     </View>
   );

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../context/toast';
 import { useAction } from '../../../hooks/useAction';
 import { selectApprovedMedia } from '../../../services/reports/reportMedia';
-import { Banner, Button, ButtonRow, ListGroup, ListRow, Sheet } from '../../common';
+import { Banner, Button, ButtonRow, joinDetails, ListGroup, ListRow, Sheet } from '../../common';
 import type { EditorView } from '../editor/useEditorView';
 import { FinaliseChecks } from './FinaliseChecks';
 import { IncludedMediaSheet } from './IncludedMediaSheet';
@@ -83,7 +83,7 @@ export function FinaliseSheet({ view, caseRow, onShowPlaceholder, onClose }: Fin
             <ListRow
               icon="image-multiple-outline"
               title={t('finalise.media')}
-              subtitle={mediaCounts.join(' · ')}
+              subtitle={joinDetails(mediaCounts)}
               onPress={() => setIsMediaOpen(true)}
             />
           </ListGroup>
