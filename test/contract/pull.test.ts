@@ -40,13 +40,14 @@ describeContract(context => {
 
   it('sends every field of a case', async () => {
     const { firm, member } = context.admin;
-    const id = await pushCase(context.admin);
+    const caseCreate = { ...buildCaseCreate(), occurredAt: START_TIME };
+    await pushAcceptedMutations(context.admin, [caseCreate]);
 
     const { changes } = await pullAll(context.admin);
 
     expect(changes.cases).toEqual([
       buildCase({
-        id,
+        id: caseCreate.payload.id,
         firmId: firm.id,
         createdBy: member.id,
         creationDate: '2026-03-12',
@@ -77,7 +78,8 @@ describeContract(context => {
     ],
   ])('sends every field of a row of %s', async (table, type, row) => {
     const caseCreate = buildCaseCreate({ id: row.caseId });
-    await pushAcceptedMutations(context.admin, [caseCreate, buildMutation(type, row)]);
+    const rowCreate = { ...buildMutation(type, row), occurredAt: START_TIME };
+    await pushAcceptedMutations(context.admin, [caseCreate, rowCreate]);
 
     const { changes } = await pullAll(context.admin);
 

@@ -120,7 +120,7 @@ describeContract(context => {
 
   describe('finalisation', () => {
     it('signs the report and gives it the audited hash of its snapshot', async () => {
-      await pushAsAdmin(buildReportFinalise(draftBase));
+      await pushAsAdmin({ ...buildReportFinalise(draftBase), occurredAt: START_TIME });
 
       const [event] = await fetchAuditEvents(context.admin, draftBase.caseId);
       const { snapshotSha256 } = JSON.parse(event.detail);

@@ -100,7 +100,7 @@ describe.each(BODY_ROUTES)('%s', route => {
   // A request that is still valid can change the firm.
   beforeAll(replaceFirm);
 
-  it('refuses each unreadable body with its cause', async () => {
+  it('rejects each unreadable body with its cause', async () => {
     const request = await buildSampleRequest(route, firm);
 
     const errors = await Promise.all(

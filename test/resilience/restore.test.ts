@@ -176,7 +176,7 @@ describe('a case in the backup', () => {
     expect((await readServerRows(id)).reports).toMatchObject([{ status: 'final' }]);
   });
 
-  it('makes no conflict of an unsent save that builds on a lost one', async () => {
+  it('makes no conflict of a pending save that builds on a lost one', async () => {
     const draft = await addDraft(officerDevice, id, 'I attended');
     await syncDevice(officerDevice);
     await restoreDatabase();

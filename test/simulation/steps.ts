@@ -10,21 +10,21 @@ const phoneIndex = fc.nat(MEMBER_INDEX_BY_PHONE.length - 1);
 const memberIndex = fc.nat(3);
 
 /** `caseIndex` selects, modulo their number, among the cases that the phone holds. */
-function describeWrite(kind: string, fields = {}) {
+function createWriteArbitrary(kind: string, fields = {}) {
   return fc.record({ kind: fc.constant(kind), phoneIndex, caseIndex: fc.nat(5), ...fields });
 }
 
 const action = fc.oneof(
-  { weight: 1, arbitrary: describeWrite('createCase', { memberIndex }) },
-  { weight: 3, arbitrary: describeWrite('addNote') },
-  { weight: 2, arbitrary: describeWrite('addPhoto') },
-  { weight: 1, arbitrary: describeWrite('deletePhoto') },
-  { weight: 1, arbitrary: describeWrite('editTitle') },
-  { weight: 3, arbitrary: describeWrite('reassignCase', { memberIndex }) },
-  { weight: 3, arbitrary: describeWrite('advanceStatus') },
-  { weight: 4, arbitrary: describeWrite('saveReport', { reopensEditor: fc.boolean() }) },
-  { weight: 1, arbitrary: describeWrite('resolveConflict') },
-  { weight: 1, arbitrary: describeWrite('finaliseReport') },
+  { weight: 1, arbitrary: createWriteArbitrary('createCase', { memberIndex }) },
+  { weight: 3, arbitrary: createWriteArbitrary('addNote') },
+  { weight: 2, arbitrary: createWriteArbitrary('addPhoto') },
+  { weight: 1, arbitrary: createWriteArbitrary('deletePhoto') },
+  { weight: 1, arbitrary: createWriteArbitrary('editTitle') },
+  { weight: 3, arbitrary: createWriteArbitrary('reassignCase', { memberIndex }) },
+  { weight: 3, arbitrary: createWriteArbitrary('advanceStatus') },
+  { weight: 4, arbitrary: createWriteArbitrary('saveReport', { reopensEditor: fc.boolean() }) },
+  { weight: 1, arbitrary: createWriteArbitrary('resolveConflict') },
+  { weight: 1, arbitrary: createWriteArbitrary('finaliseReport') },
   {
     weight: 1,
     arbitrary: fc.record({

@@ -138,7 +138,7 @@ describe('prepareAssistantRequest', () => {
     expect(() => prepareRequest({}, { action, body: ' \n' })).toThrow('some text first');
   });
 
-  it('refuses a case that exceeds the request limit', () => {
+  it('rejects a case that exceeds the request limit', () => {
     const notes = Array(13).fill(buildNote({ text: 'damp '.repeat(2_000) }));
 
     expect(() => prepareRequest({ notes })).toThrow('120,000 characters');

@@ -120,7 +120,7 @@ export function resolveReportConflict(
   const currentDraft = findCurrentDraft(reports);
   const saveResult = isLatestBody(reports, payload.body) ? NO_CHANGE : saveReport(context, payload);
   if (!canViewCase(context.actor, context.caseRow)) {
-    // A member who has lost the case can still deliver text, but settles nothing.
+    // A member who has lost access can still save text, but cannot resolve the conflict.
     return saveResult;
   }
   const changedReports = [...(saveResult.changes.reports ?? [])];

@@ -88,7 +88,7 @@ it('lists only the approved visits, in the order of arrival', () => {
   expect(visits.map(visit => visit.id)).toEqual([earlierVisit.id, laterVisit.id]);
 });
 
-it('names the people at a visit as the officer approved them', () => {
+it('names the parties at a visit as the officer approved them', () => {
   const party = buildParty({ name: 'Edited meanwhile' });
   const visit = buildVisit({ presentPartyIds: [party.id], recipientPartyId: party.id });
   const approvedFields = { visitIds: [visit.id], caseParties: [{ ...party, name: 'Dana' }] };

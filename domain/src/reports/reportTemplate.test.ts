@@ -205,7 +205,7 @@ describe('a record of service', () => {
 describe('a record of enforcement', () => {
   const chairs = buildInventoryItem({ description: 'Chair', quantity: 4, unitValueCents: 2_550 });
 
-  it('lists the goods and their total', () => {
+  it('lists the inventory items and their total', () => {
     const machine = buildInventoryItem({ serialNumber: 'X1', unitValueCents: 125_000 });
 
     expect(writeTemplate({ type: 'enforcement', inventoryItems: [chairs, machine] })).toContain(

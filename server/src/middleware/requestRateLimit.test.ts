@@ -11,7 +11,7 @@ beforeAll(async () => {
   await admin.get('/sync/pull');
 });
 
-it('refuses a request over the limit, with the seconds to wait', async () => {
+it('rejects a request over the limit, with the seconds to wait', async () => {
   const { status, headers } = await admin.get('/sync/pull');
 
   expect(status).toBe(429);

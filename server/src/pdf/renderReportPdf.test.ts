@@ -114,7 +114,7 @@ describe('text', () => {
 });
 
 describe('tables', () => {
-  it('lists the people', async () => {
+  it('lists the parties', async () => {
     const caseParties = [buildParty({ address: 'Flat 2\nBristol', phone: '07700 900123' })];
 
     expect(await renderText({ caseParties })).toContain(
@@ -137,7 +137,7 @@ describe('tables', () => {
     );
   });
 
-  it('totals the goods and says what the total omits', async () => {
+  it('totals the inventory items and says what the total omits', async () => {
     const chairs = buildInventoryItem({ quantity: 4, unitValueCents: 2_550 });
 
     expect(await renderText({ inventoryItems: [chairs, buildInventoryItem()] })).toContain(

@@ -119,7 +119,7 @@ describe('a password change', () => {
     expect((await changePassword()).status).toBe(429);
   });
 
-  it('refuses a short new password', async () => {
+  it('rejects a short new password', async () => {
     expect((await changePassword(admin.password, 'short')).body.error.code).toBe('invalid_request');
   });
 });

@@ -8,7 +8,7 @@ import {
   signUpUser,
   type TestMember,
 } from '../../../test/helpers/apiClient';
-import { startTestServer, type TestServer } from '../../../test/helpers/startTestServer';
+import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
 import type { AssistantTask } from '../assistant/assistantModel';
 
 const REQUEST = {
@@ -21,15 +21,11 @@ const REQUEST = {
 const UNAVAILABLE = { status: 502, body: { error: { code: 'assistant_unavailable' } } };
 
 const generateSuggestion = jest.fn<Promise<string>, [AssistantTask, AbortSignal]>();
-let server: TestServer;
-let admin: TestMember;
-
-beforeAll(async () => {
-  server = await startTestServer({
-    assistantModel: { generateSuggestion },
-    rateLimits: { assistantRequestsPerMember: { maxAttemptCount: 1, windowSeconds: 600 } },
-  });
+const server = setUpTestServer({
+  assistantModel: { generateSuggestion },
+  rateLimits: { assistantRequestsPerMember: { maxAttemptCount: 1, windowSeconds: 600 } },
 });
+let admin: TestMember;
 
 beforeEach(async () => {
   generateSuggestion.mockReset().mockResolvedValue('The cellar was damp.');
@@ -37,8 +33,6 @@ beforeEach(async () => {
 });
 
 afterEach(() => jest.restoreAllMocks());
-
-afterAll(() => server.close());
 
 async function rejectOnAbort(_task: AssistantTask, signal: AbortSignal): Promise<string> {
   await once(signal, 'abort');

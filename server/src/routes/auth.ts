@@ -19,8 +19,8 @@ const MAX_BODY_BYTES = 16 * 1024;
 
 export function createAuthRouter(dependencies: AppDependencies): Router {
   const signUpLimiter = createRateLimiter(dependencies, 'signUpsPerIp');
-  const accountLimiter = createRateLimiter(dependencies, 'failedLoginsPerAccountAndIp');
-  const ipLimiter = createRateLimiter(dependencies, 'failedLoginsPerIp');
+  const loginAccountLimiter = createRateLimiter(dependencies, 'failedLoginsPerAccountAndIp');
+  const loginIpLimiter = createRateLimiter(dependencies, 'failedLoginsPerIp');
   const resetAccountLimiter = createRateLimiter(dependencies, 'failedResetsPerAccountAndIp');
   const resetIpLimiter = createRateLimiter(dependencies, 'failedResetsPerIp');
   const refreshLimiter = createRateLimiter(dependencies, 'refreshesPerIp');
@@ -37,8 +37,8 @@ export function createAuthRouter(dependencies: AppDependencies): Router {
     const input = parseInput(loginSchema, request.body);
     const clientNetwork = getClientNetwork(request);
     // The account's limit comes first, so that one person cannot use up their office's attempts.
-    const tokens = await accountLimiter.limitFailures([input.email, clientNetwork], () =>
-      ipLimiter.limitFailures([clientNetwork], () => logIn(dependencies, input)),
+    const tokens = await loginAccountLimiter.limitFailures([input.email, clientNetwork], () =>
+      loginIpLimiter.limitFailures([clientNetwork], () => logIn(dependencies, input)),
     );
     response.json(tokens);
   });

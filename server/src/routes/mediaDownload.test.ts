@@ -15,17 +15,15 @@ import {
 } from '../../../test/helpers/mediaRows';
 import { buildMutation } from '../../../test/helpers/mutationBuilders';
 import { createJpeg, createPdf } from '../../../test/helpers/sampleFiles';
-import { startTestServer } from '../../../test/helpers/startTestServer';
+import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
 
-let server, admin, caseId;
+const server = setUpTestServer();
+let admin, caseId;
 
 beforeAll(async () => {
-  server = await startTestServer();
   admin = await createFirmWithAdmin(server.url);
   caseId = await pushCase(admin);
 });
-
-afterAll(() => server.close());
 
 describe('an original', () => {
   it('has the uploaded bytes', async () => {

@@ -11,12 +11,12 @@ import {
 import { pushDocumentRow, pushPhotoRow } from '../../../test/helpers/mediaRows';
 import { buildMutation, SAMPLE_SHA256 } from '../../../test/helpers/mutationBuilders';
 import { createJpeg } from '../../../test/helpers/sampleFiles';
-import { startTestServer } from '../../../test/helpers/startTestServer';
+import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
 
-let server, admin, officer, caseId, photo;
+const server = setUpTestServer();
+let admin, officer, caseId, photo;
 
 beforeAll(async () => {
-  server = await startTestServer();
   admin = await createFirmWithAdmin(server.url);
   officer = await joinAsMember(admin);
 });
@@ -25,8 +25,6 @@ beforeEach(async () => {
   caseId = await pushCase(admin, { assigneeId: officer.member.id });
   photo = await pushPhotoRow(officer, caseId, await createJpeg());
 });
-
-afterAll(() => server.close());
 
 async function fetchUploadEvents() {
   const auditEvents = await fetchAuditEvents(admin, caseId);

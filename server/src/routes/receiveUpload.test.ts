@@ -12,21 +12,19 @@ import {
 } from '../../../test/helpers/apiClient';
 import { pushDocumentRow } from '../../../test/helpers/mediaRows';
 import { createPdf } from '../../../test/helpers/sampleFiles';
-import { startTestServer } from '../../../test/helpers/startTestServer';
+import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
 
 const FILE_PART_HEADER =
   '--boundary\r\nContent-Disposition: form-data; name="file"; filename="scan.pdf"\r\n\r\n';
 
-let server, admin, upload;
+const server = setUpTestServer();
+let admin, upload;
 
 beforeAll(async () => {
-  server = await startTestServer();
   await mkdir(server.dependencies.mediaStorage.temporaryDirectory);
   admin = await createFirmWithAdmin(server.url);
   upload = await pushDocumentRow(admin, await pushCase(admin), createPdf());
 });
-
-afterAll(() => server.close());
 
 function listTemporaryFiles() {
   return readdir(server.dependencies.mediaStorage.temporaryDirectory);

@@ -19,22 +19,20 @@ import {
 } from '../../../test/helpers/mutationBuilders';
 import { countPdfImages, readPdfText } from '../../../test/helpers/pdfReader';
 import { createJpeg } from '../../../test/helpers/sampleFiles';
+import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
 import { startTestServer } from '../../../test/helpers/startTestServer';
 
-let server;
+const server = setUpTestServer();
 let admin;
 let caseId;
 
 beforeAll(async () => {
-  server = await startTestServer();
   admin = await createFirmWithAdmin(server.url);
 });
 
 beforeEach(async () => {
   caseId = await pushCase(admin);
 });
-
-afterAll(() => server.close());
 
 async function addPendingPhoto() {
   const content = await createJpeg();
