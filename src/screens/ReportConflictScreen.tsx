@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/common';
 import { ConflictComparison } from '../components/reports/conflict/ConflictComparison';
-import {
-  ReportFallback,
-  ReportLoader,
-  type ReportContents,
-} from '../components/reports/ReportLoader';
+import { ReportFallback } from '../components/reports/ReportFallback';
+import { ReportLoader, type LoadedReport } from '../components/reports/ReportLoader';
 import { useReportNavigation } from '../hooks/useReportNavigation';
 import type { MainScreenProps } from '../types/navigation';
 
@@ -13,7 +10,7 @@ export function ReportConflictScreen({ route }: MainScreenProps<'ReportConflict'
   const { t } = useTranslation('reports');
   const { returnToReports } = useReportNavigation(route.params.caseId);
 
-  function renderScreen(contents: ReportContents) {
+  function renderScreen(contents: LoadedReport) {
     if (contents.report.draftState === 'conflict') {
       return <ConflictComparison {...contents} />;
     }

@@ -1,6 +1,6 @@
 import { SkeletonRows } from '../components/common';
 import { EditorLayout } from '../components/reports/editor/EditorLayout';
-import { ReportFallback } from '../components/reports/ReportLoader';
+import { ReportFallback } from '../components/reports/ReportFallback';
 import { useReportEditor } from '../hooks/useReportEditor';
 import type { MainScreenProps } from '../types/navigation';
 

@@ -2,7 +2,7 @@ import { findLatestReport } from '@jurat/domain/reports/reportSelectors';
 import { useTranslation } from 'react-i18next';
 import { BottomBar, Button, Screen, StackHeader } from '../components/common';
 import { ReviewOffer } from '../components/reports/finalise/ReviewOffer';
-import { ReportLoader, type ReportContents } from '../components/reports/ReportLoader';
+import { ReportLoader, type LoadedReport } from '../components/reports/ReportLoader';
 import { useReportLabels } from '../components/reports/useReportLabels';
 import { PdfActions } from '../components/reports/view/PdfActions';
 import { ReportPage } from '../components/reports/view/ReportPage';
@@ -16,7 +16,7 @@ export function ReportViewScreen({ navigation, route }: MainScreenProps<'ReportV
   const { openEditor } = useReportNavigation(caseId);
   const { formatReference } = useReportLabels();
 
-  function renderScreen(contents: ReportContents) {
+  function renderScreen(contents: LoadedReport) {
     const { caseRow, rows, report } = contents;
     const canEdit = caseRow.status !== 'archived' && findLatestReport(rows.reports) === report;
     const Actions = report.draftState === 'superseded' ? RestoreButton : PdfActions;

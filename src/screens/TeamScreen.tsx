@@ -7,7 +7,7 @@ import {
   SkeletonRows,
   StackHeader,
 } from '../components/common';
-import { InviteCodeCard } from '../components/team/InviteCodeCard';
+import { FirmInvitationCard } from '../components/team/FirmInvitationCard';
 import { MemberOverlays } from '../components/team/MemberOverlays';
 import { MemberSections } from '../components/team/MemberSections';
 import { useFirmContext, useSession } from '../context/SessionContext';
@@ -29,7 +29,7 @@ export function TeamScreen({ navigation }: MainScreenProps<'Team'>) {
     <ScrollScreen header={<StackHeader title={t('title')} onBack={navigation.goBack} />}>
       <ConnectionBanner />
       {inviteCode ? (
-        <InviteCodeCard inviteCode={inviteCode} />
+        <FirmInvitationCard inviteCode={inviteCode} />
       ) : (
         <Banner message={t('invite.disabled')} />
       )}

@@ -6,7 +6,7 @@ import { joinDetails } from '../common';
 export function useRequestSections({ request, placeholderValues }: PreparedRequest) {
   const { t } = useTranslation(['assistant', 'reports', 'common']);
   const requestJson = JSON.stringify(request);
-  const formatPhoto = (number?: number) => number && t('reports:photoTitle', { number });
+  const formatPhotoName = (number?: number) => number && t('reports:photoTitle', { number });
 
   const sections = [
     {
@@ -31,7 +31,7 @@ export function useRequestSections({ request, placeholderValues }: PreparedReque
     {
       label: t('request.captions'),
       lines: request.captions.map(({ photoNumber, areaLabel, text }) =>
-        joinDetails([formatPhoto(photoNumber), areaLabel, text]),
+        joinDetails([formatPhotoName(photoNumber), areaLabel, text]),
       ),
     },
     {
@@ -61,7 +61,7 @@ export function useRequestSections({ request, placeholderValues }: PreparedReque
           `${item.quantity} × ${item.description}`,
           item.serialNumber,
           item.unitValue,
-          formatPhoto(item.photoNumber),
+          formatPhotoName(item.photoNumber),
         ]),
       ),
     },

@@ -6,7 +6,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { deduplicateAreas } from '../../services/capture/photoAreas';
 import { FilterPill, FormSheet, FormTextField, PillRow } from '../common';
-import { AreaPills, useAreaSuggestions } from '../media/AreaPills';
+import { AreaPills } from '../media/AreaPills';
+import { useAreaSuggestions } from '../media/useAreaSuggestions';
 
 const areaSchema = photoFieldsSchema.pick({ areaLabel: true });
 

@@ -5,7 +5,7 @@ import { AppText } from '../common';
 import { FieldRecordsCard } from '../fieldRecords/FieldRecordsCard';
 import { SyncBadge } from '../sync/SyncBadge';
 import { CaseBanners } from './CaseBanners';
-import type { CaseContents } from './caseSection';
+import type { CaseContents } from './caseSectionTypes';
 import { StatusCard } from './StatusCard';
 
 interface CaseHeaderProps {

@@ -7,8 +7,8 @@ import type { CaseSectionName } from '../../types/navigation';
 import { SectionTabs } from '../common';
 import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
 import { CaseHeader } from './CaseHeader';
-import type { CaseContents, CaseSectionItem } from './caseSection';
 import { CASE_SECTION_NAMES, CASE_SECTIONS } from './caseSections';
+import type { CaseContents, CaseSectionItem } from './caseSectionTypes';
 
 const TABS_INDEX = 1;
 const STICKY_INDICES = [TABS_INDEX];

@@ -10,7 +10,7 @@ import { useAction } from '../../hooks/useAction';
 import { useHasJustChanged } from '../../hooks/useHasJustChanged';
 import { Button, ButtonRow, ConfirmDialog } from '../common';
 import { AssignmentButtons } from './AssignmentButtons';
-import type { CaseContents } from './caseSection';
+import type { CaseContents } from './caseSectionTypes';
 import { CommentSheet } from './CommentSheet';
 
 export interface TransitionButtonsProps {

@@ -4,7 +4,7 @@ import { documentsSection } from '../media/documents/documentsSection';
 import { photosSection } from '../media/photos/photosSection';
 import { notesSection } from '../notes/notesSection';
 import { reportsSection } from '../reports/reportsSection';
-import type { CaseSection } from './caseSection';
+import type { CaseSection } from './caseSectionTypes';
 
 /** The tabs, in the order in which they are displayed. */
 export const CASE_SECTION_NAMES: CaseSectionName[] = [

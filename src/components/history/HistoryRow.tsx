@@ -7,8 +7,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { HistoryEvent } from '../../services/history/historyEvents';
 import { AppText, Chip, IconTile, Touchable } from '../common';
 import { QueueStateChip } from '../sync/QueueStateChip';
+import { getEventAppearance } from './eventAppearance';
 import { EventDetails } from './EventDetails';
-import { getEventAppearance } from './getEventAppearance';
 import { useEventDescription } from './useEventDescription';
 
 interface HistoryRowProps {

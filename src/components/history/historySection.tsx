@@ -1,6 +1,6 @@
 import type { RowSet } from '@jurat/domain/model/rowSet';
 import { areOnSameDay, type HistoryEvent } from '../../services/history/historyEvents';
-import type { CaseContents, CaseSection, CaseSectionItem } from '../caseDetail/caseSection';
+import type { CaseContents, CaseSection, CaseSectionItem } from '../caseDetail/caseSectionTypes';
 import { SkeletonRows } from '../common';
 import { AddNoteButton } from '../notes/AddNoteButton';
 import { DayHeading } from './DayHeading';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { CaseContents } from '../caseDetail/caseSection';
+import type { CaseContents } from '../caseDetail/caseSectionTypes';
 import { Button } from '../common';
 
 export function AddNoteButton({ caseRow }: CaseContents) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { CaseContents, CaseSection, CaseSectionItem } from '../caseDetail/caseSection';
+import type { CaseContents, CaseSection, CaseSectionItem } from '../caseDetail/caseSectionTypes';
 import { EmptyState } from '../common';
 import { AddNoteButton } from './AddNoteButton';
 import { NoteCard } from './NoteCard';

@@ -12,7 +12,7 @@ export function RemindersRow() {
   const settings = useStore(useRuntime().preferences.values);
   const isPermitted = useNotificationPermission().status === 'granted';
 
-  function getSummary(): string {
+  function formatScheduleSummary(): string {
     if (isPermitted && hasDeadlineReminders(settings)) {
       return t('summary.deadlines', { time: settings.reminderTime });
     }
@@ -24,7 +24,7 @@ export function RemindersRow() {
       icon="bell-outline"
       colorVariant="amber"
       title={t('title')}
-      subtitle={getSummary()}
+      subtitle={formatScheduleSummary()}
       onPress={() => navigation.navigate('Reminders')}
     />
   );

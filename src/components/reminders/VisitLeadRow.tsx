@@ -14,7 +14,7 @@ export function VisitLeadRow({ leadMinutes, onChange }: VisitLeadRowProps) {
   const { t } = useTranslation('reminders');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  function formatDuration(minuteCount: number): string {
+  function formatLeadTime(minuteCount: number): string {
     return minuteCount < minutesInHour
       ? t('minutes', { count: minuteCount })
       : t('hours', { count: minuteCount / minutesInHour });
@@ -26,13 +26,13 @@ export function VisitLeadRow({ leadMinutes, onChange }: VisitLeadRowProps) {
         icon="timer-outline"
         colorVariant="teal"
         title={t('leadTime')}
-        subtitle={formatDuration(leadMinutes)}
+        subtitle={formatLeadTime(leadMinutes)}
         onPress={() => setIsSheetVisible(true)}
       />
       <OptionSheet
         visible={isSheetVisible}
         title={t('leadTime')}
-        options={LEAD_MINUTE_OPTIONS.map(value => ({ value, title: formatDuration(value) }))}
+        options={LEAD_MINUTE_OPTIONS.map(value => ({ value, title: formatLeadTime(value) }))}
         value={leadMinutes}
         onSelect={onChange}
         onClose={() => setIsSheetVisible(false)}

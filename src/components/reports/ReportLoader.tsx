@@ -1,36 +1,25 @@
 import type { Case } from '@jurat/domain/model/case';
 import type { Report } from '@jurat/domain/model/report';
 import { findById, type RowSet } from '@jurat/domain/model/rowSet';
-import { useNavigation } from '@react-navigation/native';
 import { useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { loadRowSet } from '../../database/rowSets';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useReportNavigation } from '../../hooks/useReportNavigation';
 import { CaseUnavailable } from '../caseDetail/CaseUnavailable';
-import { EmptyState, ScrollScreen, SkeletonRows, StackHeader } from '../common';
+import { EmptyState, SkeletonRows } from '../common';
+import { ReportFallback } from './ReportFallback';
 
-export interface ReportContents {
+export interface LoadedReport {
   caseRow: Case;
   rows: RowSet;
   report: Report;
 }
 
-/** A whole screen, for the states in which there is no report to display. */
-export function ReportFallback({ children }: { children: ReactNode }) {
-  const { t } = useTranslation('reports');
-  const navigation = useNavigation();
-  return (
-    <ScrollScreen header={<StackHeader title={t('title')} onBack={navigation.goBack} />}>
-      {children}
-    </ScrollScreen>
-  );
-}
-
 interface ReportLoaderProps {
   caseId: string;
   reportId: string;
-  renderScreen: (contents: ReportContents) => ReactNode;
+  renderScreen: (contents: LoadedReport) => ReactNode;
 }
 
 export function ReportLoader({ caseId, reportId, renderScreen }: ReportLoaderProps) {

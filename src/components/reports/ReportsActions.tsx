@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useReportNavigation } from '../../hooks/useReportNavigation';
 import { countExcessCharacters, findUnsavedDraft } from '../../services/reports/draftStorage';
-import type { CaseContents } from '../caseDetail/caseSection';
+import type { CaseContents } from '../caseDetail/caseSectionTypes';
 import { Banner, Button } from '../common';
 import { DiscardDraftButton } from './DiscardDraftButton';
 

@@ -1,7 +1,7 @@
 import type { Report } from '@jurat/domain/model/report';
 import { listFinalReports } from '@jurat/domain/reports/reportSelectors';
 import { useTranslation } from 'react-i18next';
-import type { CaseContents, CaseSection, CaseSectionItem } from '../caseDetail/caseSection';
+import type { CaseContents, CaseSection, CaseSectionItem } from '../caseDetail/caseSectionTypes';
 import { EmptyState, SectionLabel } from '../common';
 import { DraftAlert, needsAlert } from './DraftAlert';
 import { ReportCard } from './ReportCard';

@@ -19,9 +19,9 @@ export function MemberOverlays({ member, onOpenCases, onClose }: MemberOverlaysP
   const { t } = useTranslation('team');
   const [task, setTask] = useState<MemberTask | null>(null);
 
-  function finishDeparture(message: string) {
+  function handleAccessEnded(message: string) {
     if (member.workload.openCount > 0) {
-      // A toast would cover the title of the sheet, which confirms the departure itself.
+      // A toast would cover the title of the sheet, which already confirms the change.
       setTask('reassign');
     } else {
       showToast({ type: 'success', message });
@@ -43,7 +43,7 @@ export function MemberOverlays({ member, onOpenCases, onClose }: MemberOverlaysP
       return (
         <DeactivationDialog
           member={member}
-          onDeactivated={() => finishDeparture(t('deactivation.done', { name: member.name }))}
+          onDeactivated={() => handleAccessEnded(t('deactivation.done', { name: member.name }))}
           onClose={onClose}
         />
       );
@@ -51,7 +51,7 @@ export function MemberOverlays({ member, onOpenCases, onClose }: MemberOverlaysP
       return (
         <CompleteDeletionDialog
           member={member}
-          onDeleted={() => finishDeparture(t('deletion.done'))}
+          onDeleted={() => handleAccessEnded(t('deletion.done'))}
           onClose={onClose}
         />
       );

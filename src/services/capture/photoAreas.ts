@@ -1,6 +1,6 @@
 import type { Photo } from '@jurat/domain/model/media';
 import { excludeDeleted } from '@jurat/domain/model/rowSet';
-import { sortByPhotoNumber } from './photoOrder';
+import { sortByPhotoNumber } from '../media/photoOrder';
 
 const AREA_RESUME_WINDOW_MS = 30 * 60_000;
 

@@ -4,7 +4,7 @@ import type { Report } from '@jurat/domain/model/report';
 import { findById, type RowSet } from '@jurat/domain/model/rowSet';
 import { buildApprovedContent } from '@jurat/domain/reports/approvedContent';
 import type { ApprovedContent } from '@jurat/domain/reports/reportSnapshot';
-import { sortByPhotoNumber } from '../capture/photoOrder';
+import { sortByPhotoNumber } from '../media/photoOrder';
 
 export type ReportMediaItem = Photo | CaseDocument;
 

@@ -18,7 +18,7 @@ import {
   StackHeader,
 } from '../../common';
 import { useAnnouncement } from '../../common/useAnnouncement';
-import { AmountQuerySheet } from './AmountQuerySheet';
+import { AmbiguousAmountSheet } from './AmbiguousAmountSheet';
 import { ItemPhotoField } from './ItemPhotoField';
 import { useInventorySummary } from './useInventorySummary';
 import { useItemForm, type ItemFormOptions } from './useItemForm';
@@ -37,7 +37,7 @@ export function ItemForm({ rows, hasSavedPreviousItem, onAddAnother, ...options 
   const { currency } = useMoneyFormat();
   const { caseId, item } = options;
   const summary = useInventorySummary(rows.inventoryItems);
-  const { control, isDirty, isSaving, amountQuery, closeAmountQuery, submitForm } =
+  const { control, isDirty, isSaving, ambiguousAmount, clearAmbiguousAmount, submitForm } =
     useItemForm(options);
   const { field: photoField } = useController({ control, name: 'photoId' });
   const guard = useDiscardGuard(isDirty);
@@ -137,7 +137,9 @@ export function ItemForm({ rows, hasSavedPreviousItem, onAddAnother, ...options 
           onSuccess={closeForm}
         />
       )}
-      {amountQuery && <AmountQuerySheet query={amountQuery} onClose={closeAmountQuery} />}
+      {ambiguousAmount && (
+        <AmbiguousAmountSheet amount={ambiguousAmount} onClose={clearAmbiguousAmount} />
+      )}
       <DiscardDialog {...guard.dialogProps} />
     </FormScreen>
   );

@@ -3,7 +3,7 @@ import { excludeDeleted, findById } from '@jurat/domain/model/rowSet';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sortByPhotoNumber } from '../../../services/capture/photoOrder';
+import { sortByPhotoNumber } from '../../../services/media/photoOrder';
 import {
   Button,
   ButtonRow,
@@ -14,7 +14,7 @@ import {
   Sheet,
   SheetList,
 } from '../../common';
-import { useMediaRowProps } from '../../reports/useMediaRowProps';
+import { useMediaRowProps } from '../../media/useMediaRowProps';
 
 interface ItemPhotoFieldProps {
   caseId: string;

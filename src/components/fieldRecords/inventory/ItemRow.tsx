@@ -16,13 +16,13 @@ export function ItemRow({ records, item }: { records: FieldRecords; item: Invent
   const { t } = useTranslation('fieldRecords');
   const navigation = useNavigation();
   const { formatCount } = useFormatters();
-  const { formatValue } = useMoneyFormat();
+  const { formatCents } = useMoneyFormat();
   const { id: itemId, caseId, quantity, serialNumber, unitValueCents } = item;
   const photo = findById(excludeDeleted(records.rows.photos), item.photoId);
   const queueState = records.queueStates[itemId];
   const isValued = unitValueCents !== null;
   const quantityText = isValued
-    ? `${formatCount(quantity)} × ${formatValue(unitValueCents)}`
+    ? `${formatCount(quantity)} × ${formatCents(unitValueCents)}`
     : t('inventory.quantitySummary', { quantity });
   const editItem = () => navigation.navigate('InventoryItemForm', { caseId, itemId });
 
@@ -45,7 +45,7 @@ export function ItemRow({ records, item }: { records: FieldRecords; item: Invent
           variant={isValued ? 'bodyStrong' : 'secondary'}
           tone={isValued ? 'default' : 'muted'}
         >
-          {formatValue(getItemValueCents(item))}
+          {formatCents(getItemValueCents(item))}
         </AppText>
       }
       onPress={isCaseEditable(records.caseRow) ? editItem : undefined}

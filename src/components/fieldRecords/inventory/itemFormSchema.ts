@@ -14,7 +14,7 @@ const quantitySchema = z
 
 export type ItemFormValues = z.output<ReturnType<typeof createItemFormSchema>>;
 
-/** An ambiguous `unitValue` is valid here: the form asks which reading is meant before it saves. */
+/** An ambiguous `unitValue` is valid here: the form asks which value is meant before it saves. */
 export function createItemFormSchema(
   currency: string,
   describeCause: (cause: InvalidAmountCause) => string,

@@ -7,7 +7,7 @@ import { useMoneyFormat } from './useMoneyFormat';
 /** Returns `undefined` for an empty inventory. */
 export function useInventorySummary(inventoryItems: InventoryItem[]) {
   const { t } = useTranslation('fieldRecords');
-  const { formatValue } = useMoneyFormat();
+  const { formatCents } = useMoneyFormat();
   const items = excludeDeleted(inventoryItems);
   if (items.length === 0) {
     return undefined;
@@ -16,7 +16,7 @@ export function useInventorySummary(inventoryItems: InventoryItem[]) {
   const isPartial = totalCents !== null && unvaluedCount > 0;
   return {
     countText: t('inventory.count', { count: items.length }),
-    totalText: formatValue(totalCents),
+    totalText: formatCents(totalCents),
     unvaluedText: isPartial ? t('inventory.unvaluedCount', { count: unvaluedCount }) : '',
   };
 }

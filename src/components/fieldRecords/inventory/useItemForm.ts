@@ -18,10 +18,10 @@ export interface ItemFormOptions {
   capturedPhotoId: string | undefined;
 }
 
-/** A save that waits for the user to choose between the readings of an ambiguous amount. */
-export interface AmountQuery {
+/** A save that waits for the user to choose between the candidate values of an ambiguous amount. */
+export interface AmbiguousAmount {
   text: string;
-  readingsInCents: number[];
+  candidateCents: number[];
   onSelect: (cents: number) => void;
 }
 
@@ -33,7 +33,7 @@ export function useItemForm({ caseId, item, capturedPhotoId }: ItemFormOptions) 
   const { currency, formatAmountInput } = useMoneyFormat();
   const newItemId = useNewRowId();
   const [initialItem] = useState(item);
-  const [amountQuery, setAmountQuery] = useState<AmountQuery | null>(null);
+  const [ambiguousAmount, setAmbiguousAmount] = useState<AmbiguousAmount | null>(null);
   const schema = createItemFormSchema(currency, cause =>
     t(`inventory.invalidAmount.${cause}`, { currency }),
   );
@@ -66,9 +66,9 @@ export function useItemForm({ caseId, item, capturedPhotoId }: ItemFormOptions) 
     const saveWithValue = (unitValueCents: number | null) =>
       saveItem.mutate({ ...fields, unitValueCents }, { onSuccess });
     if (unitValue.kind === 'ambiguous') {
-      setAmountQuery({
+      setAmbiguousAmount({
         text: getValues('unitValue').trim(),
-        readingsInCents: [unitValue.thousandsCents, unitValue.decimalCents],
+        candidateCents: [unitValue.thousandsCents, unitValue.decimalCents],
         onSelect: saveWithValue,
       });
     } else {
@@ -80,8 +80,8 @@ export function useItemForm({ caseId, item, capturedPhotoId }: ItemFormOptions) 
     control,
     isDirty: formState.isDirty,
     isSaving: saveItem.isPending || saveItem.isSuccess,
-    amountQuery,
-    closeAmountQuery: () => setAmountQuery(null),
+    ambiguousAmount,
+    clearAmbiguousAmount: () => setAmbiguousAmount(null),
     submitForm: (onSuccess: () => void) => handleSubmit(values => saveValues(values, onSuccess))(),
   };
 }

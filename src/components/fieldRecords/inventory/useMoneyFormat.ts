@@ -9,7 +9,7 @@ export function useMoneyFormat() {
   const language = useLanguage();
 
   /** "£1,250.50" or "Not valued". */
-  function formatValue(cents: number | null): string {
+  function formatCents(cents: number | null): string {
     return cents === null ? t('inventory.notValued') : formatMoney(cents, currency, language);
   }
 
@@ -20,5 +20,5 @@ export function useMoneyFormat() {
       : (cents / 100).toFixed(2).replace('.', language === 'fr' ? ',' : '.');
   }
 
-  return { currency, formatAmountInput, formatValue };
+  return { currency, formatAmountInput, formatCents };
 }

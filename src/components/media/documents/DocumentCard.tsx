@@ -11,7 +11,7 @@ import { useAction } from '../../../hooks/useAction';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { openMedia } from '../../../services/media/shareFile';
-import type { CaseContents } from '../../caseDetail/caseSection';
+import type { CaseContents } from '../../caseDetail/caseSectionTypes';
 import {
   ActionSheet,
   AppText,

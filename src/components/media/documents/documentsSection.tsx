@@ -1,11 +1,11 @@
 import { excludeDeleted } from '@jurat/domain/model/rowSet';
 import { useTranslation } from 'react-i18next';
-import type { CaseContents, CaseSection, CaseSectionItem } from '../../caseDetail/caseSection';
+import type { CaseContents, CaseSection, CaseSectionItem } from '../../caseDetail/caseSectionTypes';
 import { EmptyState } from '../../common';
 import { AddDocumentButton } from './AddDocumentButton';
 import { DocumentCard } from './DocumentCard';
 
-function NoDocuments({ isArchived }: { isArchived: boolean }) {
+function DocumentsEmptyState({ isArchived }: { isArchived: boolean }) {
   const { t } = useTranslation('media');
   return (
     <EmptyState
@@ -22,7 +22,7 @@ function buildItems(contents: CaseContents): CaseSectionItem[] {
     second.createdAt.localeCompare(first.createdAt),
   );
   if (newestFirst.length === 0) {
-    const element = <NoDocuments isArchived={contents.caseRow.status === 'archived'} />;
+    const element = <DocumentsEmptyState isArchived={contents.caseRow.status === 'archived'} />;
     return [{ key: 'noDocuments', itemType: 'noDocuments', element }];
   }
   return newestFirst.map(caseDocument => ({

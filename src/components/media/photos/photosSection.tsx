@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { groupPhotosForGrid, type PhotoGridGroup } from '../../../services/capture/photoOrder';
-import type { CaseContents, CaseSection, CaseSectionItem } from '../../caseDetail/caseSection';
+import { groupPhotosForGrid, type PhotoGridGroup } from '../../../services/media/photoOrder';
+import type { CaseContents, CaseSection, CaseSectionItem } from '../../caseDetail/caseSectionTypes';
 import { Button, EmptyState, SectionLabel } from '../../common';
 import { PHOTO_CHUNK_SIZE, PhotoGridChunk } from './PhotoGridChunk';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
@@ -18,7 +18,7 @@ function GroupLabel({ group }: { group: PhotoGridGroup }) {
   return <SectionLabel label={group.value || t('noArea')} count={group.photos.length} />;
 }
 
-function NoPhotos({ isArchived }: { isArchived: boolean }) {
+function PhotosEmptyState({ isArchived }: { isArchived: boolean }) {
   const { t } = useTranslation('media');
   const message = t(isArchived ? 'emptyArchived' : 'emptyPhotos.message');
   return (
@@ -72,7 +72,7 @@ function buildGroupItems(group: PhotoGridGroup, { queueStates }: CaseContents): 
 function buildItems(contents: CaseContents): CaseSectionItem[] {
   const groups = groupPhotosForGrid(contents.rows.photos);
   if (groups.length === 0) {
-    const element = <NoPhotos isArchived={contents.caseRow.status === 'archived'} />;
+    const element = <PhotosEmptyState isArchived={contents.caseRow.status === 'archived'} />;
     return [{ key: 'noPhotos', itemType: 'noPhotos', element }];
   }
   return groups.flatMap(group => buildGroupItems(group, contents));

@@ -8,7 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../context/SessionContext';
 import { useAction } from '../../../hooks/useAction';
 import { FormSheet, FormTextField, PillRow } from '../../common';
-import { AreaPills, useAreaSuggestions } from '../AreaPills';
+import { AreaPills } from '../AreaPills';
+import { useAreaSuggestions } from '../useAreaSuggestions';
 
 interface PhotoEditSheetProps {
   photo: Photo;

@@ -7,7 +7,7 @@ import { useMediaUri } from '../../../hooks/useMediaUri';
 import { AppText, BottomBar, Icon, IconButton, Touchable } from '../../common';
 import { useShareMedia } from '../useMediaActions';
 
-interface ToolProps {
+interface ToolbarButtonProps {
   icon: IconName;
   label: string;
   tone?: Tone;
@@ -15,7 +15,7 @@ interface ToolProps {
   onPress: () => void;
 }
 
-function Tool({ icon, label, tone, disabled, onPress }: ToolProps) {
+function ToolbarButton({ icon, label, tone, disabled, onPress }: ToolbarButtonProps) {
   return (
     <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.tool}>
       <Icon name={icon} tone={tone} />
@@ -66,15 +66,19 @@ export function PhotoToolbar({
           disabled={!onPrevious}
           onPress={onPrevious}
         />
-        <Tool
+        <ToolbarButton
           icon="share-variant-outline"
           label={t('common:actions.share')}
           disabled={status !== 'ready' || sharePhoto.isPending}
           onPress={sharePhoto.mutate}
         />
-        <Tool icon="information-outline" label={t('viewer.details')} onPress={onShowDetails} />
+        <ToolbarButton
+          icon="information-outline"
+          label={t('viewer.details')}
+          onPress={onShowDetails}
+        />
         {onDelete && (
-          <Tool
+          <ToolbarButton
             icon="trash-can-outline"
             tone="red"
             label={t('common:actions.delete')}

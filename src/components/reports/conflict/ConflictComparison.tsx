@@ -14,11 +14,11 @@ import {
 } from '../../../services/reports/conflictResolution';
 import { countExcessCharacters, EMPTY_CONTENT } from '../../../services/reports/draftStorage';
 import { Banner, BottomBar, Button, ScrollScreen, SectionLabel, StackHeader } from '../../common';
-import type { ReportContents } from '../ReportLoader';
+import type { LoadedReport } from '../ReportLoader';
 import { useConflictLabels } from './useConflictLabels';
 import { VersionCard } from './VersionCard';
 
-export function ConflictComparison({ caseRow, rows, report: conflictDraft }: ReportContents) {
+export function ConflictComparison({ caseRow, rows, report: conflictDraft }: LoadedReport) {
   const { t } = useTranslation(['reports', 'errors']);
   const navigation = useNavigation();
   const session = useSession();

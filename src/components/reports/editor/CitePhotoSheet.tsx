@@ -4,9 +4,9 @@ import { formatPhotoCitation } from '@jurat/domain/reports/reportFormats';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFirmContext } from '../../../context/SessionContext';
-import { sortByPhotoNumber } from '../../../services/capture/photoOrder';
+import { sortByPhotoNumber } from '../../../services/media/photoOrder';
 import { Button, CheckRow, EmptyState, Sheet, SheetList } from '../../common';
-import { useMediaRowProps } from '../useMediaRowProps';
+import { useMediaRowProps } from '../../media/useMediaRowProps';
 
 interface CitePhotoSheetProps {
   photos: Photo[];

@@ -8,7 +8,7 @@ import { Button, Icon, ListGroup, ListRow } from '../../common';
 import { useCitationCorrection } from '../editor/useCitationCorrection';
 import type { EditorView } from '../editor/useEditorView';
 import { useReportLabels } from '../useReportLabels';
-import { useRetryUploads } from '../useRetryUploads';
+import { useRetryCaseUploads } from '../useRetryCaseUploads';
 
 const MAX_LISTED_PLACEHOLDERS = 3;
 
@@ -81,7 +81,7 @@ function CitationCheck({ view: { editor, draft, citationProblems } }: FinaliseCh
 function UploadCheck({ view, media }: FinaliseChecksProps) {
   const { t } = useTranslation(['reports', 'common']);
   const { describeAwaitedPhotos } = useReportLabels();
-  const retry = useRetryUploads(view.draft.caseId);
+  const retry = useRetryCaseUploads(view.draft.caseId);
   const photoNumbers = listAwaitedPhotoNumbers(media);
   if (photoNumbers.length === 0) {
     return <PassedCheck title={t('finalise.uploadsDone')} />;

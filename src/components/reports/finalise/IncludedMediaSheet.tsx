@@ -3,10 +3,10 @@ import { getCitedPhotoNumbers } from '@jurat/domain/reports/photoCitations';
 import { selectReportableRows } from '@jurat/domain/reports/reportableRows';
 import type { ApprovedContent } from '@jurat/domain/reports/reportSnapshot';
 import { useTranslation } from 'react-i18next';
-import { sortByPhotoNumber } from '../../../services/capture/photoOrder';
+import { sortByPhotoNumber } from '../../../services/media/photoOrder';
 import { listApprovedMediaIds } from '../../../services/reports/reportMedia';
 import { Button, CheckRow, Chip, ListRow, Sheet, SheetList } from '../../common';
-import { useMediaRowProps } from '../useMediaRowProps';
+import { useMediaRowProps } from '../../media/useMediaRowProps';
 
 interface IncludedMediaSheetProps {
   rows: RowSet;

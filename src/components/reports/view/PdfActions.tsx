@@ -5,16 +5,16 @@ import { useCancellableAction } from '../../../hooks/useCancellableAction';
 import { listAwaitedPhotoNumbers, selectReportMedia } from '../../../services/reports/reportMedia';
 import { prepareReportPdf } from '../../../services/reports/reportPdf';
 import { Banner, Button, ButtonRow, RequestProgress } from '../../common';
-import type { ReportContents } from '../ReportLoader';
+import type { LoadedReport } from '../ReportLoader';
 import { getReportState } from '../reportState';
 import { useReportLabels } from '../useReportLabels';
-import { useRetryUploads } from '../useRetryUploads';
+import { useRetryCaseUploads } from '../useRetryCaseUploads';
 
-export function PdfActions({ caseRow, rows, report }: ReportContents) {
+export function PdfActions({ caseRow, rows, report }: LoadedReport) {
   const { t } = useTranslation(['reports', 'common']);
   const session = useSession();
   const { describeAwaitedPhotos } = useReportLabels();
-  const retry = useRetryUploads(caseRow.id);
+  const retry = useRetryCaseUploads(caseRow.id);
 
   async function exportPdf(target: 'viewer' | 'shareSheet', signal: AbortSignal): Promise<void> {
     const { sharing } = session.platform;

@@ -7,10 +7,10 @@ import { useFirmContext } from '../../../context/SessionContext';
 import { AppText, Banner, Button, Divider } from '../../common';
 import { DraftAlert, needsAlert } from '../DraftAlert';
 import { ReportChips } from '../ReportChips';
-import type { ReportContents } from '../ReportLoader';
+import type { LoadedReport } from '../ReportLoader';
 import { useReportLabels } from '../useReportLabels';
 
-export function ReportHeading({ caseRow, rows, report }: ReportContents) {
+export function ReportHeading({ caseRow, rows, report }: LoadedReport) {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
   const { firm } = useFirmContext();

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReportMediaItem } from '../../../services/reports/reportMedia';
 import { ListRow } from '../../common';
-import { useMediaRowProps } from '../useMediaRowProps';
+import { useMediaRowProps } from '../../media/useMediaRowProps';
 
 export function ReportMediaRow({ media }: { media: ReportMediaItem }) {
   const navigation = useNavigation();

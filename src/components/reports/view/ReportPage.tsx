@@ -6,13 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme';
 import { listReportMedia } from '../../../services/reports/reportMedia';
 import { Card, SectionLabel } from '../../common';
-import type { ReportContents } from '../ReportLoader';
+import type { LoadedReport } from '../ReportLoader';
 import { BodyBlockText } from './BodyBlockText';
 import { ReportHeading } from './ReportHeading';
 import { ReportMediaRow } from './ReportMediaRow';
 import { SignOff } from './SignOff';
 
-export function ReportPage(contents: ReportContents) {
+export function ReportPage(contents: LoadedReport) {
   const { t } = useTranslation('reports');
   const { caseRow, rows, report } = contents;
   const blocks = useMemo(() => parseReportBody(report.body), [report.body]);

@@ -5,10 +5,10 @@ import { useAction } from '../../../hooks/useAction';
 import { useReportNavigation } from '../../../hooks/useReportNavigation';
 import { chooseReportText } from '../../../services/reports/conflictResolution';
 import { Button, ConfirmDialog } from '../../common';
-import type { ReportContents } from '../ReportLoader';
+import type { LoadedReport } from '../ReportLoader';
 
 /** Makes a superseded draft the current draft again. */
-export function RestoreButton({ caseRow, rows, report }: ReportContents) {
+export function RestoreButton({ caseRow, rows, report }: LoadedReport) {
   const { t } = useTranslation('reports');
   const session = useSession();
   const { openNewEditor } = useReportNavigation(caseRow.id);

@@ -24,9 +24,9 @@ import {
   Screen,
   StackHeader,
 } from '../../common';
+import { useMediaRowProps } from '../../media/useMediaRowProps';
 import { DiffText } from '../DiffText';
-import type { ReportContents } from '../ReportLoader';
-import { useMediaRowProps } from '../useMediaRowProps';
+import type { LoadedReport } from '../ReportLoader';
 
 interface MediaChange {
   kind: 'added' | 'removed';
@@ -70,7 +70,7 @@ function MediaChangeCard({ kind, media }: MediaChange) {
 }
 
 /** Compares `report` with an earlier final version, by default the one before it. */
-export function VersionChanges({ caseRow, rows, report }: ReportContents) {
+export function VersionChanges({ caseRow, rows, report }: LoadedReport) {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
   const [oldVersion, setOldVersion] = useState(report.version - 1);

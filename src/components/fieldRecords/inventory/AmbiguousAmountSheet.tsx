@@ -1,15 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Sheet } from '../../common';
-import type { AmountQuery } from './useItemForm';
+import type { AmbiguousAmount } from './useItemForm';
 import { useMoneyFormat } from './useMoneyFormat';
 
-export function AmountQuerySheet({ query, onClose }: { query: AmountQuery; onClose: () => void }) {
+export function AmbiguousAmountSheet({
+  amount,
+  onClose,
+}: {
+  amount: AmbiguousAmount;
+  onClose: () => void;
+}) {
   const { t } = useTranslation(['fieldRecords', 'common']);
-  const { formatValue } = useMoneyFormat();
+  const { formatCents } = useMoneyFormat();
 
-  function selectReading(cents: number) {
+  function selectCandidate(cents: number) {
     onClose();
-    query.onSelect(cents);
+    amount.onSelect(cents);
   }
 
   return (
@@ -17,16 +23,16 @@ export function AmountQuerySheet({ query, onClose }: { query: AmountQuery; onClo
       visible
       largeTitle
       title={t('inventory.ambiguousTitle')}
-      subtitle={t('inventory.ambiguousMessage', { text: query.text })}
+      subtitle={t('inventory.ambiguousMessage', { text: amount.text })}
       footer={<Button variant="text" label={t('common:actions.keepEditing')} onPress={onClose} />}
       onClose={onClose}
     >
-      {query.readingsInCents.map(cents => (
+      {amount.candidateCents.map(cents => (
         <Button
           key={cents}
           variant="tonal"
-          label={formatValue(cents)}
-          onPress={() => selectReading(cents)}
+          label={formatCents(cents)}
+          onPress={() => selectCandidate(cents)}
         />
       ))}
     </Sheet>

@@ -10,7 +10,7 @@ import { useMembershipAction } from '../../hooks/useMembershipAction';
 import { AppText, Button, ButtonRow, Card, ConfirmDialog } from '../common';
 import { CodeText, formatCode } from './CodeText';
 
-export function InviteCodeCard({ inviteCode }: { inviteCode: string }) {
+export function FirmInvitationCard({ inviteCode }: { inviteCode: string }) {
   const { t } = useTranslation(['team', 'common']);
   const { account, platform } = useSession();
   const { firm } = useFirmContext();

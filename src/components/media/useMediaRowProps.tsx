@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import type { ReportMediaItem } from '../../services/reports/reportMedia';
 import { useFormatters } from '../../hooks/useFormatters';
+import type { ReportMediaItem } from '../../services/reports/reportMedia';
 import { IconTile, joinDetails } from '../common';
-import { PhotoThumbnail } from '../media/PhotoThumbnail';
+import { PhotoThumbnail } from './PhotoThumbnail';
 
 const THUMBNAIL_SIZE = 52;
 
