@@ -9,15 +9,7 @@ import type { AuditTrailFilter } from '../../hooks/useAuditTrail';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMemberName } from '../../hooks/useMemberName';
 import type { DateRange } from '../../types/dateRange';
-import {
-  Avatar,
-  Button,
-  DateRangePicker,
-  FilterPill,
-  OptionSheet,
-  PillRow,
-  Sheet,
-} from '../common';
+import { Avatar, Button, DateRangePicker, FilterPill, OptionSheet, Sheet } from '../common';
 
 const CATEGORY_ICONS: Record<AuditCategory, IconName> = {
   cases: 'briefcase-outline',
@@ -62,23 +54,21 @@ export function AuditTrailFilters({ filter, onChange }: AuditTrailFiltersProps) 
 
   return (
     <View style={styles.container}>
-      <PillRow>
-        <FilterPill
-          label={actorId ? getMemberName(actorId) : t('filter.member')}
-          selected={actorId !== undefined}
-          onPress={() => setOpenSheet('member')}
-        />
-        <FilterPill
-          label={category ? t(`category.${category}`) : t('filter.category')}
-          selected={category !== undefined}
-          onPress={() => setOpenSheet('category')}
-        />
-        <FilterPill
-          label={dateRangeLabel ?? t('filter.dates')}
-          selected={dateRangeLabel !== null}
-          onPress={() => setOpenSheet('dates')}
-        />
-      </PillRow>
+      <FilterPill
+        label={actorId ? getMemberName(actorId) : t('filter.member')}
+        selected={actorId !== undefined}
+        onPress={() => setOpenSheet('member')}
+      />
+      <FilterPill
+        label={category ? t(`category.${category}`) : t('filter.category')}
+        selected={category !== undefined}
+        onPress={() => setOpenSheet('category')}
+      />
+      <FilterPill
+        label={dateRangeLabel ?? t('filter.dates')}
+        selected={dateRangeLabel !== null}
+        onPress={() => setOpenSheet('dates')}
+      />
       <OptionSheet
         visible={openSheet === 'member'}
         title={t('filter.member')}
@@ -122,5 +112,11 @@ export function AuditTrailFilters({ filter, onChange }: AuditTrailFiltersProps) 
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: SPACING.lg },
+  // The pills wrap, so that an active filter is never off screen.
+  container: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
 });

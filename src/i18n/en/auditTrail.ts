@@ -21,7 +21,7 @@ export const auditTrail = {
   },
   empty: {
     title: 'No matching events',
-    message: 'Try another member, kind of event or date.',
+    message: 'Try another member, type or date.',
     clear: 'Clear filters',
   },
   failed: 'The audit trail could not be loaded',

@@ -24,6 +24,7 @@ export const recovery = {
   },
   outcome: {
     succeeded: 'Recovery complete',
+    downloadedCount_zero: 'There were no cases to download.',
     downloadedCount_one: '{{count, number}} case was downloaded again.',
     downloadedCount_other: '{{count, number}} cases were downloaded again.',
     keptCount_one: '{{count, number}} unsent item was kept.',

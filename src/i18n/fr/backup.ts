@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const backup: Translation<typeof en.backup> = {
   title: 'Exporter une sauvegarde',
   screenTitle: 'Sauvegarde',
-  summary: 'Un ZIP de vos dossiers et de leurs fichiers',
+  summary: 'Un ZIP de vos dossiers et fichiers',
   period: 'Dossiers créés',
   contents: 'Dans cette sauvegarde',
   casesHint: 'Avec leurs notes, rapports et relevés',

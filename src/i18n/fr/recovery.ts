@@ -30,6 +30,7 @@ export const recovery: Translation<typeof en.recovery> = {
   },
   outcome: {
     succeeded: 'Récupération terminée',
+    downloadedCount_zero: 'Il n’y avait aucun dossier à télécharger.',
     downloadedCount_one: '{{count, number}} dossier a été téléchargé à nouveau.',
     downloadedCount_other: '{{count, number}} dossiers ont été téléchargés à nouveau.',
     keptCount_one: '{{count, number}} élément non envoyé a été conservé.',

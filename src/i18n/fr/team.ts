@@ -12,7 +12,7 @@ export const team: Translation<typeof en.team> = {
   invite: {
     title: 'Code d’invitation',
     hint: 'Il donne le rôle de commissaire.',
-    renew: 'Nouveau code',
+    renew: 'Remplacer',
     renewTitle: 'Remplacer le code d’invitation\u00A0?',
     renewMessage:
       'Le code actuel cesse aussitôt de fonctionner. Les membres de l’étude gardent leur accès.',
