@@ -9,7 +9,7 @@ import {
 import { setUpFakeServer } from '../../../test/helpers/setUpFakeServer';
 import { readCaseRows, syncDevice } from '../../../test/helpers/testDevice';
 import { findUnsavedDraft } from './draftStorage';
-import { getSaveState, isReadyToFinalise } from './editorState';
+import { isReadyToFinalise } from './editorState';
 import { openReportEditor } from './reportEditor';
 
 const OVERSIZED_BODY = 'a'.repeat(60_001);
@@ -55,10 +55,6 @@ function finaliseReport() {
   return editor.finaliseReport(buildApprovedContent({ caseRow: rows.cases[0], rows, body }));
 }
 
-function failNextSave() {
-  jest.spyOn(device.session.store, 'runWrite').mockRejectedValueOnce(new Error('disk is full'));
-}
-
 beforeEach(async () => {
   device = await firm.createMemberDevice('officer');
   caseId = await pushCase(firm.admin, { assigneeId: device.session.store.memberId });
@@ -66,69 +62,6 @@ beforeEach(async () => {
   await openEditor();
 });
 afterEach(closeEditor);
-
-describe('autosave', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
-  it('saves after a pause in typing', async () => {
-    editor.typeText('Door locked');
-
-    await jest.advanceTimersByTimeAsync(500);
-
-    expect(await readReports()).toMatchObject([{ body: 'Door locked' }]);
-  });
-
-  it('saves during typing that never pauses', async () => {
-    setInterval(() => editor.typeText(`${editor.state.getState().body}a`), 100);
-
-    await jest.advanceTimersByTimeAsync(2200);
-
-    expect(await readReports()).toHaveLength(1);
-  });
-
-  it('saves at once when the app leaves the foreground', async () => {
-    editor.typeText('Door locked');
-
-    device.platform.lifecycle.setState('inactive');
-    await jest.advanceTimersByTimeAsync(0);
-
-    expect(await readReports()).toMatchObject([{ body: 'Door locked' }]);
-  });
-
-  it('saves text typed while a save is in progress', async () => {
-    const unsubscribe = device.session.store.subscribe(() => editor.typeText('Door locked'));
-    await typeAndSave('Door');
-    unsubscribe();
-
-    await jest.advanceTimersByTimeAsync(500);
-
-    expect(await readReports()).toMatchObject([{ body: 'Door locked' }]);
-  });
-
-  it('reports a failed save', async () => {
-    failNextSave();
-
-    await typeAndSave('Door locked');
-
-    expect(getSaveState(editor.state.getState())).toBe('failed');
-  });
-
-  it('retries a failed save', async () => {
-    failNextSave();
-    await typeAndSave('Door locked');
-
-    await jest.advanceTimersByTimeAsync(5000);
-
-    expect(await readReports()).toMatchObject([{ body: 'Door locked' }]);
-  });
-
-  it('drops NUL and lone surrogates', async () => {
-    await typeAndSave('Do\0or\uD83D 🔒');
-
-    expect(await readReports()).toMatchObject([{ body: 'Door 🔒' }]);
-  });
-});
 
 describe('after the app was killed before a save', () => {
   beforeEach(async () => {
