@@ -1,4 +1,5 @@
 import { canManageCases } from '@jurat/domain/cases/permissions';
+import { isCaseEditable } from '@jurat/domain/cases/transitions';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFirmContext, useSession } from '../context/SessionContext';
@@ -40,7 +41,7 @@ export function useCaseSelection(filter: CaseFilter) {
       return;
     }
     const cases = await listCases(database, matchingIds);
-    const editableIds = cases.filter(({ status }) => status !== 'archived').map(({ id }) => id);
+    const editableIds = cases.filter(isCaseEditable).map(({ id }) => id);
     setSelectedIds(currentIds => currentIds && [...new Set([...currentIds, ...editableIds])]);
   });
 

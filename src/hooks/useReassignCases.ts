@@ -1,3 +1,4 @@
+import { isCaseEditable } from '@jurat/domain/cases/transitions';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../context/SessionContext';
 import { showToast } from '../context/toast';
@@ -20,7 +21,7 @@ export function useReassignCases(onReassigned?: () => void) {
     return writer.commitMutations(async (queueMutation, transaction) => {
       // A sync can remove or archive a case after it was selected.
       const cases = await listCases(transaction, caseIds);
-      const editableCases = cases.filter(caseRow => caseRow.status !== 'archived');
+      const editableCases = cases.filter(isCaseEditable);
       for (const { id } of editableCases) {
         await queueMutation('case.update', { id, assigneeId });
       }

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { letterheadSchema } from '@jurat/domain/api/account';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { updateFirm } from '../api/firmsApi';
@@ -16,15 +17,17 @@ import { useFirmContext } from '../context/SessionContext';
 import { showToast } from '../context/toast';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useMembershipAction } from '../hooks/useMembershipAction';
+import { getChangedValues } from '../services/changedValues';
 import type { MainScreenProps } from '../types/navigation';
 
 export function FirmDetailsScreen({ navigation }: MainScreenProps<'FirmDetails'>) {
   const { t } = useTranslation(['team', 'common']);
+  const [initialFirm] = useState(useFirmContext().firm);
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(letterheadSchema),
-    defaultValues: useFirmContext().firm,
+    defaultValues: initialFirm,
   });
-  const { dirtyFields, errors, isDirty } = formState;
+  const { errors, isDirty } = formState;
   const discardGuard = useDiscardGuard(isDirty);
   const saveDetails = useMembershipAction(updateFirm, {
     onSuccess() {
@@ -34,11 +37,8 @@ export function FirmDetailsScreen({ navigation }: MainScreenProps<'FirmDetails'>
     },
     onError: message => setError('root', { message }),
   });
-  // Sending only the edited fields keeps what another admin changed in the meantime.
   const submitForm = handleSubmit(values =>
-    saveDetails.mutate(
-      Object.fromEntries(Object.entries(values).filter(([field]) => field in dirtyFields)),
-    ),
+    saveDetails.mutate(getChangedValues(initialFirm, values)),
   );
 
   return (

@@ -1,3 +1,4 @@
+import { isCaseEditable } from '@jurat/domain/cases/transitions';
 import { findLatestReport } from '@jurat/domain/reports/reportSelectors';
 import { useTranslation } from 'react-i18next';
 import { BottomBar, Button, Screen, StackHeader } from '../components/common';
@@ -18,7 +19,7 @@ export function ReportViewScreen({ navigation, route }: MainScreenProps<'ReportV
 
   function renderScreen(contents: LoadedReport) {
     const { caseRow, rows, report } = contents;
-    const canEdit = caseRow.status !== 'archived' && findLatestReport(rows.reports) === report;
+    const canEdit = isCaseEditable(caseRow) && findLatestReport(rows.reports) === report;
     const Actions = report.draftState === 'superseded' ? RestoreButton : PdfActions;
     return (
       <Screen

@@ -21,6 +21,10 @@ export function isCaseOpen(caseRow: Pick<Case, 'status' | 'withdrawnAt'>): boole
   return !isClosedStatus(caseRow.status) && caseRow.withdrawnAt === null;
 }
 
+export function isCaseEditable(caseRow: Pick<Case, 'status'>): boolean {
+  return caseRow.status !== 'archived';
+}
+
 export function isValidTransition(fromStatus: CaseStatus, toStatus: CaseStatus): boolean {
   return NEXT_STATUSES[fromStatus].includes(toStatus);
 }

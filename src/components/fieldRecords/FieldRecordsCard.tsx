@@ -1,3 +1,4 @@
+import { isCaseEditable } from '@jurat/domain/cases/transitions';
 import { excludeDeleted } from '@jurat/domain/model/rowSet';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -6,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/appearance';
 import { SPACING } from '../../constants/theme';
 import { Button, CARD_PADDING, joinDetails, ListGroup } from '../common';
-import { isCaseEditable, type FieldRecords } from './fieldRecords';
+import type { FieldRecords } from './fieldRecords';
 import { PlanVisitSheet } from './visits/PlanVisitSheet';
 import { VisitSummaryRow } from './visits/VisitSummaryRow';
 

@@ -1,3 +1,4 @@
+import { isCaseEditable } from '@jurat/domain/cases/transitions';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
@@ -15,7 +16,7 @@ import {
   Screen,
   StackHeader,
 } from '../common';
-import { isCaseEditable, type FieldRecords } from './fieldRecords';
+import type { FieldRecords } from './fieldRecords';
 
 interface RecordListScreenProps<Row> {
   records: FieldRecords;

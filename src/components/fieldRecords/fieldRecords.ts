@@ -1,16 +1,7 @@
 import type { Case } from '@jurat/domain/model/case';
-import type { RowSet } from '@jurat/domain/model/rowSet';
-import type { QueueState } from '../../database/queuedItems';
+import type { CaseContents } from '../caseDetail/caseSectionTypes';
 
-export interface FieldRecords {
-  caseRow: Case;
-  rows: RowSet;
-  queueStates: Record<string, QueueState>;
-}
-
-export function isCaseEditable(caseRow: Case): boolean {
-  return caseRow.status !== 'archived';
-}
+export type FieldRecords = Pick<CaseContents, 'caseRow' | 'rows' | 'queueStates'>;
 
 /** Returns the group of texts for the case's visits, which a service of documents calls attempts. */
 export function getVisitTextGroup(caseRow: Case): 'attempts' | 'visits' {

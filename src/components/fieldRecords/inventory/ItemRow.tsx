@@ -1,3 +1,4 @@
+import { isCaseEditable } from '@jurat/domain/cases/transitions';
 import { getItemValueCents } from '@jurat/domain/fieldRecords/inventoryTotal';
 import type { InventoryItem } from '@jurat/domain/model/fieldRecords';
 import { excludeDeleted, findById } from '@jurat/domain/model/rowSet';
@@ -7,7 +8,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { AppText, ChipRow, IconTile, joinDetails, ListRow } from '../../common';
 import { PhotoThumbnail } from '../../media/PhotoThumbnail';
 import { QueueStateChip } from '../../sync/QueueStateChip';
-import { isCaseEditable, type FieldRecords } from '../fieldRecords';
+import type { FieldRecords } from '../fieldRecords';
 import { useMoneyFormat } from './useMoneyFormat';
 
 const THUMBNAIL_SIZE = 40;

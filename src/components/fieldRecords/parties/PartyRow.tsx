@@ -1,9 +1,10 @@
+import { isCaseEditable } from '@jurat/domain/cases/transitions';
 import type { CaseParty } from '@jurat/domain/model/fieldRecords';
 import { joinLines } from '@jurat/domain/reports/reportFormats';
 import { useTranslation } from 'react-i18next';
 import { AppText, ChipRow, joinDetails, ListRow } from '../../common';
 import { QueueStateChip } from '../../sync/QueueStateChip';
-import { isCaseEditable, type FieldRecords } from '../fieldRecords';
+import type { FieldRecords } from '../fieldRecords';
 
 interface PartyRowProps {
   records: FieldRecords;

@@ -1,10 +1,11 @@
+import { isCaseEditable } from '@jurat/domain/cases/transitions';
 import type { CaseParty } from '@jurat/domain/model/fieldRecords';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { listPartiesByRole } from '../../../services/fieldRecords/parties';
 import { ListGroup, ListRow } from '../../common';
-import { isCaseEditable, type FieldRecords } from '../fieldRecords';
+import type { FieldRecords } from '../fieldRecords';
 import { PartyRow } from '../parties/PartyRow';
 import { PartySheet } from '../parties/PartySheet';
 import { PlanVisitSheet } from './PlanVisitSheet';

@@ -1,4 +1,5 @@
 import { canRetractRecord } from '@jurat/domain/cases/permissions';
+import { isCaseEditable } from '@jurat/domain/cases/transitions';
 import type { Visit } from '@jurat/domain/model/fieldRecords';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { visitFieldsSchema } from '@jurat/domain/mutations/schemas';
@@ -18,7 +19,7 @@ import {
   FormTextField,
   Sheet,
 } from '../../common';
-import { isCaseEditable, type FieldRecords } from '../fieldRecords';
+import type { FieldRecords } from '../fieldRecords';
 import { PresentPartiesField } from '../parties/PresentPartiesField';
 import { useVisitTexts } from './useVisitTexts';
 import { VisitChips } from './VisitChips';

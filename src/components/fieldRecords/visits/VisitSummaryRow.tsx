@@ -1,10 +1,11 @@
+import { isCaseEditable } from '@jurat/domain/cases/transitions';
 import { excludeRetracted } from '@jurat/domain/model/rowSet';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { isVisitOpen } from '../../../services/fieldRecords/visitSelectors';
 import { AppText, joinDetails, ListRow } from '../../common';
-import { getVisitTextGroup, isCaseEditable, type FieldRecords } from '../fieldRecords';
+import { getVisitTextGroup, type FieldRecords } from '../fieldRecords';
 import { ArriveLeaveButton } from './ArriveLeaveButton';
 import { AttemptButton } from './AttemptButton';
 import { getOutcomeAppearance } from './outcomeAppearance';

@@ -1,3 +1,4 @@
+import { isCaseEditable } from '@jurat/domain/cases/transitions';
 import type { CaseDocument } from '@jurat/domain/model/media';
 import { isMediaInFinalReport } from '@jurat/domain/reports/reportSelectors';
 import { useState } from 'react';
@@ -71,7 +72,7 @@ export function DocumentCard({ caseDocument, contents }: DocumentCardProps) {
       onPress: shareDocument.mutate,
     },
   ];
-  if (contents.caseRow.status !== 'archived') {
+  if (isCaseEditable(contents.caseRow)) {
     actions.push({
       title: t('common:actions.delete'),
       description: isInFinalReport ? t('errors:media_in_final_report') : undefined,

@@ -3,10 +3,12 @@ import type { Photo } from '@jurat/domain/model/media';
 import type { RowSet } from '@jurat/domain/model/rowSet';
 import { photoFieldsSchema } from '@jurat/domain/mutations/schemas';
 import { MAX_SHORT_TEXT_LENGTH } from '@jurat/domain/validation/limits';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../context/SessionContext';
 import { useAction } from '../../../hooks/useAction';
+import { getChangedValues } from '../../../services/changedValues';
 import { FormSheet, FormTextField, PillRow } from '../../common';
 import { AreaPills } from '../AreaPills';
 import { useAreaSuggestions } from '../useAreaSuggestions';
@@ -23,20 +25,17 @@ export function PhotoEditSheet({ photo, rows, onClose }: PhotoEditSheetProps) {
   const areas = useAreaSuggestions(rows.photos);
   const hasAreas =
     rows.cases[0]?.type === 'finding' || rows.photos.some(row => row.areaLabel !== '');
+  const [initialValues] = useState({ caption: photo.caption, areaLabel: photo.areaLabel });
   const { control, formState, handleSubmit, setValue, watch } = useForm({
     resolver: zodResolver(photoFieldsSchema),
-    defaultValues: { caption: photo.caption, areaLabel: photo.areaLabel },
+    defaultValues: initialValues,
   });
-  const { dirtyFields, isDirty } = formState;
-
   const updatePhoto = useAction(
-    // Only the edited fields, so that a colleague's change to the other one is not undone.
-    ({ caption, areaLabel }: Pick<Photo, 'caption' | 'areaLabel'>) =>
+    (values: typeof initialValues) =>
       writer.commitMutation('photo.update', {
         id: photo.id,
         caseId: photo.caseId,
-        ...(dirtyFields.caption && { caption }),
-        ...(dirtyFields.areaLabel && { areaLabel }),
+        ...getChangedValues(initialValues, values),
       }),
     { onSuccess: onClose },
   );
@@ -45,7 +44,7 @@ export function PhotoEditSheet({ photo, rows, onClose }: PhotoEditSheetProps) {
     <FormSheet
       title={t('viewer.editTitle', { photoNumber: photo.photoNumber })}
       submitLabel={t('common:actions.save')}
-      hasChanges={isDirty}
+      hasChanges={formState.isDirty}
       isSubmitting={updatePhoto.isPending}
       onSubmit={handleSubmit(values => updatePhoto.mutate(values))}
       onCancel={onClose}

@@ -1,3 +1,4 @@
+import { isCaseEditable } from '@jurat/domain/cases/transitions';
 import type { Photo } from '@jurat/domain/model/media';
 import { isMediaInFinalReport } from '@jurat/domain/reports/reportSelectors';
 import { useRef, useState } from 'react';
@@ -43,7 +44,7 @@ export function PhotoViewer({
   const nextPhoto = photos[index + 1];
   const name = formatPhotoName(photo);
   const uploadState = getUploadState(photo, queueStates);
-  const isEditable = caseRow.status !== 'archived';
+  const isEditable = isCaseEditable(caseRow);
   const isInFinalReport = isMediaInFinalReport(rows.reports, photo.id);
   // A swipe can end after an overlay has opened, which must not then act on the next photo.
   if (overlay && overlay.photoId !== photo.id) {

@@ -1,3 +1,4 @@
+import { isCaseEditable } from '@jurat/domain/cases/transitions';
 import { findCitationProblems } from '@jurat/domain/reports/citationTracking';
 import { findUnresolvedPlaceholders } from '@jurat/domain/reports/reportBody';
 import { useMemo } from 'react';
@@ -20,7 +21,7 @@ export function useEditorView(editor: ReportEditor) {
       rows,
       revisionStatus,
       /** `undefined` once the case has been archived or has left the store. */
-      caseRow: rows.cases.find(caseRow => caseRow.status !== 'archived'),
+      caseRow: rows.cases.find(isCaseEditable),
       isBlank: draft.body.trim() === '',
       excessCharacterCount,
       placeholders: findUnresolvedPlaceholders(draft.body),
