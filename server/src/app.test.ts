@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createApiClient, createFirmWithAdmin, pushCase } from '../../test/helpers/apiClient';
-import { setUpTestServer } from '../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../test/helpers/setUpTestServer';
 
 const BODY_ROUTES = [
   ['POST', '/sync/push'],

@@ -1,6 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 import { createFirmWithAdmin } from '../../test/helpers/apiClient';
-import { setUpTestServer } from '../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../test/helpers/setUpTestServer';
 import { runMaintenance } from './maintenance';
 
 const REQUEST_TIME = '2026-03-12T15:00:00.000Z';

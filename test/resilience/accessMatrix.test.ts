@@ -5,7 +5,7 @@ import {
   joinAsMember,
   signUpUser,
 } from '../helpers/apiClient';
-import { setUpTestServer } from '../helpers/serverLifecycle';
+import { setUpTestServer } from '../helpers/setUpTestServer';
 import { ACCESS_MATRIX } from './accessMatrix';
 import { buildSampleRequest, createSampleFirm, STUB_MODEL } from './sampleRequests';
 

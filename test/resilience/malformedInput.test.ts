@@ -3,7 +3,7 @@ import { auditQuerySchema } from '@jurat/domain/api/audit';
 import { MAX_PUSH_BYTES } from '@jurat/domain/api/sync';
 import { DEFAULT_RATE_LIMITS } from '../../server/src/services/rateLimiter';
 import { buildUploadForm, pullPage, signUpUser } from '../helpers/apiClient';
-import { setUpTestServer } from '../helpers/serverLifecycle';
+import { setUpTestServer } from '../helpers/setUpTestServer';
 import { ACCESS_MATRIX } from './accessMatrix';
 import { sampleCorruptions, sampleItems, stringifyCorrupted } from './malformedJson';
 import { findServerErrors, sendRawRequest } from './rawRequests';

@@ -1,7 +1,7 @@
 import { mutationSchema } from '@jurat/domain/mutations/schemas';
 import { parsePushBatch } from '@jurat/domain/sync/pushBatch';
 import { createFirmWithAdmin, pushMutations } from '../helpers/apiClient';
-import { setUpTestServer } from '../helpers/serverLifecycle';
+import { setUpTestServer } from '../helpers/setUpTestServer';
 import { sampleCorruptions, stringifyCorrupted } from './malformedJson';
 import { findServerErrors, sendRawRequest } from './rawRequests';
 import { buildSampleBatch } from './sampleMutations';

@@ -1,4 +1,4 @@
-import { setUpTestServer } from '../helpers/serverLifecycle';
+import { setUpTestServer } from '../helpers/setUpTestServer';
 import { deleteTestStorage } from '../platform/testStorage';
 import { runSimulation } from './runSimulation';
 

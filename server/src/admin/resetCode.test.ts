@@ -1,5 +1,5 @@
 import { createFirmWithAdmin, fetchAuditEvents } from '../../../test/helpers/apiClient';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 import { resetCodeCommand } from './resetCode';
 
 const server = setUpTestServer();

@@ -1,7 +1,7 @@
 import { createFirmWithAdmin, pushMutations } from '../../../test/helpers/apiClient';
 import { holdFirmLock } from '../../../test/helpers/databaseLocks';
 import { buildCaseCreate } from '../../../test/helpers/mutationBuilders';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 import { createLogger } from '../logger';
 import { createPool } from './pool';
 

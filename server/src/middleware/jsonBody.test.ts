@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createFirmWithAdmin } from '../../../test/helpers/apiClient';
 import { buildReportFinalise } from '../../../test/helpers/mutationBuilders';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 
 const server = setUpTestServer();
 let admin;

@@ -1,6 +1,6 @@
 import { createFirmWithAdmin, pushCase } from '../../../test/helpers/apiClient';
 import { buildNoteCreate } from '../../../test/helpers/mutationBuilders';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 
 const CONFIDENTIAL_TEXT = 'Whitlock';
 

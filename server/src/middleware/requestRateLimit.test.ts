@@ -1,5 +1,5 @@
 import { createFirmWithAdmin, signUpUser } from '../../../test/helpers/apiClient';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 
 const server = setUpTestServer({
   rateLimits: { requestsPerAccount: { maxAttemptCount: 2, windowSeconds: 900 } },

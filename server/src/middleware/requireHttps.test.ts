@@ -1,5 +1,5 @@
 import supertest from 'supertest';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 import { createApp } from '../app';
 
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1'];

@@ -6,7 +6,7 @@ import {
   joinAsMember,
   pullAll,
 } from '../../../test/helpers/apiClient';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 
 const NEW_PASSWORD = 'a different password';
 

@@ -8,7 +8,7 @@ import {
   signUpUser,
   type TestMember,
 } from '../../../test/helpers/apiClient';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 import type { AssistantTask } from '../assistant/assistantModel';
 
 const REQUEST = {

@@ -7,7 +7,7 @@ import {
   pushCase,
 } from '../../../test/helpers/apiClient';
 import { buildMutation } from '../../../test/helpers/mutationBuilders';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 
 const server = setUpTestServer();
 let admin;

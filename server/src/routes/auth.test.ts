@@ -7,7 +7,7 @@ import {
   joinAsMember,
   signUpUser,
 } from '../../../test/helpers/apiClient';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 
 const SIGN_UP_TIME = '2026-03-02T09:00:00.000Z';
 

@@ -1,5 +1,5 @@
 import { createFirmWithAdmin, signUpUser } from '../../../test/helpers/apiClient';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 
 function listErrorCodes(responses) {
   return responses.flatMap(({ body }) => body.error?.code ?? []);

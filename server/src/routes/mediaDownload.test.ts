@@ -15,7 +15,7 @@ import {
 } from '../../../test/helpers/mediaRows';
 import { buildMutation } from '../../../test/helpers/mutationBuilders';
 import { createJpeg, createPdf } from '../../../test/helpers/sampleFiles';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 
 const server = setUpTestServer();
 let admin, caseId;

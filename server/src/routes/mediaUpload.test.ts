@@ -11,7 +11,7 @@ import {
 import { pushDocumentRow, pushPhotoRow } from '../../../test/helpers/mediaRows';
 import { buildMutation, SAMPLE_SHA256 } from '../../../test/helpers/mutationBuilders';
 import { createJpeg } from '../../../test/helpers/sampleFiles';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 
 const server = setUpTestServer();
 let admin, officer, caseId, photo;

@@ -1,5 +1,5 @@
 import { createFirmWithAdmin, joinAsMember, pullAll } from '../../../test/helpers/apiClient';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 
 const server = setUpTestServer();
 let admin;

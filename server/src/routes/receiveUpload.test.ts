@@ -12,7 +12,7 @@ import {
 } from '../../../test/helpers/apiClient';
 import { pushDocumentRow } from '../../../test/helpers/mediaRows';
 import { createPdf } from '../../../test/helpers/sampleFiles';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 
 const FILE_PART_HEADER =
   '--boundary\r\nContent-Disposition: form-data; name="file"; filename="scan.pdf"\r\n\r\n';

@@ -19,7 +19,7 @@ import {
 } from '../../../test/helpers/mutationBuilders';
 import { countPdfImages, readPdfText } from '../../../test/helpers/pdfReader';
 import { createJpeg } from '../../../test/helpers/sampleFiles';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 import { startTestServer } from '../../../test/helpers/startTestServer';
 
 const server = setUpTestServer();

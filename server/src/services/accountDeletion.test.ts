@@ -15,7 +15,7 @@ import {
   buildReportFinalise,
   buildReportSave,
 } from '../../../test/helpers/mutationBuilders';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 import { createSignedInDevice, waitForSessionTransitions } from '../../../test/helpers/testDevice';
 import { verifyFirm } from '../integrity/verifyFirm';
 

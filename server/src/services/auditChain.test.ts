@@ -5,7 +5,7 @@ import {
   joinAsMember,
   pushCase,
 } from '../../../test/helpers/apiClient';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 import { getAuditChainHead } from '../queries/firms';
 import { computeAuditHash } from './auditChain';
 

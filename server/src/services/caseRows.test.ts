@@ -14,7 +14,7 @@ import {
   buildReportSave,
   buildVisitCreate,
 } from '../../../test/helpers/mutationBuilders';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 import { saveCaseRows } from './caseRows';
 import { runFirmTransaction } from './firmTransaction';
 

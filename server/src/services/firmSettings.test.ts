@@ -5,7 +5,7 @@ import {
   pullAll,
   signUpUser,
 } from '../../../test/helpers/apiClient';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 
 const server = setUpTestServer();
 let admin;

@@ -7,7 +7,7 @@ import {
 } from '../../../test/helpers/apiClient';
 import { holdFirmLock } from '../../../test/helpers/databaseLocks';
 import { buildCaseCreate, buildMutation } from '../../../test/helpers/mutationBuilders';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 import { runFirmTransaction } from './firmTransaction';
 
 const server = setUpTestServer();

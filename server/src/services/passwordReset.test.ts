@@ -6,7 +6,7 @@ import {
   fetchAuditEvents,
   joinAsMember,
 } from '../../../test/helpers/apiClient';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 
 const ISSUE_TIME = '2026-03-02T09:00:00.000Z';
 const NEW_PASSWORD = 'a different password';

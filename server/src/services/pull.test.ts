@@ -10,7 +10,7 @@ import {
 } from '../../../test/helpers/apiClient';
 import { holdFirmLock } from '../../../test/helpers/databaseLocks';
 import { buildCaseCreate, buildNoteCreate } from '../../../test/helpers/mutationBuilders';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 import { findMemberSyncState } from '../queries/members';
 import { saveCaseRows } from './caseRows';
 

@@ -11,7 +11,7 @@ import {
   buildPhotoCreate,
   buildReportFinalise,
 } from '../../../test/helpers/mutationBuilders';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 import { setLastReferenceNumber } from '../queries/referenceCounters';
 
 const server = setUpTestServer();

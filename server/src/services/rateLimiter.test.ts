@@ -1,5 +1,5 @@
 import { createApiClient, createFirmWithAdmin, signUpUser } from '../../../test/helpers/apiClient';
-import { setUpTestServer } from '../../../test/helpers/serverLifecycle';
+import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
 import { startTestServer } from '../../../test/helpers/startTestServer';
 
 const ACCOUNT_LIMIT = { maxAttemptCount: 2, windowSeconds: 900 };
