@@ -5,15 +5,16 @@ import { CASE_SECTIONS } from '../components/caseDetail/caseSections';
 import { CaseUnavailable } from '../components/caseDetail/CaseUnavailable';
 import { BottomBar, Screen, ScrollScreen, SkeletonRows, StackHeader } from '../components/common';
 import { useCaseHistory } from '../hooks/useCaseHistory';
-import { useCaseRows, useQueueStates } from '../hooks/useCaseRows';
+import { useQueueStates } from '../hooks/useCaseRows';
 import { useMarkCaseOpened } from '../hooks/useMarkCaseOpened';
 import { useNoteDraft } from '../hooks/useNoteDraft';
+import { useRetainedCaseRows } from '../hooks/useRetainedCaseRows';
 import type { MainScreenProps } from '../types/navigation';
 
 export function CaseDetailScreen({ navigation, route }: MainScreenProps<'CaseDetail'>) {
   const { t } = useTranslation(['caseDetail', 'common']);
   const { caseId, section: sectionName = 'photos' } = route.params;
-  const rows = useCaseRows(caseId);
+  const rows = useRetainedCaseRows(caseId);
   const queueStates = useQueueStates(caseId);
   const noteDraft = useNoteDraft(caseId);
   const history = useCaseHistory(caseId, sectionName === 'history');

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
-import { pushAcceptedMutations, pushCase } from '../../test/helpers/apiClient';
+import { pullAll, pushAcceptedMutations, pushCase } from '../../test/helpers/apiClient';
 import {
+  buildMutation,
   buildPartyCreate,
   buildVisitCreate,
   SAMPLE_CASE_FIELDS,
@@ -10,7 +11,7 @@ import {
 import { pressButton, pressControl } from '../../test/helpers/pressControl';
 import { renderApp } from '../../test/helpers/renderApp';
 import { setUpFakeServer } from '../../test/helpers/setUpFakeServer';
-import { readCaseRows } from '../../test/helpers/testDevice';
+import { readCaseRows, syncDevice } from '../../test/helpers/testDevice';
 
 const YESTERDAY_MORNING = set(subDays(new Date(), 1), { hours: 9, minutes: 0 }).toISOString();
 const firm = setUpFakeServer();
@@ -85,4 +86,27 @@ it('asks which of two addressees was served', async () => {
       { recipientPartyId: helen.payload.id },
     ]),
   );
+});
+
+it('still sends an attempt that was being typed when the case was reassigned', async () => {
+  const device = await firm.createMemberDevice('officer');
+  const assigneeId = device.session.account.memberId;
+  const id = await pushCase(firm.admin, { type: 'service', assigneeId });
+  await syncDevice(device);
+  await openCase(device);
+  await pressButton('Record attempt');
+  await pressControl('radio', 'Left with someone');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Helen Price');
+  await pushAcceptedMutations(firm.admin, [buildMutation('case.update', { id, assigneeId: null })]);
+  await act(() => syncDevice(device));
+  await screen.findByText(/What you save here is still sent/);
+
+  await pressButton('Save attempt');
+  await screen.findByText('You no longer have access to this case');
+  await act(() => syncDevice(device));
+
+  expect((await pullAll(firm.admin)).changes).toMatchObject({
+    caseParties: [{ name: 'Helen Price' }],
+    visits: [{ outcome: 'left_with_person' }],
+  });
 });

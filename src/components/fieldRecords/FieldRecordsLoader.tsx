@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useCaseRows, useQueueStates } from '../../hooks/useCaseRows';
+import { useQueueStates } from '../../hooks/useCaseRows';
+import { useRetainedCaseRows } from '../../hooks/useRetainedCaseRows';
 import { CaseUnavailable } from '../caseDetail/CaseUnavailable';
 import { ScrollScreen, SkeletonRows, StackHeader } from '../common';
 import type { FieldRecords } from './fieldRecords';
@@ -20,7 +21,7 @@ export function LoadingScreen() {
 }
 
 export function FieldRecordsLoader({ caseId, renderScreen }: FieldRecordsLoaderProps) {
-  const rows = useCaseRows(caseId);
+  const rows = useRetainedCaseRows(caseId);
   const queueStates = useQueueStates(caseId);
   if (!rows || !queueStates) {
     return <LoadingScreen />;

@@ -1,4 +1,6 @@
 export const fieldRecords = {
+  accessRemoved:
+    'You no longer have access to this case. What you save here is still sent to your firm.',
   failed: {
     message: 'The server did not accept a change. It is kept on this phone.',
     action: 'See why',
@@ -136,8 +138,6 @@ export const fieldRecords = {
     detachPhoto: 'Detach the photo',
     saveAndAdd: 'Save and add another',
     saved: 'The previous item is saved.',
-    accessRemoved:
-      'You no longer have access to this case. Save the item and it is still sent to your firm.',
     ambiguousTitle: 'Which amount do you mean?',
     ambiguousMessage: '“{{text}}” can be read in two ways.',
     invalidAmount: {

@@ -2,6 +2,8 @@ import type * as en from '../en';
 import type { Translation } from '../translation';
 
 export const fieldRecords: Translation<typeof en.fieldRecords> = {
+  accessRemoved:
+    'Vous n’avez plus accès à ce dossier. Ce que vous enregistrez ici sera tout de même transmis à l’étude.',
   failed: {
     message: 'Le serveur a refusé une modification. Elle est conservée sur ce téléphone.',
     action: 'Voir le motif',
@@ -140,8 +142,6 @@ export const fieldRecords: Translation<typeof en.fieldRecords> = {
     detachPhoto: 'Détacher la photo',
     saveAndAdd: 'Bien suivant',
     saved: 'Le bien précédent est enregistré.',
-    accessRemoved:
-      'Vous n’avez plus accès à ce dossier. Enregistrez le bien\u00A0: il sera tout de même transmis à l’étude.',
     ambiguousTitle: 'De quel montant s’agit-il\u00A0?',
     ambiguousMessage: '«\u00A0{{text}}\u00A0» peut se lire de deux façons.',
     invalidAmount: {

@@ -17,6 +17,7 @@ import {
   FormTextField,
   StackHeader,
 } from '../../common';
+import { AccessRemovedBanner } from '../AccessRemovedBanner';
 import { useAnnouncement } from '../../common/useAnnouncement';
 import { AmbiguousAmountSheet } from './AmbiguousAmountSheet';
 import { ItemPhotoField } from './ItemPhotoField';
@@ -85,9 +86,7 @@ export function ItemForm({ rows, hasSavedPreviousItem, onAddAnother, ...options 
     >
       {/* Not a toast, which would cover the field that is typed in next. */}
       {savedMessage && <Banner colorVariant="green" message={savedMessage} />}
-      {rows.cases.length === 0 && (
-        <Banner colorVariant="amber" message={t('inventory.accessRemoved')} />
-      )}
+      <AccessRemovedBanner caseId={caseId} />
       <FormTextField
         control={control}
         name="description"

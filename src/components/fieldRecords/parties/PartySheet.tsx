@@ -10,9 +10,11 @@ import { SPACING } from '../../../constants/theme';
 import { useSession } from '../../../context/SessionContext';
 import { useAction } from '../../../hooks/useAction';
 import { useNewRowId } from '../../../hooks/useNewRowId';
+import { useCaseRetention } from '../../../hooks/useRetainedCaseRows';
 import { getChangedValues } from '../../../services/changedValues';
 import { getDefaultRole } from '../../../services/fieldRecords/parties';
 import { Button, FormSheet, FormTextField } from '../../common';
+import { AccessRemovedBanner } from '../AccessRemovedBanner';
 import type { FieldRecords } from '../fieldRecords';
 import { RemovePartyButton } from './RemovePartyButton';
 import { RoleField } from './RoleField';
@@ -33,6 +35,7 @@ export function PartySheet({
 }: PartySheetProps) {
   const { t } = useTranslation(['fieldRecords', 'common']);
   const { writer } = useSession();
+  useCaseRetention();
   const newPartyId = useNewRowId();
   const partyKey = { id: party?.id ?? newPartyId, caseId: caseRow.id };
   const { control, formState, handleSubmit, setValue, watch } = useForm({
@@ -68,6 +71,7 @@ export function PartySheet({
       onSubmit={handleSubmit(fields => saveParty.mutate(fields))}
       onCancel={onClose}
     >
+      {!party && <AccessRemovedBanner caseId={caseRow.id} />}
       <FormTextField
         control={control}
         name="name"

@@ -6,10 +6,12 @@ import { useAction } from '../../../hooks/useAction';
 import { useSheetDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useLiveLocation } from '../../../hooks/useLiveLocation';
 import { useNewRowId } from '../../../hooks/useNewRowId';
+import { useCaseRetention } from '../../../hooks/useRetainedCaseRows';
 import { useToday } from '../../../hooks/useToday';
 import { recordAttempt, type Attempt } from '../../../services/fieldRecords/attemptRecording';
 import { listPartiesByRole } from '../../../services/fieldRecords/parties';
 import { Button, DiscardDialog, Sheet } from '../../common';
+import { AccessRemovedBanner } from '../AccessRemovedBanner';
 import type { FieldRecords } from '../fieldRecords';
 import { AttemptFields } from './AttemptFields';
 import { DateTimeField } from './DateTimeField';
@@ -32,6 +34,7 @@ export function AttemptSheet({
 }: AttemptSheetProps) {
   const { t } = useTranslation('fieldRecords');
   const session = useSession();
+  useCaseRetention();
   const today = useToday();
   const location = useLiveLocation(!enteredAfterwards);
   const locateEvent = useLocateVisitEvent();
@@ -83,6 +86,7 @@ export function AttemptSheet({
         }
         {...headerProps}
       >
+        <AccessRemovedBanner caseId={caseRow.id} />
         {enteredAfterwards && (
           <DateTimeField
             control={control}

@@ -7,9 +7,11 @@ import type { z } from 'zod';
 import { useSession } from '../../../context/SessionContext';
 import { useAction } from '../../../hooks/useAction';
 import { useNewRowId } from '../../../hooks/useNewRowId';
+import { useCaseRetention } from '../../../hooks/useRetainedCaseRows';
 import { useToday } from '../../../hooks/useToday';
 import { EMPTY_VISIT_FIELDS } from '../../../services/fieldRecords/visitRecording';
 import { FormSheet } from '../../common';
+import { AccessRemovedBanner } from '../AccessRemovedBanner';
 import type { FieldRecords } from '../fieldRecords';
 import { PresentPartiesField } from '../parties/PresentPartiesField';
 import { DateTimeField } from './DateTimeField';
@@ -25,6 +27,7 @@ export function PastVisitSheet({
 }) {
   const { t } = useTranslation(['fieldRecords', 'common']);
   const { writer } = useSession();
+  useCaseRetention();
   const id = useNewRowId();
   const today = useToday();
   const pastTimeSchema = usePastTimeSchema();
@@ -77,6 +80,7 @@ export function PastVisitSheet({
       onSubmit={handleSubmit(values => saveVisit.mutate(values))}
       onCancel={onClose}
     >
+      <AccessRemovedBanner caseId={records.caseRow.id} />
       <DateTimeField
         control={control}
         name="arrival"
