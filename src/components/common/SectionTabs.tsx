@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FONTS, SPACING } from '../../constants/theme';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../../context/ThemeContext';
@@ -23,13 +23,15 @@ export function SectionTabs<Value extends string>({
 }: SectionTabsProps<Value>) {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const { width } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
   const [tabOffsets, setTabOffsets] = useState<Record<string, number>>({});
   const scrollOffset = Math.max(0, (tabOffsets[value] ?? 0) - SCROLL_MARGIN);
 
+  // `width` limits how far the row can scroll, so a resize repeats the scroll.
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ x: scrollOffset, animated: !isMotionReduced });
-  }, [scrollOffset, isMotionReduced]);
+  }, [scrollOffset, isMotionReduced, width]);
 
   function storeTabOffset(tabValue: Value, offset: number) {
     setTabOffsets(offsets => ({ ...offsets, [tabValue]: offset }));
@@ -72,7 +74,12 @@ export function SectionTabs<Value extends string>({
 
 const styles = StyleSheet.create({
   baseline: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, bottom: 0, height: 1 },
-  content: { gap: 20, paddingHorizontal: SPACING.lg },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
   tab: { alignItems: 'center', justifyContent: 'center', paddingVertical: SPACING.sm },
   label: { fontFamily: FONTS.semibold },
   indicator: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 2, borderRadius: 1 },

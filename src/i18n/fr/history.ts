@@ -151,7 +151,7 @@ export const history: Translation<typeof en.history> = {
   notices: {
     outdated: 'Pas de connexion. Des changements récents peuvent manquer à cet historique.',
     failed: 'L’historique n’a pas pu être actualisé.',
-    notDownloadedTitle: 'L’historique demande une connexion',
+    notDownloadedTitle: 'Historique indisponible hors ligne',
     notDownloaded:
       'Les événements antérieurs ne sont pas encore sur ce téléphone. Ils apparaîtront à la reconnexion.',
   },
