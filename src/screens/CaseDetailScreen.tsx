@@ -1,3 +1,4 @@
+import { isCaseEditable } from '@jurat/domain/cases/transitions';
 import { useTranslation } from 'react-i18next';
 import { CaseMenu } from '../components/caseDetail/CaseMenu';
 import { CaseSectionList } from '../components/caseDetail/CaseSectionList';
@@ -33,7 +34,7 @@ export function CaseDetailScreen({ navigation, route }: MainScreenProps<'CaseDet
   }
 
   const contents = { caseRow, rows, queueStates, noteDraft, history };
-  const isEditable = caseRow.status !== 'archived';
+  const isEditable = isCaseEditable(caseRow);
   const { Actions } = CASE_SECTIONS[sectionName];
   return (
     <Screen

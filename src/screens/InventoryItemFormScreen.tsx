@@ -1,7 +1,7 @@
 import { findById } from '@jurat/domain/model/rowSet';
 import { useState } from 'react';
-import { LoadingScreen } from '../components/fieldRecords/FieldRecordsLoader';
 import { ItemForm } from '../components/fieldRecords/inventory/ItemForm';
+import { LoadingScreen } from '../components/fieldRecords/LoadingScreen';
 import { useCaseRows } from '../hooks/useCaseRows';
 import type { MainScreenProps } from '../types/navigation';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, TYPOGRAPHY } from '../../constants/theme';
-import { AppText } from '../common';
+import { AppText, joinDetails } from '../common';
 import { FieldRecordsCard } from '../fieldRecords/FieldRecordsCard';
 import { SyncBadge } from '../sync/SyncBadge';
 import { CaseBanners } from './CaseBanners';
@@ -16,10 +16,10 @@ interface CaseHeaderProps {
 export function CaseHeader({ contents, onOpenReports }: CaseHeaderProps) {
   const { t } = useTranslation();
   const { caseRow } = contents;
-  const counts = [
+  const counts = joinDetails([
     t('photoCount', { count: caseRow.photoCount }),
     t('documentCount', { count: caseRow.docCount }),
-  ].join(' · ');
+  ]);
   // No-break spaces move both counts to the second line together.
   const summary = `${t(`caseType.${caseRow.type}`)} · ${counts.replace(/ /g, '\u00A0')}`;
 

@@ -1,23 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useQueueStates } from '../../hooks/useCaseRows';
 import { useRetainedCaseRows } from '../../hooks/useRetainedCaseRows';
 import { CaseUnavailable } from '../caseDetail/CaseUnavailable';
-import { ScrollScreen, SkeletonRows, StackHeader } from '../common';
 import type { FieldRecords } from './fieldRecords';
+import { LoadingScreen } from './LoadingScreen';
 
 interface FieldRecordsLoaderProps {
   caseId: string;
   renderScreen: (records: FieldRecords) => ReactNode;
-}
-
-export function LoadingScreen() {
-  const navigation = useNavigation();
-  return (
-    <ScrollScreen header={<StackHeader title="" onBack={navigation.goBack} />}>
-      <SkeletonRows />
-    </ScrollScreen>
-  );
 }
 
 export function FieldRecordsLoader({ caseId, renderScreen }: FieldRecordsLoaderProps) {
