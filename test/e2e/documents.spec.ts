@@ -4,31 +4,30 @@ import { pushCase } from '../helpers/apiClient';
 import { createPdf } from '../helpers/sampleFiles';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/reportSteps';
 
 const PDF = createPdf();
 
 let device: Device;
 
-const getButton = (name: string | RegExp) => device.getByRole('button', { name, exact: true });
-
 function pickDocument(name: string, buffer: Buffer) {
   const file = { name, buffer, mimeType: 'application/octet-stream' };
-  return device.pickFiles(getButton('Add document'), [file]);
+  return device.pickFiles(getButton(device, 'Add document'), [file]);
 }
 
 test.beforeEach(async ({ firmAdmin, openMemberDevice }) => {
   await pushCase(firmAdmin, { title: 'Water damage' });
   device = await openMemberDevice('admin');
-  await getButton(/Water damage/).click();
+  await getButton(device, /Water damage/).click();
   await device.getByRole('tab', { name: 'Documents' }).click();
 });
 
 test('adds and opens a document with accents, symbols and an upper-case extension', async () => {
   await pickDocument('État des lieux n°2 (50% signé).PDF'.normalize('NFD'), PDF);
-  await getButton('Save').click();
+  await getButton(device, 'Save').click();
 
   const { path } = await device.receiveSharedFile(
-    getButton(/^État des lieux n°2 \(50% signé\) PDF/),
+    getButton(device, /^État des lieux n°2 \(50% signé\) PDF/),
   );
 
   expect(readFileSync(path)).toEqual(PDF);
@@ -36,10 +35,10 @@ test('adds and opens a document with accents, symbols and an upper-case extensio
 
 test('deletes a document after a confirmation', async () => {
   await pickDocument('Lease.pdf', PDF);
-  await getButton('Save').click();
+  await getButton(device, 'Save').click();
 
-  await getButton('Actions for Lease').click();
-  await getButton('Delete').click();
+  await getButton(device, 'Actions for Lease').click();
+  await getButton(device, 'Delete').click();
   await device
     .getByRole('dialog', { name: 'Delete “Lease”?' })
     .getByRole('button', { name: 'Delete' })
@@ -52,7 +51,7 @@ test('rejects a file over the size limit', async () => {
   const filePath = test.info().outputPath('Survey.pdf');
   writeFileSync(filePath, Buffer.concat([PDF], MAX_MEDIA_BYTES + 1));
 
-  await device.pickFiles(getButton('Add document'), [filePath]);
+  await device.pickFiles(getButton(device, 'Add document'), [filePath]);
 
   await expect(device.getByText('This file is larger than 25 MB.')).toBeVisible();
 });

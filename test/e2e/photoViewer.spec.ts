@@ -2,13 +2,12 @@ import { fetchAuditEvents, pushCase } from '../helpers/apiClient';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
 import { pinchOutwards } from './support/pinchOutwards';
+import { getButton } from './support/reportSteps';
 import { uploadDemoPhotos } from './support/uploadDemoPhotos';
 
 const VIEWPORT_WIDTH = 390;
 
 let device: Device;
-
-const getButton = (name: string | RegExp) => device.getByRole('button', { name, exact: true });
 
 async function measurePhotoWidth() {
   const box = await device.getByRole('img', { name: 'Photo 2' }).boundingBox();
@@ -16,7 +15,7 @@ async function measurePhotoWidth() {
 }
 
 async function deleteDisplayedPhoto() {
-  await getButton('Delete').click();
+  await getButton(device, 'Delete').click();
   await device.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
 }
 
@@ -28,9 +27,9 @@ test.beforeEach(async ({ firmAdmin, openMemberDevice }) => {
     'floor-tiles.jpg',
   ]);
   device = await openMemberDevice('admin', { reducedMotion: 'reduce' });
-  await getButton(/Water damage/).click();
-  await getButton(/^Photo 2,/).click();
-  await expect(getButton('Share')).toBeEnabled();
+  await getButton(device, /Water damage/).click();
+  await getButton(device, /^Photo 2,/).click();
+  await expect(getButton(device, 'Share')).toBeEnabled();
 });
 
 test('acceptance check 6: shows 2 photos on both devices after one of 3 is deleted', async ({
@@ -42,7 +41,7 @@ test('acceptance check 6: shows 2 photos on both devices after one of 3 is delet
   await expect(clerkDevice.getByText('· 3 photos ·')).toBeVisible();
 
   await deleteDisplayedPhoto();
-  await getButton('Close').click();
+  await getButton(device, 'Close').click();
   await expect
     .poll(() => fetchAuditEvents(firmAdmin))
     .toContainEqual(expect.objectContaining({ action: 'photo.deleted' }));
@@ -81,19 +80,19 @@ test('zooms on a pinch', async () => {
 });
 
 test('shows an edited caption and area in the grid', async () => {
-  await getButton(/No location|±/).click();
+  await getButton(device, /No location|±/).click();
   await device.getByRole('textbox', { name: 'Caption' }).fill('Crack above the door');
   await device.getByRole('checkbox', { name: 'Kitchen' }).click();
 
-  await getButton('Save').click();
-  await getButton('Close').click();
+  await getButton(device, 'Save').click();
+  await getButton(device, 'Close').click();
 
-  await expect(getButton(/^Photo 2, Crack above the door/)).toBeVisible();
+  await expect(getButton(device, /^Photo 2, Crack above the door/)).toBeVisible();
   await expect(device.getByRole('heading', { name: 'Kitchen · 1' })).toBeVisible();
 });
 
 test('records a shared photo as an export', async ({ firmAdmin }) => {
-  const { fileName } = await device.receiveSharedFile(getButton('Share'));
+  const { fileName } = await device.receiveSharedFile(getButton(device, 'Share'));
 
   expect(fileName).toMatch(/^\d{4}-0001 Photo 2\.jpg$/);
   await expect

@@ -2,7 +2,7 @@ import type { Device } from './device';
 import { openCase } from './fieldSteps';
 
 /** An overlay comes after its screen, so the last match is the button that can be pressed. */
-export function getButton(device: Device, name: string) {
+export function getButton(device: Device, name: string | RegExp) {
   return device.getByRole('button', { name, exact: true }).last();
 }
 
