@@ -23,6 +23,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
         <View aria-hidden style={styles.indicator}>
           <Switch
             value={value}
+            onValueChange={onChange}
+            disabled={rowProps.disabled}
             trackColor={{ false: colors.switchTrack, true: colors.accent }}
             ios_backgroundColor={colors.switchTrack}
             thumbColor={colors.switchThumb}
