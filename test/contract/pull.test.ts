@@ -114,7 +114,8 @@ describeContract(context => {
     await pushAcceptedMutations(context.admin, photoCreates);
     const { cursor } = await pullAll(context.admin);
     const { id } = photoCreates[0].payload;
-    await pushAcceptedMutations(context.admin, [buildMutation('photo.delete', { id, caseId })]);
+    const deletion = { ...buildMutation('photo.delete', { id, caseId }), occurredAt: START_TIME };
+    await pushAcceptedMutations(context.admin, [deletion]);
 
     const { changes } = await pullPage(context.admin, cursor);
 

@@ -151,10 +151,10 @@ describe('a record of service', () => {
   });
 
   it('names the person who refused the documents', () => {
-    const addressee = buildParty({ name: 'Mia Cole' });
-    const visit = buildVisit({ outcome: 'refused', recipientPartyId: addressee.id });
+    const recipient = buildParty({ name: 'Mia Cole' });
+    const visit = buildVisit({ outcome: 'refused', recipientPartyId: recipient.id });
 
-    expect(writeTemplate({ type: 'service', caseParties: [addressee], visits: [visit] })).toContain(
+    expect(writeTemplate({ type: 'service', caseParties: [recipient], visits: [visit] })).toContain(
       'The documents were refused by Mia Cole.',
     );
   });
