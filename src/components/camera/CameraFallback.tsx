@@ -20,8 +20,9 @@ export function CameraFallback({
   galleryImport,
   queue,
 }: CameraFallbackProps) {
-  const { t } = useTranslation(['camera', 'media']);
+  const { t } = useTranslation(['camera', 'media', 'common']);
   const navigation = useNavigation();
+  const backAction = { label: t('common:actions.back'), onPress: navigation.goBack };
   const footer = recoveryAction && (
     <BottomBar>
       <Button {...recoveryAction} />
@@ -47,6 +48,7 @@ export function CameraFallback({
           icon={reason === 'archived' ? 'archive-outline' : 'camera-off-outline'}
           title={t(`${reason}.title`)}
           message={t(`${reason}.message`)}
+          action={recoveryAction ? undefined : backAction}
         />
       )}
     </ScrollScreen>
