@@ -23,7 +23,7 @@ export const caseDetail: Translation<typeof en.caseDetail> = {
     review: 'Clore',
     closed: 'Archiver',
   },
-  takeOn: 'Prendre en charge',
+  takeOn: 'M’en charger',
   assign: 'Attribuer',
   menu: {
     edit: 'Modifier le dossier',
