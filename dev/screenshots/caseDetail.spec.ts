@@ -8,7 +8,7 @@ import {
   SAMPLE_CASE_FIELDS,
 } from '../../test/helpers/mutationBuilders';
 import { pushCaseInStatus } from '../../test/helpers/pushCaseInStatus';
-import { captureScreen } from './support/captureScreen';
+import { captureCaseSection, captureScreen } from './support/captureScreen';
 
 const NOTE_TEXT =
   'The stain on the bedroom ceiling is about 120 cm across and damp to the touch. ' +
@@ -44,7 +44,7 @@ test('case detail and notes', async ({ openDemoDevice, t }) => {
   await openCase(device, 'Water damage, second-floor flat');
   await device.setAirplaneMode(true);
   await device.getByRole('tab', { name: t('caseDetail:sections.history') }).click();
-  await captureScreen(device, 'history-not-downloaded');
+  await captureCaseSection(device, 'history-not-downloaded');
   await pressButton(device, t('notes:add'));
   await captureScreen(device, 'note-editor-empty');
   const noteInput = device.getByRole('textbox', { name: t('notes:editor.label') });
@@ -132,7 +132,7 @@ test('unsaved note and access removed', async ({ firmAdmin, openMemberDevice, t 
   await device.reload();
   await openCase(device, SAMPLE_CASE_FIELDS.title);
   await device.getByRole('tab', { name: t('caseDetail:sections.notes') }).click();
-  await captureScreen(device, 'notes-unsaved');
+  await captureCaseSection(device, 'notes-unsaved');
 
   await pressButton(device, t('notes:add'));
   await pushAcceptedMutations(firmAdmin, [buildMutation('case.update', { id, assigneeId: null })]);
@@ -163,7 +163,7 @@ test('late evidence in an offline history', async ({ firmAdmin, openMemberDevice
   await device.getByText(t('reports:section.emptyTitle')).waitFor();
   await device.getByRole('tab', { name: t('caseDetail:sections.history') }).click();
   await expect(device.getByText(t('caseDetail:queueState.pending'), { exact: true })).toBeVisible();
-  await captureScreen(device, 'history-offline');
+  await captureCaseSection(device, 'history-offline');
   await device.mouse.wheel(0, 900);
   await device.getByText('Door was locked').scrollIntoViewIfNeeded();
   await captureScreen(device, 'history-late');

@@ -4,28 +4,16 @@ import { getDemoPhotoPath } from '../../test/e2e/support/demoPhotos';
 import { pushCase } from '../../test/helpers/apiClient';
 import { pushDocumentRow, pushPhotoRow } from '../../test/helpers/mediaRows';
 import { createJpeg, createPdf } from '../../test/helpers/sampleFiles';
-import { captureScreen } from './support/captureScreen';
+import { captureCaseSection, captureScreen } from './support/captureScreen';
 
 function getButton(device: Page, name: string | RegExp) {
   return device.getByRole('button', { name, exact: true });
 }
 
-/** Scrolls in the shortest viewport, because a taller one ends the scroll earlier. */
-async function scrollToSection(device: Page) {
-  await device.setViewportSize({ width: 320, height: 568 });
-  const tab = device.getByRole('tab', { name: 'Photos' }).first();
-  await tab.hover();
-  await tab.evaluate(element => element.scrollIntoView());
-}
-
 test('photos and viewer', async ({ openDemoDevice, t }) => {
   const device = await openDemoDevice();
   await getButton(device, /Water damage/).click();
-  await scrollToSection(device);
-  await getButton(device, /^Photo 8,/)
-    .locator('img')
-    .waitFor();
-  await captureScreen(device, 'photos');
+  await captureCaseSection(device, 'photos');
   await getButton(device, /^Photo 4,/).click();
   await expect(getButton(device, t('common:actions.share'))).toBeEnabled();
   await captureScreen(device, 'photo-viewer');
@@ -60,8 +48,7 @@ test('documents', async ({ openDemoDevice, t }) => {
   ]);
   await captureScreen(device, 'document-label');
   await getButton(device, t('common:actions.save')).click();
-  await scrollToSection(device);
-  await captureScreen(device, 'documents');
+  await captureCaseSection(device, 'documents');
   await getButton(device, t('media:documents.actions', { label: 'Check-in inventory' })).click();
   await captureScreen(device, 'document-actions');
 });
@@ -70,8 +57,7 @@ test('empty sections and upload states', async ({ firmAdmin, openMemberDevice, t
   const caseId = await pushCase(firmAdmin, { title: 'Serve notice to quit', type: 'service' });
   const device = await openMemberDevice('admin');
   await getButton(device, /Serve notice/).click();
-  await scrollToSection(device);
-  await captureScreen(device, 'photos-empty');
+  await captureCaseSection(device, 'photos-empty');
 
   await pushPhotoRow(firmAdmin, caseId, await createJpeg());
   await pushDocumentRow(firmAdmin, caseId, createPdf());
@@ -91,9 +77,7 @@ test('empty sections and upload states', async ({ firmAdmin, openMemberDevice, t
   const toast = device.getByText(t('camera:import.addedCount', { count: 1 }));
   await toast.waitFor();
   await getButton(device, t('common:actions.done')).click();
-  await scrollToSection(device);
-  await captureScreen(device, 'photos-states');
+  await captureCaseSection(device, 'photos-states');
   await device.getByRole('tab', { name: 'Documents' }).click();
-  await scrollToSection(device);
-  await captureScreen(device, 'documents-states');
+  await captureCaseSection(device, 'documents-states');
 });

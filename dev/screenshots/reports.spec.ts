@@ -12,7 +12,7 @@ import {
   buildReportFinalise,
   buildReportSave,
 } from '../../test/helpers/mutationBuilders';
-import { captureScreen } from './support/captureScreen';
+import { captureCaseSection, captureScreen } from './support/captureScreen';
 
 const WATER_DAMAGE = 'Water damage, second-floor flat';
 const ROUGH_SENTENCE =
@@ -28,7 +28,7 @@ In the hall, a crack runs from the ceiling to the skirting board (Photo 3).`;
 test('report editor', async ({ openDemoDevice, t }) => {
   const device = await openDemoDevice();
   await openReportsSection(device, WATER_DAMAGE);
-  await captureScreen(device, 'reports-empty');
+  await captureCaseSection(device, 'reports-empty');
   await getButton(device, t('reports:section.add')).click();
   await captureScreen(device, 'report-editor-new');
   await getButton(device, t('reports:editor.citePhoto')).click();
@@ -94,7 +94,7 @@ test('assistant', async ({ openDemoDevice, t }) => {
 test('report conflict and versions', async ({ openDemoDevice, t }) => {
   const device = await openDemoDevice();
   await openReportsSection(device, 'Boundary wall before works');
-  await captureScreen(device, 'reports-conflict');
+  await captureCaseSection(device, 'reports-conflict');
   await device.setAirplaneMode(true);
   await getButton(device, t('reports:alerts.compare')).click();
   await captureScreen(device, 'report-conflict');
@@ -103,7 +103,7 @@ test('report conflict and versions', async ({ openDemoDevice, t }) => {
     .getByRole('button', { name: t('reports:status.superseded') })
     .last();
   await supersededCard.scrollIntoViewIfNeeded();
-  await captureScreen(device, 'reports-section');
+  await captureCaseSection(device, 'reports-section');
   await supersededCard.click();
   await captureScreen(device, 'report-view-superseded');
   await getButton(device, t('common:actions.back')).click();
@@ -167,7 +167,7 @@ test('discarding a draft', async ({ firmAdmin, openMemberDevice, t }) => {
   ]);
   const device = await openMemberDevice('admin');
   await openReportsSection(device);
-  await captureScreen(device, 'reports-second-draft');
+  await captureCaseSection(device, 'reports-second-draft');
   await getButton(device, t('reports:discard.action', { version: 2 })).click();
   await captureScreen(device, 'report-discard');
 });

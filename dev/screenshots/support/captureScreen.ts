@@ -24,7 +24,11 @@ async function waitForRendering(page: Page): Promise<void> {
 }
 
 /** Writes `screenshots/NAME.VARIANT.png` for each selected variant of the scenario's language. */
-export async function captureScreen(device: Page, name: string): Promise<void> {
+export async function captureScreen(
+  device: Page,
+  name: string,
+  prepareVariant?: () => Promise<void>,
+): Promise<void> {
   const { locale } = test.info().project.use;
   const variants = SELECTED_VARIANTS.filter(variant => LOCALES[variant.language] === locale);
   const initialViewport = device.viewportSize();
@@ -32,6 +36,7 @@ export async function captureScreen(device: Page, name: string): Promise<void> {
   for (const variant of variants) {
     await device.setViewportSize(variant.viewport);
     await device.emulateMedia({ colorScheme: variant.colorScheme });
+    await prepareVariant?.();
     await waitForRendering(device);
     await device.screenshot({
       path: path.join(OUTPUT_DIRECTORY, `${name}.${variant.name}.png`),
@@ -43,4 +48,13 @@ export async function captureScreen(device: Page, name: string): Promise<void> {
   if (initialViewport) {
     await device.setViewportSize(initialViewport);
   }
+}
+
+/** Captures a case's detail scrolled to its section tabs, whose offset depends on the viewport. */
+export function captureCaseSection(device: Page, name: string): Promise<void> {
+  return captureScreen(device, name, async () => {
+    await waitForRendering(device);
+    const tab = device.getByRole('tab', { name: 'Documents', includeHidden: true }).first();
+    await tab.evaluate(element => element.scrollIntoView());
+  });
 }
