@@ -1,8 +1,7 @@
 import { subDays } from 'date-fns/subDays';
+import { fillField, getButton, openCase, pressRow } from '../../test/e2e/support/commonSteps';
 import type { Device } from '../../test/e2e/support/device';
 import { expect, test } from '../../test/e2e/support/fixtures';
-import { fillField, openCase, pressRow } from '../../test/e2e/support/fieldSteps';
-import { getButton } from '../../test/e2e/support/reportSteps';
 import { pushAcceptedMutations, pushCase } from '../../test/helpers/apiClient';
 import {
   buildMutation,

@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { getButton, openCase, pressRow } from '../../test/e2e/support/commonSteps';
 import { getDemoPhotoPath } from '../../test/e2e/support/demoPhotos';
-import { openCase, pressRow } from '../../test/e2e/support/fieldSteps';
 import { expect, test, type MemberDevice } from '../../test/e2e/support/fixtures';
-import { getButton } from '../../test/e2e/support/reportSteps';
 import {
   describeFile,
   pushAcceptedMutations,

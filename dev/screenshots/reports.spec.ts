@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { getButton } from '../../test/e2e/support/commonSteps';
 import { expect, test } from '../../test/e2e/support/fixtures';
 import {
-  getButton,
   getReportInput,
   openReportsSection,
   selectReportText,

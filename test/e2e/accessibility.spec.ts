@@ -1,8 +1,8 @@
 import { expectAccessibleScreen, getControls } from './support/accessibilityChecks';
+import { getButton, openCase, pressRow } from './support/commonSteps';
 import type { Device } from './support/device';
-import { openCase, pressRow } from './support/fieldSteps';
 import { expect, test } from './support/fixtures';
-import { getButton, getReportInput } from './support/reportSteps';
+import { getReportInput } from './support/reportSteps';
 
 const FINDING_TITLE = 'Water damage, second-floor flat';
 

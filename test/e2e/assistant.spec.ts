@@ -1,13 +1,9 @@
 import { pullAll, pushAcceptedMutations, pushCase } from '../helpers/apiClient';
 import { buildNoteCreate, buildReportSave } from '../helpers/mutationBuilders';
+import { getButton } from './support/commonSteps';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
-import {
-  getButton,
-  getReportInput,
-  openReportsSection,
-  selectReportText,
-} from './support/reportSteps';
+import { getReportInput, openReportsSection, selectReportText } from './support/reportSteps';
 
 const BODY = 'I knocked twice.\n\nbig stain on the ceiling';
 

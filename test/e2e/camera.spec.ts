@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { pullAll, pushCase, type ApiClient } from '../helpers/apiClient';
+import { getButton } from './support/commonSteps';
 import { getDemoPhotoPath } from './support/demoPhotos';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
 import { pinchOutwards } from './support/pinchOutwards';
-import { getButton } from './support/reportSteps';
 
 const JPEG = readFileSync(getDemoPhotoPath('front-door.jpg'));
 

@@ -2,9 +2,9 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { MAX_MEDIA_BYTES } from '@jurat/domain/model/media';
 import { pushCase } from '../helpers/apiClient';
 import { createPdf } from '../helpers/sampleFiles';
+import { getButton } from './support/commonSteps';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/reportSteps';
 
 const PDF = createPdf();
 

@@ -2,10 +2,10 @@ import { readFile } from 'node:fs/promises';
 import type { PayloadInput } from '@jurat/domain/mutations/schemas';
 import { pushCase, type TestMember } from '../helpers/apiClient';
 import { countPdfImages, readPdfText } from '../helpers/pdfReader';
+import { fillField, getButton, openCase, pressRow } from './support/commonSteps';
 import type { Device } from './support/device';
-import { fillField, openCase, pressRow } from './support/fieldSteps';
 import { expect, test } from './support/fixtures';
-import { getButton, getReportInput } from './support/reportSteps';
+import { getReportInput } from './support/reportSteps';
 
 const COORDINATES = /51\.45064.{1,6}2\.59471/g;
 const TIME = String.raw`\d\d:\d\d`;

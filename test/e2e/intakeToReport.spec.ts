@@ -1,7 +1,8 @@
 import { openSettingsRow, signUpAndCreateFirm, signUpAndJoinFirm } from './support/accountSteps';
+import { getButton } from './support/commonSteps';
 import { getDemoPhotoPath } from './support/demoPhotos';
 import { expect, test } from './support/fixtures';
-import { getButton, getReportInput } from './support/reportSteps';
+import { getReportInput } from './support/reportSteps';
 
 const CASE_TITLE = 'Water damage at Mill Lane';
 const NOTE_TEXT = 'The tenant let me in at nine.';

@@ -1,8 +1,8 @@
 import { fetchAuditEvents, pushCase } from '../helpers/apiClient';
+import { getButton } from './support/commonSteps';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
 import { pinchOutwards } from './support/pinchOutwards';
-import { getButton } from './support/reportSteps';
 import { uploadDemoPhotos } from './support/uploadDemoPhotos';
 
 const VIEWPORT_WIDTH = 390;

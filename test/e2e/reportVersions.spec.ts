@@ -6,9 +6,10 @@ import {
   buildReportFinalise,
   buildReportSave,
 } from '../helpers/mutationBuilders';
+import { getButton } from './support/commonSteps';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
-import { getButton, getReportInput, openReportsSection } from './support/reportSteps';
+import { getReportInput, openReportsSection } from './support/reportSteps';
 
 async function pushSecondVersionDraft(admin: TestMember) {
   const caseId = await pushCase(admin);

@@ -8,9 +8,10 @@ import {
 } from '../helpers/mutationBuilders';
 import { countPdfImages, readPdfText } from '../helpers/pdfReader';
 import { pushCaseInStatus } from '../helpers/pushCaseInStatus';
+import { getButton } from './support/commonSteps';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
-import { getButton, getReportInput, openReportsSection } from './support/reportSteps';
+import { getReportInput, openReportsSection } from './support/reportSteps';
 import { uploadDemoPhotos } from './support/uploadDemoPhotos';
 
 async function pushDraft(admin: TestMember, body: string): Promise<string> {

@@ -1,10 +1,5 @@
 import type { Device } from './device';
-import { openCase } from './fieldSteps';
-
-/** An overlay comes after its screen, so the last match is the button that can be pressed. */
-export function getButton(device: Device, name: string | RegExp) {
-  return device.getByRole('button', { name, exact: true }).last();
-}
+import { openCase } from './commonSteps';
 
 export function getReportInput(device: Device) {
   return device.getByRole('textbox', { name: /Report text|Texte du rapport/ });
