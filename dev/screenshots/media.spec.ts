@@ -48,6 +48,7 @@ test('documents', async ({ openDemoDevice, t }) => {
   ]);
   await captureScreen(device, 'document-label');
   await getButton(device, t('common:actions.save')).click();
+  await device.getByText(t('media:uploadState.pending')).waitFor();
   await captureCaseSection(device, 'documents');
   await getButton(device, t('media:documents.actions', { label: 'Check-in inventory' })).click();
   await captureScreen(device, 'document-actions');
