@@ -164,6 +164,8 @@ async function performStep(world, step) {
 async function drainQueues(world) {
   await performStep(world, { kind: 'deliverDelayedRequests' });
   for (const phone of world.phones) {
+    // A launch ends the backoff of an upload.
+    await performStep(world, { kind: 'restart', phoneIndex: phone.index });
     await retryFailedItems(phone.device.session, {});
     await performSync(world, phone, { isFullSync: false, requestPlans: [] });
   }

@@ -140,6 +140,21 @@ describe('report.resolve', () => {
     return applyTestMutation(mutation, { reports: [draft, conflictDraft], ...initialState });
   }
 
+  it('keeps the text that it replaces when that has itself become a conflict draft', () => {
+    const staleSave = buildSaveOver(draft, { baseRevision: randomUUID(), body: 'Offline text' });
+    const firstResult = applyTestMutation(staleSave, { reports: [draft] });
+    const resolve = buildReportResolve({
+      id: draft.id,
+      caseId,
+      baseRevision: staleSave.id,
+      conflictReportId: randomUUID(),
+    });
+
+    const { rows } = applyTestMutation(resolve, firstResult.rows);
+
+    expect(listDrafts(rows)).toContainEqual(['superseded', 'Offline text']);
+  });
+
   it('keeps both competing texts when they are combined', () => {
     expect(listDrafts(resolveConflict({ body: 'Combined text' }).rows)).toEqual([
       ['current', 'Combined text'],

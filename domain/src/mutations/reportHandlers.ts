@@ -5,7 +5,6 @@ import type { FinaliseFailure, Report } from '../model/report';
 import { excludeDeleted, findById, hasRowId } from '../model/rowSet';
 import { getCitedPhotoNumbers } from '../reports/photoCitations';
 import {
-  findCurrentDraft,
   findLatestReport,
   getNextVersion,
   isLatestBody,
@@ -117,7 +116,6 @@ export function resolveReportConflict(
   payload: Payload<'report.resolve'>,
 ): HandlerResult {
   const { reports } = context.rows;
-  const currentDraft = findCurrentDraft(reports);
   const saveResult = isLatestBody(reports, payload.body) ? NO_CHANGE : saveReport(context, payload);
   if (!canViewCase(context.actor, context.caseRow)) {
     // A member who has lost access can still save text, but cannot resolve the conflict.
@@ -126,8 +124,9 @@ export function resolveReportConflict(
   const changedReports = [...(saveResult.changes.reports ?? [])];
   const auditEntries = [...saveResult.auditEntries];
 
-  if (currentDraft && findById(changedReports, currentDraft.id)) {
-    changedReports.push({ ...currentDraft, id: context.mutationId, draftState: 'superseded' });
+  const overwrittenDraft = reports.find(report => findById(changedReports, report.id));
+  if (overwrittenDraft) {
+    changedReports.push({ ...overwrittenDraft, id: context.mutationId, draftState: 'superseded' });
   }
   const conflictDraft = findById(listConflictDrafts(reports), payload.conflictReportId);
   if (conflictDraft && !findById(changedReports, conflictDraft.id)) {

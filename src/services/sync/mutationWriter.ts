@@ -1,4 +1,4 @@
-import { CatalogueError } from '@jurat/domain/errors';
+import { CatalogueError, type ErrorCode } from '@jurat/domain/errors';
 import { createEmptyRowSet, mergeRowSets, type RowSet } from '@jurat/domain/model/rowSet';
 import { applyMutation } from '@jurat/domain/mutations/applyMutation';
 import {
@@ -21,6 +21,8 @@ import { insertServerCopyIfMissing } from '../../database/serverCopies';
 import type { SqlExecutor } from '../../platform/sqlite';
 import { loadTeam, type LocalStore } from '../localStore';
 import { rebuildCases } from './rebuildCases';
+
+const ACCESS_ENDED_CODES: ErrorCode[] = ['case_not_found', 'case_forbidden', 'case_archived'];
 
 interface QueuedMutation {
   /** For a report mutation, this is the report's new revision. */
@@ -73,13 +75,11 @@ async function applyLocally(
     await upsertRowSet(transaction, changes);
     return changes;
   }
-  if (result.code !== 'case_not_found') {
-    throw new CatalogueError(result.code);
+  // Access can end while the camera or an editor is open. The server still accepts that work.
+  const isLateWork = ACCESS_ENDED_CODES.includes(result.code) && !mutation.type.startsWith('case.');
+  if (!isLateWork) {
+    throw new CatalogueError(result.code === 'case_not_found' ? 'case_forbidden' : result.code);
   }
-  if (mutation.type.startsWith('case.')) {
-    throw new CatalogueError('case_forbidden');
-  }
-  // A sync removed the case while the camera or an editor was open. The server still accepts this.
   return createEmptyRowSet();
 }
 

@@ -170,6 +170,16 @@ it('deletes no stale row before the last page of a reset', async () => {
   expect((await readCaseRows(device, ownCaseId)).cases).toHaveLength(1);
 });
 
+it('delivers a note added to a lost case in the middle of a reset', async () => {
+  const { device, otherCaseId } = await createDemotedClerk();
+  await device.session.store.database.execute("UPDATE members SET role = 'officer'");
+  const noteId = await addNote(device, otherCaseId, 'Late note');
+
+  await syncDevice(device);
+
+  expect((await pullAll(firm.admin)).changes.notes).toMatchObject([{ id: noteId }]);
+});
+
 it('replaces a row that the server does not have in a full sync', async () => {
   const caseId = await pushCase(firm.admin);
   const note = buildNoteCreate({ caseId });
