@@ -203,6 +203,18 @@ describe('report.resolve', () => {
     ]);
   });
 
+  it('adds no draft when a member who has lost the case chose an existing text', () => {
+    const { rows } = resolveConflict({ body: 'Other text' }, AFTER_REMOVAL);
+
+    expect(rows.reports).toEqual([draft, conflictDraft]);
+  });
+
+  it('does not overwrite the late text of a member who has lost the case', () => {
+    const { rows } = resolveConflict({ baseRevision: conflictDraft.revision }, AFTER_REMOVAL);
+
+    expect(listDrafts(rows)).toContainEqual(['conflict', 'Other text']);
+  });
+
   it('clears a conflict that arrived after the case was archived', () => {
     const caseFields = { status: 'archived', archivedAt: CREATED_AT, hasConflict: true };
 

@@ -116,11 +116,12 @@ export function resolveReportConflict(
   payload: Payload<'report.resolve'>,
 ): HandlerResult {
   const { reports } = context.rows;
-  const saveResult = isLatestBody(reports, payload.body) ? NO_CHANGE : saveReport(context, payload);
   if (!canViewCase(context.actor, context.caseRow)) {
-    // A member who has lost access can still save text, but cannot resolve the conflict.
-    return saveResult;
+    // A member who has lost access resolves nothing and overwrites nothing. New text is kept.
+    const isNewText = !reports.some(report => report.body === payload.body);
+    return isNewText ? saveReport(context, { ...payload, baseRevision: null }) : NO_CHANGE;
   }
+  const saveResult = isLatestBody(reports, payload.body) ? NO_CHANGE : saveReport(context, payload);
   const changedReports = [...(saveResult.changes.reports ?? [])];
   const auditEntries = [...saveResult.auditEntries];
 
