@@ -1,3 +1,4 @@
+import { pressButton, pressRow } from '../../test/e2e/support/commonSteps';
 import { test } from '../../test/e2e/support/fixtures';
 import { captureScreen } from './support/captureScreen';
 
@@ -18,11 +19,14 @@ test('activity lists', async ({ openDemoDevice, t }) => {
   const device = await openDemoDevice();
   await device.getByRole('tab', { name: t('navigation:Activity') }).click();
   await device.getByRole('button', { name: t('common:controls.previousMonth') }).click();
-  for (const measure of ['closed', 'reports', 'photos'] as const) {
-    await device.getByRole('button', { name: `${t(`activity:measure.${measure}`)},` }).click();
-    await captureScreen(device, `activity-list-${measure}`);
-    await device.getByRole('button', { name: t('common:actions.back'), exact: true }).click();
-  }
+  await pressRow(device, `${t('activity:measure.closed')},`);
+  await captureScreen(device, 'activity-list-closed');
+  await pressButton(device, t('common:actions.back'));
+  await pressRow(device, `${t('activity:measure.reports')},`);
+  await captureScreen(device, 'activity-list-reports');
+  await pressButton(device, t('common:actions.back'));
+  await pressRow(device, `${t('activity:measure.photos')},`);
+  await captureScreen(device, 'activity-list-photos');
 });
 
 test('empty activity', async ({ openMemberDevice, t }) => {

@@ -1,4 +1,5 @@
 import { subDays } from 'date-fns/subDays';
+import { openCase, pressButton } from '../../test/e2e/support/commonSteps';
 import type { Device } from '../../test/e2e/support/device';
 import { expect, test } from '../../test/e2e/support/fixtures';
 import { joinAsMember, pushAcceptedMutations } from '../../test/helpers/apiClient';
@@ -15,15 +16,6 @@ const NOTE_TEXT =
   'The tenant says that it appeared on Sunday night, after the flat above ran a bath. ' +
   'Paint has lifted along the north wall, and the carpet under it is wet over about one square ' +
   'metre. The light fitting in the hall drips when it is touched, and has been switched off.';
-
-function pressButton(device: Device, name: string) {
-  return device.getByRole('button', { name, exact: true }).first().click();
-}
-
-async function openCase(device: Device, title: string) {
-  await device.getByRole('searchbox').fill(title);
-  await device.getByRole('button', { name: title }).click();
-}
 
 async function triggerSync(device: Device) {
   await device.setLifecycleState('background');

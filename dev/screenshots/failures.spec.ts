@@ -56,3 +56,10 @@ test('store that cannot be opened', async ({ openMemberDevice, t }) => {
   await device.getByText(t('recovery:outcome.partlyRebuilt')).waitFor();
   await captureScreen(device, 'recover-partly-rebuilt');
 });
+
+test('launch without readable preferences', async ({ openMemberDevice, t }) => {
+  const device = await openMemberDevice('officer');
+  await relaunchWithDamagedPages(device, 'isInstalled');
+  await device.getByText(t('auth:startFailed.title')).waitFor();
+  await captureScreen(device, 'start-failed');
+});

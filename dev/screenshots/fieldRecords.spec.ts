@@ -1,5 +1,11 @@
 import { subDays } from 'date-fns/subDays';
-import { fillField, getButton, openCase, pressRow } from '../../test/e2e/support/commonSteps';
+import {
+  fillField,
+  getButton,
+  openCase,
+  pressButton,
+  pressRow,
+} from '../../test/e2e/support/commonSteps';
 import type { Device } from '../../test/e2e/support/device';
 import { expect, test } from '../../test/e2e/support/fixtures';
 import { pushAcceptedMutations, pushCase } from '../../test/helpers/apiClient';
@@ -10,10 +16,6 @@ import {
 } from '../../test/helpers/mutationBuilders';
 import { pushCaseInStatus } from '../../test/helpers/pushCaseInStatus';
 import { captureScreen } from './support/captureScreen';
-
-function pressButton(device: Device, name: string) {
-  return getButton(device, name).click();
-}
 
 test('people and visits', async ({ openDemoDevice, t }) => {
   const device = await openDemoDevice();

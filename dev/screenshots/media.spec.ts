@@ -1,14 +1,10 @@
-import type { Page } from '@playwright/test';
+import { getButton } from '../../test/e2e/support/commonSteps';
 import { expect, test } from '../../test/e2e/support/fixtures';
 import { getDemoPhotoPath } from '../../test/e2e/support/demoPhotos';
 import { pushCase } from '../../test/helpers/apiClient';
 import { pushDocumentRow, pushPhotoRow } from '../../test/helpers/mediaRows';
 import { createJpeg, createPdf } from '../../test/helpers/sampleFiles';
 import { captureCaseSection, captureScreen } from './support/captureScreen';
-
-function getButton(device: Page, name: string | RegExp) {
-  return device.getByRole('button', { name, exact: true });
-}
 
 test('photos and viewer', async ({ openDemoDevice, t }) => {
   const device = await openDemoDevice();

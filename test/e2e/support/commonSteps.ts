@@ -11,6 +11,10 @@ export function getButton(device: Device, name: string | RegExp) {
   return device.getByRole('button', { name, exact: true }).last();
 }
 
+export function pressButton(device: Device, name: string) {
+  return getButton(device, name).click();
+}
+
 /** Presses the topmost button whose name contains `text`. */
 export function pressRow(device: Device, text: string) {
   return device.getByRole('button', { name: text }).last().click();
