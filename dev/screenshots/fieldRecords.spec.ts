@@ -6,7 +6,6 @@ import {
   pressButton,
   pressRow,
 } from '../../test/e2e/support/commonSteps';
-import type { Device } from '../../test/e2e/support/device';
 import { expect, test } from '../../test/e2e/support/fixtures';
 import { pushAcceptedMutations, pushCase } from '../../test/helpers/apiClient';
 import {
