@@ -135,10 +135,6 @@ export function createSessionManager(platform: Platform, preferences: Preference
       const tokens = await requestTokens(client, { ...request, deviceName: deviceInfo.deviceName });
       const newConnection = openConnection({ serverUrl, email, memberId: null, tokens });
       const account = await fetchAccount(newConnection.api);
-      // Its token is about to be replaced, after which the closed store could not be revoked.
-      if (previous && !isSameAccount) {
-        await releaseStore(platform, previous, { deletesSyncedData: true });
-      }
       context.connection = newConnection;
       await enterAccount(account);
     } catch (error) {
