@@ -39,7 +39,8 @@ test('acceptance check 3: a case and note made offline sync on reconnecting', as
   await device.getByRole('button', { name: 'Add note' }).last().click();
   await device.getByRole('textbox', { name: 'Note' }).fill('The ceiling is damp');
   await device.getByRole('button', { name: 'Save note' }).click();
-  await expect(device.getByRole('textbox', { name: 'Note' })).toBeHidden();
+  // The closing editor stays in the page, hidden, until its animation ends.
+  await expect(device.getByLabel('Note', { exact: true })).toHaveCount(0);
   await expect(device.getByText('The ceiling is damp')).toBeVisible();
   await device.getByRole('button', { name: 'Back', exact: true }).click();
 
