@@ -43,6 +43,7 @@ export function CasesScreen() {
   }
 
   const hasCases = !page.isStoreEmpty;
+  const isSearchWithoutMatch = searchText !== '' && page.items.length === 0;
   const openCaseForm = () => navigation.navigate('CaseForm', {});
   const header = selection.isActive ? (
     <SelectionHeader selection={selection} />
@@ -94,7 +95,9 @@ export function CasesScreen() {
         emptyState={emptyState}
         onEndReached={loadNextPage}
       />
-      {hasCases && !selection.isActive && <Fab label={t('newCase')} onPress={openCaseForm} />}
+      {hasCases && !selection.isActive && !isSearchWithoutMatch && (
+        <Fab label={t('newCase')} onPress={openCaseForm} />
+      )}
     </Screen>
   );
 }

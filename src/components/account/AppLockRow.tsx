@@ -5,7 +5,7 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { useAction } from '../../hooks/useAction';
 import { usePreference } from '../../hooks/usePreference';
 import { GRACE_PERIOD_MINUTES } from '../../services/appLock';
-import { SwitchRow } from '../common';
+import { ListRow, SwitchRow } from '../common';
 
 export function AppLockRow() {
   const { t } = useTranslation(['lock', 'common']);
@@ -25,18 +25,20 @@ export function AppLockRow() {
   // The user may be returning from the phone's settings with a new passcode.
   useEffect(() => platform.lifecycle.subscribe(() => refetch()), [platform, refetch]);
 
+  const rowProps = {
+    icon: 'lock-outline',
+    colorVariant: 'teal',
+    title: t('setting.title'),
+  } as const;
+  if (!hasPasscode) {
+    return <ListRow {...rowProps} subtitle={t('setting.unavailable')} />;
+  }
   return (
     <SwitchRow
-      icon="lock-outline"
-      colorVariant="teal"
-      title={t('setting.title')}
-      subtitle={
-        hasPasscode
-          ? t('setting.hint', { minutes: GRACE_PERIOD_MINUTES })
-          : t('setting.unavailable')
-      }
-      value={isEnabled && hasPasscode}
-      disabled={!hasPasscode || setEnabled.isPending}
+      {...rowProps}
+      subtitle={t('setting.hint', { minutes: GRACE_PERIOD_MINUTES })}
+      value={isEnabled}
+      disabled={setEnabled.isPending}
       onChange={value => setEnabled.mutate(value)}
     />
   );

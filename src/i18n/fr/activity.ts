@@ -53,7 +53,7 @@ export const activity: Translation<typeof en.activity> = {
     openCases: 'Dossiers en cours',
     emptyTitle: 'Rien à afficher',
     emptyMessage: 'Essayez un autre mois ou un autre indicateur.',
-    back: 'Revenir à Activité',
+    back: 'Retour à l’activité',
   },
   csv: {
     period: 'Période',

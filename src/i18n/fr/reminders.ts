@@ -10,7 +10,7 @@ export const reminders: Translation<typeof en.reminders> = {
   },
   permission: {
     title: 'Ne manquez aucune échéance',
-    message: 'Jurat vous prévient pour vos dossiers.',
+    message: 'Recevez un rappel avant la date limite.',
     allow: 'Activer les rappels',
     blockedTitle: 'Notifications désactivées',
     blockedMessage:
