@@ -21,7 +21,7 @@ export function QueueItemRow({ item, onPress }: { item: QueueItem; onPress: () =
             {excerpt.replace(/^# /gm, '').replace(/\s+/g, ' ')}
           </AppText>
         ) : null}
-        <AppText variant="secondary" tone="muted" numberOfLines={1}>
+        <AppText variant="secondary" tone="muted" numberOfLines={2}>
           {getCaseLabel(item)}
         </AppText>
         {reason ? (

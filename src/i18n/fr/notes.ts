@@ -14,7 +14,7 @@ export const notes: Translation<typeof en.notes> = {
   },
   draft: {
     title: 'Note non enregistrée',
-    subtitle: 'Touchez pour la terminer.',
+    subtitle: 'Sur ce téléphone uniquement. Touchez pour la terminer.',
   },
   retract: {
     action: 'Marquer comme saisie par erreur',
@@ -30,7 +30,7 @@ export const notes: Translation<typeof en.notes> = {
     placeholder: 'Qu’avez-vous vu, entendu ou fait\u00A0?',
     hint: 'Une note enregistrée n’est plus modifiable.',
     draftHint: 'Brouillon conservé. Une fois enregistrée, la note n’est plus modifiable.',
-    siteObservationHint: 'Vous l’avez vu ou entendu vous-même',
+    siteObservationHint: 'Vu ou entendu par vous',
     save: 'Enregistrer la note',
     saved: 'Note enregistrée',
     accessRemoved:

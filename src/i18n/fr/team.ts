@@ -58,7 +58,7 @@ export const team: Translation<typeof en.team> = {
     title: 'Désactiver {{name}}\u00A0?',
     message:
       'Son accès prend fin aussitôt et son téléphone efface les dossiers. Son travail non envoyé n’arrivera qu’après une réactivation.',
-    reassignNext: 'Dossiers à réattribuer',
+    reassignNext: 'À réattribuer ensuite',
     confirm: 'Désactiver',
     done: '{{name}} n’a plus accès à l’étude',
   },
