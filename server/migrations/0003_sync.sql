@@ -12,7 +12,7 @@ CREATE TABLE row_changes (
   PRIMARY KEY (row_id, firm_id),
   UNIQUE (firm_id, change_seq)
 );
-CREATE INDEX ON row_changes (case_id);
+CREATE INDEX ON row_changes (case_id, firm_id);
 
 -- When a member last lost access to a case.
 CREATE TABLE case_removals (

@@ -1,5 +1,6 @@
 CREATE TABLE audit_events (
-  firm_id uuid NOT NULL REFERENCES firms,
+  -- No foreign key: events are inserted under the lock of their firm's row, which is never deleted.
+  firm_id uuid NOT NULL,
   event_index integer NOT NULL,
   id uuid NOT NULL,
   case_id uuid,

@@ -94,6 +94,15 @@ describeContract(context => {
     expect(laterResult.outcome).toBe('applied');
   });
 
+  it('rejects a note that has the id of an earlier note of its case', async () => {
+    const noteCreate = buildNoteCreate({ caseId: await pushCase(context.admin) });
+    await pushAsAdmin(noteCreate);
+
+    const results = await pushAsAdmin(buildNoteCreate(noteCreate.payload));
+
+    expect(results).toMatchObject([{ error: { status: 422, code: 'duplicate_id' } }]);
+  });
+
   it("rejects a note that has the id of another case's note", async () => {
     const noteCreate = buildNoteCreate({ caseId: await pushCase(context.admin) });
     await pushAsAdmin(noteCreate);

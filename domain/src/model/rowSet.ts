@@ -16,6 +16,8 @@ export interface RowSet {
   inventoryItems: InventoryItem[];
 }
 
+type CaseOrChildRow = RowSet[keyof RowSet][number];
+
 export function createEmptyRowSet(): RowSet {
   return {
     cases: [],
@@ -67,8 +69,7 @@ export function mergeRowSets(rowSets: Partial<RowSet>[]): RowSet {
   };
 }
 
-export function omitRows(rows: RowSet, omittedIds: Set<string>): RowSet {
-  const isKept = (row: { id: string }) => !omittedIds.has(row.id);
+export function filterRows(rows: RowSet, isKept: (row: CaseOrChildRow) => boolean): RowSet {
   return {
     cases: rows.cases.filter(isKept),
     photos: rows.photos.filter(isKept),
@@ -79,6 +80,10 @@ export function omitRows(rows: RowSet, omittedIds: Set<string>): RowSet {
     visits: rows.visits.filter(isKept),
     inventoryItems: rows.inventoryItems.filter(isKept),
   };
+}
+
+export function omitRows(rows: RowSet, omittedIds: Set<string>): RowSet {
+  return filterRows(rows, row => !omittedIds.has(row.id));
 }
 
 /** Returns one row set, possibly empty, for each of `caseIds`. Rows of other cases are dropped. */
@@ -93,6 +98,17 @@ export function groupRowsByCase(rows: RowSet, caseIds: string[]): Map<string, Ro
   rows.visits.forEach(row => groups.get(row.caseId)?.visits.push(row));
   rows.inventoryItems.forEach(row => groups.get(row.caseId)?.inventoryItems.push(row));
   return groups;
+}
+
+export function getRowCaseId(row: CaseOrChildRow): string {
+  return 'caseId' in row ? row.caseId : row.id;
+}
+
+/** Returns each row with the name of its table and the id of its case. */
+export function listTableRows(rows: Partial<RowSet>) {
+  return Object.entries(rows).flatMap(([tableName, tableRows]) =>
+    tableRows.map(row => ({ tableName, caseId: getRowCaseId(row), row })),
+  );
 }
 
 export function listRowIds(rows: Partial<RowSet>): string[] {

@@ -62,16 +62,25 @@ it.each([
 });
 
 it('leaves the case row out of the changes when no derived value differs', () => {
-  expect(applyTestMutation(buildNoteCreate({ caseId })).changes.cases).toBeUndefined();
+  expect(applyTestMutation(buildReportSave({ caseId })).changes.cases).toBeUndefined();
 });
 
 it('recomputes counters that have drifted from the rows', () => {
   const initialState = { caseFields: { photoCount: 7, docCount: 3 }, photos: [buildPhoto()] };
 
-  const { rows } = applyTestMutation(buildNoteCreate({ caseId }), initialState);
+  const { rows } = applyTestMutation(buildReportSave({ caseId }), initialState);
 
   expect(rows.cases).toMatchObject([{ photoCount: 1, docCount: 0 }]);
 });
+
+it.each([buildNoteCreate, buildPartyCreate, buildInventoryItemCreate])(
+  'keeps the counters of a case whose photos were not loaded for %p',
+  buildCreate => {
+    const { rows } = applyTestMutation(buildCreate({ caseId }), { caseFields: { photoCount: 7 } });
+
+    expect(rows.cases).toMatchObject([{ photoCount: 7 }]);
+  },
+);
 
 describe.each([
   ['the member lost the case', AFTER_REMOVAL, 'case_forbidden'],

@@ -29,7 +29,12 @@ import {
   deletePhoto,
   updatePhoto,
 } from './mediaHandlers';
-import { hasDuplicateId, isAllowedWhenArchived, isEvidenceMutation } from './mutationKinds';
+import {
+  hasDuplicateId,
+  isAllowedWhenArchived,
+  isEvidenceMutation,
+  isIndependentMutation,
+} from './mutationKinds';
 import { createNote, retractNote } from './noteHandlers';
 import { createParty, deleteParty, updateParty } from './partyHandlers';
 import { discardDraft, finaliseReport, resolveReportConflict, saveReport } from './reportHandlers';
@@ -163,7 +168,9 @@ export function applyMutation(
   return {
     outcome: result.outcome,
     auditEntries: result.auditEntries,
-    changes: updateDerivedFields(handlerContext, result.changes),
+    changes: isIndependentMutation(mutation)
+      ? result.changes
+      : updateDerivedFields(handlerContext, result.changes),
     receivedAfterAccessEnded: handlerContext.hasAccessEnded,
   };
 }

@@ -8,6 +8,11 @@ export function isCreateMutation(mutation: Mutation): boolean {
   return mutation.type.endsWith('.create');
 }
 
+/** Whether `mutation` adds a row that neither depends on nor affects its case's other rows. */
+export function isIndependentMutation({ type }: Mutation): boolean {
+  return type === 'note.create' || type === 'party.create' || type === 'inventoryItem.create';
+}
+
 /** Whether `mutation` writes a report, whose revision or id can be the mutation's own id. */
 export function isReportMutation(mutation: Mutation): boolean {
   return mutation.type.startsWith('report.');

@@ -9,7 +9,7 @@ export function createNote(
   { actor, effectiveAt }: HandlerContext,
   payload: Payload<'note.create'>,
 ): HandlerResult {
-  const note: Note = { ...payload, authorId: actor.id, createdAt: effectiveAt, retractedAt: null };
+  const note: Note = { authorId: actor.id, createdAt: effectiveAt, retractedAt: null, ...payload };
   return acceptMutation(
     { notes: [note] },
     { action: 'note.created', noteId: note.id, siteObservation: note.siteObservation },

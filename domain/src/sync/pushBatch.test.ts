@@ -38,3 +38,13 @@ it('lists both ids that a saved draft could take', () => {
 
   expect(parsePushBatch([mutation]).rowIds).toEqual([mutation.payload.id, mutation.id]);
 });
+
+it('needs no other row of a case that only gains a note', () => {
+  expect(parsePushBatch([buildNoteCreate({ caseId: CASE_ID })]).fullyReadCaseIds).toEqual([]);
+});
+
+it('needs every row of a case that gains a note and a draft', () => {
+  const mutations = [buildNoteCreate({ caseId: CASE_ID }), buildReportSave({ caseId: CASE_ID })];
+
+  expect(parsePushBatch(mutations).fullyReadCaseIds).toEqual([CASE_ID]);
+});

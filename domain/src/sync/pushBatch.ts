@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { MutationResult } from '../api/sync';
 import { getErrorDetail } from '../errors';
-import { isReportMutation } from '../mutations/mutationKinds';
+import { isIndependentMutation, isReportMutation } from '../mutations/mutationKinds';
 import { getMutationCaseId, mutationSchema, type Mutation } from '../mutations/schemas';
 import { describeValidationError } from '../validation/messages';
 
@@ -12,6 +12,8 @@ export interface PushBatch {
   items: BatchItem[];
   mutationIds: string[];
   caseIds: string[];
+  /** The cases with a mutation that may read or change any of their rows. */
+  fullyReadCaseIds: string[];
   /** Every id that a new row could take. A conflict draft takes its mutation's id. */
   rowIds: string[];
   mutations: Mutation[];
@@ -35,6 +37,10 @@ function listPossibleRowIds(mutation: Mutation): string[] {
   return isReportMutation(mutation) ? [mutation.payload.id, mutation.id] : [mutation.payload.id];
 }
 
+function listCaseIds(mutations: Mutation[]): string[] {
+  return [...new Set(mutations.map(getMutationCaseId))];
+}
+
 export function parsePushBatch(inputs: unknown[]): PushBatch {
   const items = inputs.map(parseBatchItem);
   const mutations = items.flatMap(item => ('mutation' in item ? item.mutation : []));
@@ -42,7 +48,8 @@ export function parsePushBatch(inputs: unknown[]): PushBatch {
     items,
     mutations,
     mutationIds: mutations.map(mutation => mutation.id),
-    caseIds: [...new Set(mutations.map(getMutationCaseId))],
+    caseIds: listCaseIds(mutations),
+    fullyReadCaseIds: listCaseIds(mutations.filter(mutation => !isIndependentMutation(mutation))),
     rowIds: [...new Set(mutations.flatMap(listPossibleRowIds))],
   };
 }

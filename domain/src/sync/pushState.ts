@@ -26,7 +26,7 @@ export interface PushState extends RestoreState {
   actor: Member;
   members: Member[];
   receivedAt: string;
-  /** Every row of the cases in `PushBatch.caseIds`. */
+  /** At least the rows in the batch's `caseIds` and `rowIds`, and all of its `fullyReadCaseIds`. */
   rows: RowSet;
   /** By case id, when `actor` last lost sight of the case. */
   removedAtByCaseId: Map<string, string>;

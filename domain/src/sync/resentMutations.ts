@@ -41,14 +41,14 @@ export function listFieldWrites(state: PushState, mutation: Mutation): FieldWrit
 
 /** Returns `mutation` without the fields that a newer edit wrote, or `null` if nothing is left. */
 export function omitSupersededFields(state: PushState, mutation: Mutation): Mutation | null {
+  if (!mutation.resend) {
+    return mutation;
+  }
   const firstReceivedAt = getFirstReceivedAt(state, mutation);
   const supersededFields = state.fieldWrites
     .filter(write => write.rowId === mutation.payload.id && write.writtenAt > firstReceivedAt)
     .map(write => write.field);
-  if (
-    !mutation.resend ||
-    !listEditedFields(mutation).some(field => supersededFields.includes(field))
-  ) {
+  if (!listEditedFields(mutation).some(field => supersededFields.includes(field))) {
     return mutation;
   }
   if (!mutation.type.endsWith('.update')) {

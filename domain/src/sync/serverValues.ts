@@ -5,9 +5,15 @@ import type { ApprovedContent } from '../reports/reportSnapshot';
 import { buildReportSnapshot } from '../reports/reportSnapshot';
 import type { PushState, StoredSnapshot } from './pushState';
 
+/** Constructing a format takes about a millisecond, which a push would spend under the firm's lock. */
+const yearFormatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
 /** A reference belongs to the year in which the server received the case, in the firm's zone. */
 export function getReferenceYear({ timeZone }: Firm, receivedAt: string): number {
-  const yearFormat = new Intl.DateTimeFormat('en', { year: 'numeric', timeZone });
+  const yearFormat =
+    yearFormatsByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en', { year: 'numeric', timeZone });
+  yearFormatsByTimeZone.set(timeZone, yearFormat);
   return Number(yearFormat.format(new Date(receivedAt)));
 }
 

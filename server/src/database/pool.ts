@@ -1,8 +1,20 @@
-import { Pool, TypeOverrides, types, type QueryResult, type QueryResultRow } from 'pg';
+import {
+  Pool,
+  TypeOverrides,
+  types,
+  type QueryConfig,
+  type QueryResult,
+  type QueryResultRow,
+} from 'pg';
 import type { Logger } from 'pino';
 
 /** The pool, or the client of a transaction. */
-export type Queryable = Pick<Pool, 'query'>;
+export interface Queryable {
+  query<Row extends QueryResultRow>(
+    query: string | QueryConfig,
+    values?: unknown[],
+  ): Promise<QueryResult<Row>>;
+}
 
 const CONNECTION_TIMEOUT_MS = 15_000;
 /** Releases a firm's lock when the instance that holds it has become unreachable. */
@@ -37,6 +49,8 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
     onConnect: client => client.query(SESSION_SETTINGS),
+    // Concurrent queries on one connection are sent at once, and run in the order of the calls.
+    pipeline: true,
     types: createTypeParsers(),
   });
   // A lost connection emits 'error' on the pool while idle, and on the client while checked out.

@@ -1,6 +1,26 @@
 import type { Pool } from 'pg';
 import type { Queryable } from './pool';
 
+/** When one of several concurrent branches fails, the others must not query after the rollback. */
+async function runWithScopedClient<Result>(
+  client: Queryable,
+  operation: (client: Queryable) => Promise<Result>,
+): Promise<Result> {
+  let hasSettled = false;
+  try {
+    return await operation({
+      async query(query, values) {
+        if (hasSettled) {
+          throw new Error('query() was called after its transaction ended');
+        }
+        return client.query(query, values);
+      },
+    });
+  } finally {
+    hasSettled = true;
+  }
+}
+
 /** Commits if `operation` resolves, and rolls back if it rejects. */
 export async function runTransaction<Result>(
   pool: Pool,
@@ -11,7 +31,7 @@ export async function runTransaction<Result>(
   let isConnectionBroken = false;
   try {
     await client.query(beginStatement);
-    const result = await operation(client);
+    const result = await runWithScopedClient(client, operation);
     await client.query('COMMIT');
     return result;
   } catch (error) {

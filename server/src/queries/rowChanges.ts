@@ -9,6 +9,10 @@ export interface RowKey {
   rowId: string;
 }
 
+interface CaseRowKey extends RowKey {
+  caseId: string;
+}
+
 export interface RowChange extends RowKey {
   changeSeq: number;
   byteCount: number;
@@ -38,32 +42,24 @@ export async function upsertRowChanges(
   );
 }
 
-export async function listRowKeysOfCases(
+/**
+ * Returns the keys of every row of `caseIds`, and of the rows among `rowIds`. The subqueries hide
+ * the number of ids: without statistics, the planner would scan the whole firm to find 500.
+ */
+export async function listRowKeys(
   database: Queryable,
   firmId: string,
-  caseIds: string[],
-): Promise<RowKey[]> {
-  const { rows } = await database.query<RowKey>(
-    `SELECT table_name AS "tableName", row_id AS "rowId"
+  { caseIds, rowIds }: { caseIds: string[]; rowIds: string[] },
+): Promise<CaseRowKey[]> {
+  const { rows } = await database.query<CaseRowKey>(
+    `SELECT table_name AS "tableName", row_id AS "rowId", case_id AS "caseId"
      FROM row_changes
-     WHERE firm_id = $1 AND case_id = ANY($2)`,
-    [firmId, caseIds],
+     WHERE firm_id = $1
+       AND (case_id = ANY(ARRAY(SELECT unnest($2::uuid[])))
+            OR row_id = ANY(ARRAY(SELECT unnest($3::uuid[]))))`,
+    [firmId, caseIds, rowIds],
   );
   return rows;
-}
-
-export async function getCaseIdsByRowId(
-  database: Queryable,
-  firmId: string,
-  rowIds: string[],
-): Promise<Map<string, string>> {
-  const { rows } = await database.query<{ rowId: string; caseId: string }>(
-    `SELECT row_id AS "rowId", case_id AS "caseId"
-     FROM row_changes
-     WHERE firm_id = $1 AND row_id = ANY($2)`,
-    [firmId, rowIds],
-  );
-  return new Map(rows.map(row => [row.rowId, row.caseId]));
 }
 
 /**

@@ -1,4 +1,4 @@
-import type { RowSet } from '@jurat/domain/model/rowSet';
+import { listTableRows, type RowSet } from '@jurat/domain/model/rowSet';
 import type { Queryable } from '../database/pool';
 import { listCaseParties, upsertCaseParties } from '../queries/caseParties';
 import { listCases, upsertCases } from '../queries/cases';
@@ -29,33 +29,33 @@ export async function loadCaseRows(
     const rowIds = selectRowIds(rowKeys, tableName);
     return rowIds.length > 0 ? listRows(database, firmId, rowIds) : [];
   }
-  return {
-    cases: await loadTable('cases', listCases),
-    photos: await loadTable('photos', listPhotos),
-    documents: await loadTable('documents', listDocuments),
-    notes: await loadTable('notes', listNotes),
-    reports: await loadTable('reports', listReports),
-    caseParties: await loadTable('caseParties', listCaseParties),
-    visits: await loadTable('visits', listVisits),
-    inventoryItems: await loadTable('inventoryItems', listInventoryItems),
-  };
+  const [cases, photos, documents, notes, reports, caseParties, visits, inventoryItems] =
+    await Promise.all([
+      loadTable('cases', listCases),
+      loadTable('photos', listPhotos),
+      loadTable('documents', listDocuments),
+      loadTable('notes', listNotes),
+      loadTable('reports', listReports),
+      loadTable('caseParties', listCaseParties),
+      loadTable('visits', listVisits),
+      loadTable('inventoryItems', listInventoryItems),
+    ]);
+  return { cases, photos, documents, notes, reports, caseParties, visits, inventoryItems };
 }
 
 async function recordRowChanges(
   { client, firm }: FirmTransaction,
   rows: Partial<RowSet>,
 ): Promise<void> {
-  const entries = Object.entries(rows).flatMap(([tableName, tableRows]) =>
-    tableRows.map(row => ({ tableName, row })),
-  );
+  const entries = listTableRows(rows);
   if (entries.length === 0) {
     return;
   }
   const firstChangeSeq = await reserveChangeSeqs(client, firm.id, entries.length);
-  const changes = entries.map(({ tableName, row }, index) => ({
+  const changes = entries.map(({ tableName, caseId, row }, index) => ({
     tableName,
     rowId: row.id,
-    caseId: 'caseId' in row ? row.caseId : row.id,
+    caseId,
     changeSeq: firstChangeSeq + index,
     byteCount: Buffer.byteLength(JSON.stringify(row)),
   }));
@@ -73,12 +73,14 @@ export async function saveCaseRows(
     }
   }
   await saveTable(upsertCases, rows.cases);
-  await saveTable(upsertPhotos, rows.photos);
-  await saveTable(upsertDocuments, rows.documents);
-  await saveTable(upsertNotes, rows.notes);
-  await saveTable(upsertReports, rows.reports);
-  await saveTable(upsertCaseParties, rows.caseParties);
-  await saveTable(upsertVisits, rows.visits);
-  await saveTable(upsertInventoryItems, rows.inventoryItems);
-  await recordRowChanges(transaction, rows);
+  await Promise.all([
+    recordRowChanges(transaction, rows),
+    saveTable(upsertPhotos, rows.photos),
+    saveTable(upsertDocuments, rows.documents),
+    saveTable(upsertNotes, rows.notes),
+    saveTable(upsertReports, rows.reports),
+    saveTable(upsertCaseParties, rows.caseParties),
+    saveTable(upsertVisits, rows.visits),
+    saveTable(upsertInventoryItems, rows.inventoryItems),
+  ]);
 }

@@ -19,7 +19,7 @@ import {
 } from '../queries/referenceCounters';
 import { insertReportSnapshots } from '../queries/reportSnapshots';
 import { findRestoredAt } from '../queries/restores';
-import { getCaseIdsByRowId, listRowKeysOfCases } from '../queries/rowChanges';
+import { listRowKeys, type RowKey } from '../queries/rowChanges';
 import { computeSha256 } from '../sha256';
 import { appendAuditEvents } from './auditChain';
 import { saveCaseRemovals } from './caseRemovals';
@@ -44,42 +44,60 @@ async function loadRestoreState(
   };
 }
 
+async function loadBatchRows({ client, firm }: MemberTransaction, batch: PushBatch) {
+  const { caseIds, fullyReadCaseIds, rowIds } = batch;
+  const rowKeys = await listRowKeys(client, firm.id, { caseIds: fullyReadCaseIds, rowIds });
+  const caseKeys = caseIds.map((rowId): RowKey => ({ tableName: 'cases', rowId }));
+  return {
+    rows: await loadCaseRows(client, firm.id, [...caseKeys, ...rowKeys]),
+    caseIdsByRowId: new Map(rowKeys.map(key => [key.rowId, key.caseId])),
+  };
+}
+
 async function loadPushState(transaction: MemberTransaction, batch: PushBatch): Promise<PushState> {
   const { client, firm, actor, members, receivedAt } = transaction;
-  const rowKeys = await listRowKeysOfCases(client, firm.id, batch.caseIds);
   const year = getReferenceYear(firm, receivedAt);
+  const [batchRows, removedAtByCaseId, storedResults, lastReferenceNumber, restoreState] =
+    await Promise.all([
+      loadBatchRows(transaction, batch),
+      getRemovedAtByCaseId(client, actor, batch.caseIds),
+      listMutationResults(client, actor, batch.mutationIds),
+      getLastReferenceNumber(client, firm.id, year),
+      hasResentMutations(batch) ? loadRestoreState(transaction, batch) : NO_RESTORE,
+    ]);
   return {
     firm,
     actor,
     members,
     receivedAt,
-    rows: await loadCaseRows(client, firm.id, rowKeys),
-    removedAtByCaseId: await getRemovedAtByCaseId(client, actor, batch.caseIds),
-    caseIdsByRowId: await getCaseIdsByRowId(client, firm.id, batch.rowIds),
-    storedResults: await listMutationResults(client, actor, batch.mutationIds),
-    lastReferenceNumber: await getLastReferenceNumber(client, firm.id, year),
+    removedAtByCaseId,
+    storedResults,
+    lastReferenceNumber,
     computeSha256,
-    ...(hasResentMutations(batch) ? await loadRestoreState(transaction, batch) : NO_RESTORE),
+    ...batchRows,
+    ...restoreState,
   };
 }
 
-async function savePushWrites(
-  transaction: MemberTransaction,
+/** Removals and snapshots have foreign keys to the changed rows, so they come after them. */
+async function saveRowWrites(transaction: MemberTransaction, writes: PushWrites): Promise<void> {
+  await saveCaseRows(transaction, writes.changedRows);
+  await saveCaseRemovals(transaction, writes.removals);
+  if (writes.snapshots.length > 0) {
+    await insertReportSnapshots(transaction.client, transaction.firm.id, writes.snapshots);
+  }
+}
+
+async function saveSyncRecords(
+  { client, firm, actor, receivedAt }: MemberTransaction,
   state: PushState,
   writes: PushWrites,
 ): Promise<void> {
-  const { client, firm, actor, receivedAt } = transaction;
-  await saveCaseRows(transaction, writes.changedRows);
-  await saveCaseRemovals(transaction, writes.removals);
-  await appendAuditEvents(transaction, writes.auditEvents);
-  if (writes.snapshots.length > 0) {
-    await insertReportSnapshots(client, firm.id, writes.snapshots);
+  if (writes.resultsToStore.length > 0) {
+    await insertMutationResults(client, actor, writes.resultsToStore, receivedAt);
   }
   if (writes.fieldWrites.length > 0) {
     await upsertFieldWrites(client, firm.id, writes.fieldWrites);
-  }
-  if (writes.resultsToStore.length > 0) {
-    await insertMutationResults(client, actor, writes.resultsToStore, receivedAt);
   }
   if (writes.lastReferenceNumber !== state.lastReferenceNumber) {
     const year = getReferenceYear(firm, receivedAt);
@@ -91,7 +109,12 @@ async function applyBatch(transaction: MemberTransaction, batch: PushBatch) {
   const { firm, receivedAt } = transaction;
   const state = await loadPushState(transaction, batch);
   const { results, writes } = processPush(state, batch);
-  await savePushWrites(transaction, state, writes);
+  // The audit chain is hashed while PostgreSQL inserts the rows.
+  await Promise.all([
+    appendAuditEvents(transaction, writes.auditEvents),
+    saveRowWrites(transaction, writes),
+    saveSyncRecords(transaction, state, writes),
+  ]);
   const year = getReferenceYear(firm, receivedAt);
   return { results, counter: { firmId: firm.id, year, lastNumber: writes.lastReferenceNumber } };
 }

@@ -18,7 +18,7 @@ import { getFirm } from '../queries/firms';
 import { listPhotos } from '../queries/photos';
 import { listReports } from '../queries/reports';
 import { getReportSnapshotJson } from '../queries/reportSnapshots';
-import { listRowKeysOfCases } from '../queries/rowChanges';
+import { listRowKeys } from '../queries/rowChanges';
 import { computeSha256 } from '../sha256';
 import { appendAuditEntry } from './auditChain';
 import { getVisibleCase } from './authorization';
@@ -40,7 +40,7 @@ async function buildDraftSnapshot(
   report: Report,
 ) {
   const firm = await getFirm(database, firmId);
-  const rowKeys = await listRowKeysOfCases(database, firmId, [caseRow.id]);
+  const rowKeys = await listRowKeys(database, firmId, { caseIds: [caseRow.id], rowIds: [] });
   const rows = await loadCaseRows(database, firmId, rowKeys);
   // Printed as saved, the citation of a renumbered photo would point at a different one.
   const hasRenumberedPhoto = findCitationProblems(report, rows.photos).some(
