@@ -35,6 +35,7 @@ export interface OutboxEntry {
   mutation: Mutation;
 }
 
+const IS_UNCONFIRMED_SQL = "state IN ('pending', 'sent', 'rejected', 'acknowledged')";
 const IS_SENDABLE_SQL = "state IN ('pending', 'sent') AND sequence > ?";
 
 async function selectEntries(
@@ -57,10 +58,15 @@ export function listSendableEntries(
   afterSequence: number,
   limit: number,
 ): Promise<OutboxEntry[]> {
-  return selectEntries(database, `WHERE ${IS_SENDABLE_SQL} ORDER BY sequence LIMIT ?`, [
-    afterSequence,
-    limit,
-  ]);
+  // The subquery sorts index entries, where a plain ORDER BY would sort every queued mutation.
+  return selectEntries(
+    database,
+    `WHERE sequence IN (
+       SELECT sequence FROM outbox WHERE ${IS_SENDABLE_SQL} ORDER BY sequence LIMIT ?
+     )
+     ORDER BY sequence`,
+    [afterSequence, limit],
+  );
 }
 
 export async function hasSendableEntries(
@@ -91,11 +97,17 @@ export function listUnconfirmedEntries(
 ): Promise<OutboxEntry[]> {
   return selectEntries(
     database,
-    `WHERE state IN ('pending', 'sent', 'rejected', 'acknowledged')
-       AND case_id IN (SELECT value FROM json_each(?))
+    `WHERE ${IS_UNCONFIRMED_SQL} AND case_id IN (SELECT value FROM json_each(?))
      ORDER BY sequence`,
     [JSON.stringify(caseIds)],
   );
+}
+
+export async function listUnconfirmedCaseIds(database: SqlExecutor): Promise<string[]> {
+  const rows = await database.execute<{ caseId: string }>(
+    `SELECT DISTINCT case_id AS caseId FROM outbox WHERE ${IS_UNCONFIRMED_SQL}`,
+  );
+  return rows.map(row => row.caseId);
 }
 
 export async function hasAcknowledgedEntries(database: SqlExecutor): Promise<boolean> {
@@ -122,6 +134,14 @@ export async function replaceOutboxEntry(
      SET mutation_json = ?, state = 'pending', error_code = NULL, error_message = NULL
      WHERE sequence = ?`,
     [JSON.stringify(mutation), sequence],
+  );
+}
+
+export async function markEntriesSent(database: SqlExecutor, sequences: number[]): Promise<void> {
+  await database.execute(
+    `UPDATE outbox SET state = 'sent', error_code = NULL, error_message = NULL
+     WHERE sequence IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(sequences)],
   );
 }
 

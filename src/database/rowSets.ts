@@ -50,6 +50,30 @@ export async function upsertRowSet(database: SqlExecutor, rows: RowSet): Promise
   ]);
 }
 
+export async function deleteRows(
+  database: SqlExecutor,
+  rowKeys: { caseId: string; id: string }[],
+): Promise<void> {
+  const caseIds = rowKeys.map(key => key.caseId);
+  const rowIdsJson = JSON.stringify(rowKeys.map(key => key.id));
+  await database.execute('DELETE FROM cases WHERE id IN (SELECT value FROM json_each(?))', [
+    rowIdsJson,
+  ]);
+  await database.execute(
+    'DELETE FROM search_documents WHERE case_id IN (SELECT value FROM json_each(?))',
+    [rowIdsJson],
+  );
+  for (const table of CHILD_TABLES) {
+    await database.execute(
+      `DELETE FROM ${table}
+       WHERE (case_id, id) IN (SELECT value ->> 'caseId', value ->> 'id' FROM json_each(?))`,
+      [JSON.stringify(rowKeys)],
+    );
+  }
+  await updateSearchDocuments(database, caseIds);
+}
+
+/** Deletes every row of the cases. */
 export async function deleteRowSet(database: SqlExecutor, caseIds: string[]): Promise<void> {
   const parameters = [JSON.stringify(caseIds)];
   await database.execute(

@@ -91,10 +91,5 @@ export async function copyUnsyncedRows(source: SqlExecutor, target: SqlExecutor)
     await insertSalvagedRows(target, table, result.rows);
     isComplete &&= result.isComplete;
   }
-  // A pull replays a case's mutations only if the case has a server copy.
-  await target.execute(
-    `INSERT OR IGNORE INTO server_copies (case_id, rows_json)
-     SELECT case_id, '{}' FROM outbox WHERE state != 'confirmed'`,
-  );
   return isComplete;
 }

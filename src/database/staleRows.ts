@@ -4,7 +4,7 @@ import { rebuildSearchDocuments } from './searchDocuments';
 
 // During a pull from zero, `stale_rows` lists the local rows that no page has brought yet.
 
-const ROW_TABLES = ['members', 'cases', ...CHILD_TABLES];
+const ROW_TABLES = ['members', 'cases', ...CHILD_TABLES, 'server_copies'];
 
 export async function markAllRowsStale(database: SqlExecutor): Promise<void> {
   for (const table of ROW_TABLES) {

@@ -1,7 +1,6 @@
 import type { SqlExecutor } from '../platform/sqlite';
 import { countQueuedItems, type QueueCounts } from './queuedItems';
 import { CHILD_TABLES } from './rowSets';
-import { clearServerCopies, deleteUnusedServerCopies, listServerCopyCaseIds } from './serverCopies';
 
 /** The tables whose rows all come from the server. */
 const DOWNLOADED_TABLES = [
@@ -10,6 +9,7 @@ const DOWNLOADED_TABLES = [
   'cases',
   ...CHILD_TABLES,
   'search_documents',
+  'server_copies',
   'stale_rows',
   'opened_assignments',
   'audit_events',
@@ -51,8 +51,6 @@ export async function deleteSyncedRows(database: SqlExecutor): Promise<void> {
     await database.execute(`DELETE FROM ${table}`);
   }
   await database.execute("DELETE FROM outbox WHERE state IN ('acknowledged', 'confirmed')");
-  await deleteUnusedServerCopies(database);
-  await clearServerCopies(database, await listServerCopyCaseIds(database));
   await database.execute(
     'UPDATE sync_state SET cursor = NULL, is_pull_complete = 0, last_synced_at = NULL',
   );

@@ -208,7 +208,13 @@ const SYNC_BOOKKEEPING = [
     mutation_json TEXT NOT NULL
   )`,
   'CREATE INDEX outbox_by_state ON outbox (state, case_id)',
-  'CREATE TABLE server_copies (case_id TEXT PRIMARY KEY, rows_json TEXT NOT NULL)',
+  `CREATE TABLE server_copies (
+    case_id TEXT NOT NULL,
+    id TEXT NOT NULL,
+    table_name TEXT NOT NULL,
+    row_json TEXT,
+    PRIMARY KEY (case_id, id)
+  )`,
   'CREATE TABLE stale_rows (id TEXT PRIMARY KEY) WITHOUT ROWID',
 ];
 

@@ -1,27 +1,19 @@
 import type { PullResponse } from '@jurat/domain/api/sync';
-import {
-  groupRowsByCase,
-  listRowIds,
-  mergeRowSets,
-  omitRows,
-  type RowSet,
-} from '@jurat/domain/model/rowSet';
+import { filterRows, getRowCaseId, listRowIds, type RowSet } from '@jurat/domain/model/rowSet';
 import { subDays } from 'date-fns/subDays';
 import { deleteOrphanedAuditEvents } from '../../database/auditEvents';
 import { upsertFirms } from '../../database/firms';
 import { upsertMembers } from '../../database/members';
 import { deleteOrphanedAssignments } from '../../database/openedAssignments';
-import { confirmAcknowledgedEntries, deleteEntriesConfirmedBefore } from '../../database/outbox';
-import { deleteRowSet, upsertRowSet } from '../../database/rowSets';
 import {
-  clearServerCopies,
-  listServerCopies,
-  listServerCopyCaseIds,
-  upsertServerCopies,
-} from '../../database/serverCopies';
+  confirmAcknowledgedEntries,
+  deleteEntriesConfirmedBefore,
+  listUnconfirmedCaseIds,
+} from '../../database/outbox';
+import { deleteRowSet, upsertRowSet } from '../../database/rowSets';
+import { deleteServerCopies, upsertServerCopies } from '../../database/serverCopies';
 import {
   deleteStaleRows,
-  filterStaleRowIds,
   hasStaleRows,
   markAllRowsStale,
   unmarkStaleRows,
@@ -32,33 +24,13 @@ import { rebuildCases } from './rebuildCases';
 
 const CONFIRMED_RETENTION_DAYS = 30;
 
-/** Rows of a case with unconfirmed mutations go to its server copy, and the others to their tables. */
+/** The rows of a case with unconfirmed mutations stay server copies until the case is rebuilt. */
 async function storeRows(transaction: SqlExecutor, rows: RowSet): Promise<void> {
-  const rowsByCaseId = groupRowsByCase(rows, await listServerCopyCaseIds(transaction));
-  const changedCaseIds = [...rowsByCaseId]
-    .filter(([, caseRows]) => listRowIds(caseRows).length > 0)
-    .map(([caseId]) => caseId);
-  const serverCopies = await listServerCopies(transaction, changedCaseIds);
-  await upsertServerCopies(
-    transaction,
-    serverCopies.map(copy => ({
-      ...copy,
-      rows: mergeRowSets([copy.rows, rowsByCaseId.get(copy.caseId) ?? {}]),
-    })),
-  );
-  const copiedRowIds = new Set([...rowsByCaseId.values()].flatMap(listRowIds));
-  await upsertRowSet(transaction, omitRows(rows, copiedRowIds));
-}
-
-async function removeStaleRows(transaction: SqlExecutor, copiedCaseIds: string[]): Promise<void> {
-  const serverCopies = await listServerCopies(transaction, copiedCaseIds);
-  const copiedRowIds = serverCopies.flatMap(copy => listRowIds(copy.rows));
-  const staleRowIds = await filterStaleRowIds(transaction, copiedRowIds);
-  await upsertServerCopies(
-    transaction,
-    serverCopies.map(copy => ({ ...copy, rows: omitRows(copy.rows, staleRowIds) })),
-  );
-  await deleteStaleRows(transaction);
+  const unconfirmedCaseIds = new Set(await listUnconfirmedCaseIds(transaction));
+  const deferredRows = filterRows(rows, row => unconfirmedCaseIds.has(getRowCaseId(row)));
+  const otherRows = filterRows(rows, row => !unconfirmedCaseIds.has(getRowCaseId(row)));
+  await upsertServerCopies(transaction, deferredRows);
+  await upsertRowSet(transaction, otherRows);
 }
 
 /**
@@ -66,9 +38,9 @@ async function removeStaleRows(transaction: SqlExecutor, copiedCaseIds: string[]
  * acknowledged mutation, and that a row which no page brought is gone.
  */
 async function completePull(transaction: SqlExecutor, memberId: string): Promise<void> {
-  const copiedCaseIds = await listServerCopyCaseIds(transaction);
+  const unconfirmedCaseIds = await listUnconfirmedCaseIds(transaction);
   if (await hasStaleRows(transaction)) {
-    await removeStaleRows(transaction, copiedCaseIds);
+    await deleteStaleRows(transaction);
   }
   const now = new Date();
   await confirmAcknowledgedEntries(transaction, now.toISOString());
@@ -76,7 +48,7 @@ async function completePull(transaction: SqlExecutor, memberId: string): Promise
     transaction,
     subDays(now, CONFIRMED_RETENTION_DAYS).toISOString(),
   );
-  await rebuildCases(transaction, memberId, copiedCaseIds);
+  await rebuildCases(transaction, memberId, unconfirmedCaseIds);
   await deleteOrphanedAssignments(transaction);
 }
 
@@ -98,7 +70,7 @@ export async function applyPullPage(
   await upsertMembers(transaction, page.changes.members);
   await storeRows(transaction, page.changes);
   await deleteRowSet(transaction, page.removedCaseIds);
-  await clearServerCopies(transaction, page.removedCaseIds);
+  await deleteServerCopies(transaction, page.removedCaseIds);
 
   if (!page.hasMore) {
     await completePull(transaction, memberId);

@@ -16,8 +16,8 @@ import {
   replaceOutboxEntry,
 } from '../../database/outbox';
 import { listReports } from '../../database/reports';
-import { loadRowSet, upsertRowSet } from '../../database/rowSets';
-import { insertServerCopyIfMissing } from '../../database/serverCopies';
+import { loadRowSet } from '../../database/rowSets';
+import { saveLocalChanges } from '../../database/serverCopies';
 import type { SqlExecutor } from '../../platform/sqlite';
 import { loadTeam, type LocalStore } from '../localStore';
 import { rebuildCases } from './rebuildCases';
@@ -66,13 +66,11 @@ async function applyLocally(
   const caseId = getMutationCaseId(mutation);
   const team = await loadTeam(transaction, memberId);
   const rows = await loadRowSet(transaction, [caseId]);
-  await insertServerCopyIfMissing(transaction, { caseId, rows });
-
   const receivedAt = new Date(mutation.occurredAt).toISOString();
   const result = applyMutation({ ...team, rows, removedAt: null, receivedAt }, mutation);
   if (result.outcome !== 'rejected') {
     const changes = mergeRowSets([result.changes]);
-    await upsertRowSet(transaction, changes);
+    await saveLocalChanges(transaction, rows, changes);
     return changes;
   }
   // Access can end while the camera or an editor is open. The server still accepts that work.

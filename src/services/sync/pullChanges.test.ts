@@ -114,6 +114,32 @@ it('replays an edit made during a pull over the pulled row', async () => {
   expect(cases).toMatchObject([{ title: 'Roof leak', address: '2 Elm Court' }]);
 });
 
+it("shows a colleague's note on a case with a queued edit after an interrupted pull", async () => {
+  const caseId = await pushCase(firm.admin);
+  const device = await firm.createAdminDevice();
+  await pushAcceptedMutations(firm.admin, [
+    buildNoteCreate({ caseId }),
+    buildNoteCreate({ caseId }),
+  ]);
+  await device.session.writer.commitMutation('case.update', { id: caseId, title: 'Roof leak' });
+  dropSecondPullPage(device);
+  await device.session.syncEngine.runSync();
+
+  await syncDevice(device);
+
+  expect((await readCaseRows(device, caseId)).notes).toHaveLength(2);
+});
+
+it('keeps no server copy once every mutation is confirmed', async () => {
+  const caseId = await pushCase(firm.admin);
+  const device = await firm.createAdminDevice();
+  await addNote(device, caseId, 'Door was locked');
+
+  await syncDevice(device);
+
+  expect(await device.session.store.database.execute('SELECT id FROM server_copies')).toEqual([]);
+});
+
 it('does not notify screens when nothing is new', async () => {
   const device = await firm.createAdminDevice();
   const listener = jest.fn();

@@ -1,32 +1,31 @@
 import type { PullResponse } from '@jurat/domain/api/sync';
 import { hasAcknowledgedEntries } from '../../database/outbox';
-import { getSyncState } from '../../database/syncState';
+import type { SyncState } from '../../database/syncState';
 import type { LocalStore } from '../localStore';
 import { applyPullPage } from './applyPullPage';
 import type { DownloadPage } from './pageDownloader';
 
 interface PullOptions {
-  /** Pulls everything. The stored cursor stays until the first page replaces it. */
-  isFromZero: boolean;
+  /** `null` pulls everything. The stored cursor then stays until the first page replaces it. */
+  since: SyncState | null;
   onPageApplied(page: PullResponse): void;
 }
 
-/** Pulls and commits every page after the stored cursor. */
+/** Pulls and commits every page after `since`. */
 export async function pullChanges(
   store: LocalStore,
   downloadPage: DownloadPage,
-  { isFromZero, onPageApplied }: PullOptions,
+  { since, onPageApplied }: PullOptions,
 ): Promise<void> {
   async function commitPage(page: PullResponse): Promise<void> {
     await store.runWrite(transaction => applyPullPage(transaction, store.memberId, page));
     onPageApplied(page);
   }
 
-  const { cursor, isPullComplete } = await getSyncState(store.database);
-  let page = isFromZero
-    ? { ...(await downloadPage(null)), resetRequired: true }
-    : await downloadPage(cursor);
-  const isUpToDate = isPullComplete && !page.resetRequired && page.cursor === cursor;
+  let page = since
+    ? await downloadPage(since.cursor)
+    : { ...(await downloadPage(null)), resetRequired: true };
+  const isUpToDate = since?.isPullComplete && !page.resetRequired && page.cursor === since.cursor;
   if (isUpToDate && !(await hasAcknowledgedEntries(store.database))) {
     return;
   }

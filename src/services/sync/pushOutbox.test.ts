@@ -12,6 +12,14 @@ import {
 
 const firm = setUpFakeServer();
 
+async function queueTwoBatches() {
+  const device = await firm.createAdminDevice();
+  const caseId = await addSyncedCase(device);
+  await Promise.all(Array.from({ length: 30 }, () => addNote(device, caseId, 'x'.repeat(10_000))));
+  device.platform.network.requests.length = 0;
+  return { device, caseId };
+}
+
 it('gives a case its reference', async () => {
   const device = await firm.createAdminDevice();
   const caseId = await addCase(device);
@@ -64,13 +72,43 @@ it('does not duplicate a note whose response was lost', async () => {
 });
 
 it('splits 300 KB of notes into two requests', async () => {
-  const device = await firm.createAdminDevice();
-  const caseId = await addCase(device);
-  await Promise.all(Array.from({ length: 30 }, () => addNote(device, caseId, 'x'.repeat(10_000))));
+  const { device } = await queueTwoBatches();
 
   await syncDevice(device);
 
   expect(device.platform.network.listRequests('/sync/push')).toHaveLength(2);
+});
+
+it('sends no further batch after one that failed', async () => {
+  const { device } = await queueTwoBatches();
+  device.platform.network.dropNextRequest('/sync/push');
+
+  await device.session.syncEngine.runSync();
+
+  expect(device.platform.network.listRequests('/sync/push')).toHaveLength(1);
+});
+
+it('saves the results of a batch when the next one fails', async () => {
+  const { device } = await queueTwoBatches();
+  const { network } = device.platform;
+  network.interceptNextRequest('/sync/push', (_request, sendRequest) => sendRequest());
+  network.dropNextRequest('/sync/push');
+
+  await device.session.syncEngine.runSync();
+
+  const pendingCount = network.listRequests('/sync/push')[1].body.mutations.length;
+  expect(await readQueueCounts(device)).toEqual({ pendingCount, failedCount: 0 });
+});
+
+it('delivers a batch that was taken while the one before it failed', async () => {
+  const { device, caseId } = await queueTwoBatches();
+  device.platform.network.dropNextResponse('/sync/push');
+  await device.session.syncEngine.runSync();
+
+  await syncDevice(device);
+
+  const colleagueDevice = await firm.createMemberDevice('clerk');
+  expect((await readCaseRows(colleagueDevice, caseId)).notes).toHaveLength(30);
 });
 
 it('repeats a batch that timed out in smaller requests', async () => {

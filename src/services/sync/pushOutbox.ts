@@ -10,11 +10,11 @@ import {
   hasSendableEntries,
   listRejectedEntries,
   listSendableEntries,
+  markEntriesSent,
   updateOutboxStates,
   type OutboxEntry,
   type OutboxStateChange,
 } from '../../database/outbox';
-import { getSyncState } from '../../database/syncState';
 import type { SqlExecutor } from '../../platform/sqlite';
 import type { LocalStore } from '../localStore';
 import { dependsOnMutation } from './mutationDependencies';
@@ -36,8 +36,12 @@ interface Batch {
   lastSequence: number;
 }
 
-/** Selects the next entries and marks them as sent. */
-async function takeBatch(transaction: SqlExecutor, afterSequence: number): Promise<Batch> {
+interface EntryResult {
+  entry: OutboxEntry;
+  result?: MutationResult;
+}
+
+async function selectBatch(transaction: SqlExecutor, afterSequence: number): Promise<Batch> {
   const candidates = await listSendableEntries(transaction, afterSequence, MAX_PUSH_MUTATION_COUNT);
   const rejectedEntries = await listRejectedEntries(transaction);
   const batch: Batch = { entries: [], lastSequence: afterSequence };
@@ -57,14 +61,25 @@ async function takeBatch(transaction: SqlExecutor, afterSequence: number): Promi
       batchBytes += entry.sizeBytes;
     }
   }
-  await updateOutboxStates(
-    transaction,
-    batch.entries.map(({ sequence }) => ({ sequence, state: 'sent' })),
-  );
   return batch;
 }
 
-function getStateChange(entry: OutboxEntry, result?: MutationResult): OutboxStateChange {
+/** Marks the next entries as sent and returns them, or `null` if none is left. */
+async function takeBatch({ database }: LocalStore, afterSequence: number): Promise<Batch | null> {
+  if (!(await hasSendableEntries(database, afterSequence))) {
+    return null;
+  }
+  return database.runTransaction(async transaction => {
+    const batch = await selectBatch(transaction, afterSequence);
+    await markEntriesSent(
+      transaction,
+      batch.entries.map(entry => entry.sequence),
+    );
+    return batch;
+  });
+}
+
+function getStateChange({ entry, result }: EntryResult): OutboxStateChange {
   const { sequence } = entry;
   if (!result) {
     return { sequence, state: 'sent' };
@@ -81,37 +96,52 @@ function getStateChange(entry: OutboxEntry, result?: MutationResult): OutboxStat
   return { ...failure, state: hasTimedOut ? 'rejected' : 'sent', waitingSinceMs };
 }
 
-async function sendBatch(store: LocalStore, api: ApiClient, entries: OutboxEntry[]): Promise<void> {
+async function sendBatch(
+  api: ApiClient,
+  cursor: string | null,
+  entries: OutboxEntry[],
+): Promise<EntryResult[]> {
+  if (entries.length === 0) {
+    return [];
+  }
   const mutations = entries.map(entry => entry.mutation);
-  const { cursor } = await getSyncState(store.database);
   const { results, resendRequired } = await pushMutations(api, cursor, mutations);
   if (resendRequired) {
     throw new ResendRequiredError();
   }
   const resultsById = new Map(results.map(result => [result.id, result]));
-  const stateChanges = entries.map(entry =>
-    getStateChange(entry, resultsById.get(entry.mutation.id)),
-  );
-  const rejectedCaseIds = entries
-    .filter(entry => resultsById.get(entry.mutation.id)?.outcome === 'rejected')
-    .map(entry => entry.caseId);
+  return entries.map(entry => ({ entry, result: resultsById.get(entry.mutation.id) }));
+}
 
+async function saveResults(store: LocalStore, entryResults: EntryResult[]): Promise<void> {
+  if (entryResults.length === 0) {
+    return;
+  }
+  const rejectedCaseIds = entryResults
+    .filter(({ result }) => result?.outcome === 'rejected')
+    .map(({ entry }) => entry.caseId);
   await store.runWrite(async transaction => {
-    await updateOutboxStates(transaction, stateChanges);
+    await updateOutboxStates(transaction, entryResults.map(getStateChange));
     await rebuildCases(transaction, store.memberId, rejectedCaseIds);
   });
 }
 
 /** Sends each queued mutation once, in order. If a request fails, its mutations stay queued. */
-export async function pushOutbox(store: LocalStore, api: ApiClient): Promise<void> {
-  let afterSequence = 0;
-  while (await hasSendableEntries(store.database, afterSequence)) {
-    const { entries, lastSequence } = await store.database.runTransaction(transaction =>
-      takeBatch(transaction, afterSequence),
-    );
-    if (entries.length > 0) {
-      await sendBatch(store, api, entries);
-    }
-    afterSequence = lastSequence;
+export async function pushOutbox(
+  store: LocalStore,
+  api: ApiClient,
+  cursor: string | null,
+): Promise<void> {
+  let batch = await takeBatch(store, 0);
+  let unsavedResults: EntryResult[] = [];
+  while (batch) {
+    // During a request, the previous results are saved and the next batch is taken.
+    const request = sendBatch(api, cursor, batch.entries);
+    const { lastSequence } = batch;
+    const nextBatch = saveResults(store, unsavedResults).then(() => takeBatch(store, lastSequence));
+    await Promise.allSettled([request, nextBatch]);
+    unsavedResults = await request;
+    batch = await nextBatch;
   }
+  await saveResults(store, unsavedResults);
 }

@@ -1,20 +1,17 @@
-import { mergeRowSets } from '@jurat/domain/model/rowSet';
-import { deleteRowSet, upsertRowSet } from '../../database/rowSets';
-import { deleteUnusedServerCopies } from '../../database/serverCopies';
+import { restoreServerCopies, saveLocalChanges } from '../../database/serverCopies';
 import type { SqlExecutor } from '../../platform/sqlite';
 import { replayOutbox } from './replayOutbox';
 
-/** Rewrites each case as its server copy with its unconfirmed mutations replayed over it. */
+/** Undoes the local changes to each case, then replays its unconfirmed mutations. */
 export async function rebuildCases(
   transaction: SqlExecutor,
   memberId: string,
   caseIds: string[],
 ): Promise<void> {
-  const { rowsByCaseId } = await replayOutbox(transaction, memberId, caseIds);
-  if (rowsByCaseId.size === 0) {
+  if (caseIds.length === 0) {
     return;
   }
-  await deleteRowSet(transaction, [...rowsByCaseId.keys()]);
-  await upsertRowSet(transaction, mergeRowSets([...rowsByCaseId.values()]));
-  await deleteUnusedServerCopies(transaction);
+  await restoreServerCopies(transaction, caseIds);
+  const { serverRows, changes } = await replayOutbox(transaction, memberId, caseIds);
+  await saveLocalChanges(transaction, serverRows, changes);
 }

@@ -1,37 +1,46 @@
-import type { AuditEntry } from '@jurat/domain/model/audit';
-import { createEmptyRowSet, mergeRowSets, type RowSet } from '@jurat/domain/model/rowSet';
-import { applyMutation } from '@jurat/domain/mutations/applyMutation';
+import {
+  createEmptyRowSet,
+  groupRowsByCase,
+  mergeRowSets,
+  type RowSet,
+} from '@jurat/domain/model/rowSet';
+import { applyMutation, type AppliedMutation } from '@jurat/domain/mutations/applyMutation';
 import { listUnconfirmedEntries, type OutboxEntry } from '../../database/outbox';
-import { listServerCopies } from '../../database/serverCopies';
+import { loadServerRowSet } from '../../database/serverCopies';
 import type { SqlExecutor } from '../../platform/sqlite';
 import { loadTeam } from '../localStore';
 import { hasNewContent } from './mutationDependencies';
 
 interface ReplayResult {
-  /** Holds only the cases that have a server copy. */
-  rowsByCaseId: Map<string, RowSet>;
-  appliedEntries: (OutboxEntry & { auditEntries: AuditEntry[] })[];
+  /** The server's rows of the cases that have a mutation to replay. */
+  serverRows: RowSet;
+  /** The last version of each row that the replay created or changed. */
+  changes: RowSet;
+  appliedEntries: (OutboxEntry & AppliedMutation)[];
 }
 
-/** Applies each case's unconfirmed mutations to its server copy, in memory. */
+/** Applies each case's unconfirmed mutations to the server's rows, in memory. */
 export async function replayOutbox(
   database: SqlExecutor,
   memberId: string,
   caseIds: string[],
 ): Promise<ReplayResult> {
-  const serverCopies = await listServerCopies(database, caseIds);
-  const rowsByCaseId = new Map(serverCopies.map(copy => [copy.caseId, copy.rows]));
-  const appliedEntries: ReplayResult['appliedEntries'] = [];
-  if (serverCopies.length === 0) {
-    return { rowsByCaseId, appliedEntries };
-  }
-  const team = await loadTeam(database, memberId);
-  const entries = await listUnconfirmedEntries(database, caseIds);
-  const replayedEntries = entries.filter(
+  const unconfirmedEntries = await listUnconfirmedEntries(database, caseIds);
+  const entries = unconfirmedEntries.filter(
     entry => entry.state !== 'rejected' || hasNewContent(entry.mutation),
   );
+  const appliedEntries: ReplayResult['appliedEntries'] = [];
+  if (entries.length === 0) {
+    return { serverRows: createEmptyRowSet(), changes: createEmptyRowSet(), appliedEntries };
+  }
+  const team = await loadTeam(database, memberId);
+  const serverRows = await loadServerRowSet(
+    database,
+    entries.map(entry => entry.caseId),
+  );
+  const rowsByCaseId = groupRowsByCase(serverRows, caseIds);
 
-  for (const entry of replayedEntries) {
+  for (const entry of entries) {
     const { caseId, mutation } = entry;
     const rows = rowsByCaseId.get(caseId) ?? createEmptyRowSet();
     const receivedAt = new Date(mutation.occurredAt).toISOString();
@@ -39,8 +48,9 @@ export async function replayOutbox(
     // A mutation that no longer applies here stays queued: the server has the last word.
     if (result.outcome !== 'rejected') {
       rowsByCaseId.set(caseId, mergeRowSets([rows, result.changes]));
-      appliedEntries.push({ ...entry, auditEntries: result.auditEntries });
+      appliedEntries.push({ ...entry, ...result });
     }
   }
-  return { rowsByCaseId, appliedEntries };
+  const changes = mergeRowSets(appliedEntries.map(entry => entry.changes));
+  return { serverRows, changes, appliedEntries };
 }

@@ -3,7 +3,12 @@ import { isSameMinute } from 'date-fns/isSameMinute';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../../api/apiClient';
 import { requeueAcceptedEntries } from '../../database/outbox';
-import { getSyncState, updateCursor, updateLastSyncedAt } from '../../database/syncState';
+import {
+  getSyncState,
+  updateCursor,
+  updateLastSyncedAt,
+  type SyncState,
+} from '../../database/syncState';
 import type { Platform } from '../../platform';
 import { recordUnexpectedError } from '../failureCode';
 import type { LocalStore } from '../localStore';
@@ -62,10 +67,10 @@ export async function createSyncEngine(
     status.setState({ isSyncing: false, lastSyncedAt, error: null });
   }
 
-  async function pullPages({ isFromZero }: { isFromZero: boolean }): Promise<void> {
+  async function pullPages(since: SyncState | null): Promise<void> {
     status.setState({ receivedCaseCount: 0 });
     await pullChanges(store, downloadPage, {
-      isFromZero,
+      since,
       onPageApplied: page =>
         status.setState(({ receivedCaseCount }) => ({
           receivedCaseCount: receivedCaseCount + page.changes.cases.length,
@@ -74,14 +79,15 @@ export async function createSyncEngine(
   }
 
   async function exchangeChanges(): Promise<void> {
-    const { cursor } = await getSyncState(store.database);
+    const syncState = await getSyncState(store.database);
+    const { cursor } = syncState;
     // Without a cursor the server cannot report a restore. It ignores what it already has.
     if (cursor === null) {
       await store.runWrite(requeueAcceptedEntries);
     }
     try {
-      await pushOutbox(store, api);
-      await pullPages({ isFromZero: false });
+      await pushOutbox(store, api, cursor);
+      await pullPages(syncState);
     } catch (error) {
       if (!(error instanceof ResendRequiredError) || cursor === null) {
         throw error;
@@ -99,7 +105,7 @@ export async function createSyncEngine(
     try {
       await exchangeChanges();
       if (isFullSync) {
-        await pullPages({ isFromZero: true });
+        await pullPages(null);
       }
       await recordSuccess();
     } catch (error) {
