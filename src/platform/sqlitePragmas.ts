@@ -1,5 +1,7 @@
 /** The settings of every connection on a phone. */
 export const SQLITE_PRAGMAS = [
+  // Halves the writes of a large commit. It applies only to a new file, and only before WAL is set.
+  'page_size = 8192',
   'journal_mode = WAL',
   'synchronous = FULL',
   'foreign_keys = ON',

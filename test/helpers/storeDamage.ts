@@ -2,7 +2,7 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { startDevice, stopDevice, type TestDevice } from './testDevice';
 
-const PAGE_SIZE = 4096;
+const PAGE_SIZE = 8192;
 
 /** Quits the app, lets `damageContent` edit the bytes of its store, and launches it again. */
 export async function restartWithDamage(

@@ -1,4 +1,4 @@
-import { MAX_PULL_ROW_COUNT, type PullResponse } from '@jurat/domain/api/sync';
+import { MAX_PULL_BYTES, MAX_PULL_ROW_COUNT, type PullResponse } from '@jurat/domain/api/sync';
 import { CatalogueError } from '@jurat/domain/errors';
 import type { Member } from '@jurat/domain/model/firm';
 import { createEmptyRowSet } from '@jurat/domain/model/rowSet';
@@ -106,7 +106,12 @@ export async function pullChanges(
   if (cursor?.changeSeq === syncState.lastChangeSeq && canResumeFromCursor(cursor, syncState)) {
     return createEmptyPage(syncState);
   }
+  // A smaller page also has fewer rows, so that choosing it reads fewer changes.
+  const maxRowCount = Math.min(
+    maxPullRowCount,
+    Math.ceil((MAX_PULL_ROW_COUNT * maxBytes) / MAX_PULL_BYTES),
+  );
   return runReadTransaction(pool, client =>
-    readPage(client, syncState.member, cursor, { maxRowCount: maxPullRowCount, maxBytes }),
+    readPage(client, syncState.member, cursor, { maxRowCount, maxBytes }),
   );
 }

@@ -136,7 +136,7 @@ describe('a store that fails quick_check', () => {
     const intactDevice = await firm.createAdminDevice();
     const caseId = await addSyncedCase(intactDevice);
     // Each of these notes fills most of a page.
-    const [first, second, third] = ['1', '2', '3'].map(digit => digit.repeat(3000));
+    const [first, second, third] = ['1', '2', '3'].map(digit => digit.repeat(6000));
     await addNote(intactDevice, caseId, first);
     await addNote(intactDevice, caseId, second);
     await addNote(intactDevice, caseId, third);

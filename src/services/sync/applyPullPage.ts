@@ -69,8 +69,10 @@ export async function applyPullPage(
   await upsertFirms(transaction, page.changes.firms);
   await upsertMembers(transaction, page.changes.members);
   await storeRows(transaction, page.changes);
-  await deleteRowSet(transaction, page.removedCaseIds);
-  await deleteServerCopies(transaction, page.removedCaseIds);
+  if (page.removedCaseIds.length > 0) {
+    await deleteRowSet(transaction, page.removedCaseIds);
+    await deleteServerCopies(transaction, page.removedCaseIds);
+  }
 
   if (!page.hasMore) {
     await completePull(transaction, memberId);

@@ -1,9 +1,9 @@
-import { MAX_PULL_BYTES } from '@jurat/domain/api/sync';
 import { pushAcceptedMutations, pushCase } from '../../../test/helpers/apiClient';
 import { buildNoteCreate } from '../../../test/helpers/mutationBuilders';
 import { setUpFakeServer } from '../../../test/helpers/setUpFakeServer';
 import { readCaseRows, signInDevice, startDevice } from '../../../test/helpers/testDevice';
 import { timeOutRequest } from '../../../test/platform/testNetwork';
+import { MAX_PAGE_BYTES } from './pageDownloader';
 
 const firm = setUpFakeServer();
 
@@ -46,5 +46,5 @@ it('returns to the full page size once a page arrives quickly', async () => {
   await device.session.syncEngine.runFullSync();
 
   const { query } = device.platform.network.listRequests('/sync/pull').at(-1);
-  expect(Number(query.maxBytes)).toBe(MAX_PULL_BYTES);
+  expect(Number(query.maxBytes)).toBe(MAX_PAGE_BYTES);
 });

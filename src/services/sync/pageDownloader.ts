@@ -1,10 +1,12 @@
-import { MAX_PULL_BYTES, type PullResponse } from '@jurat/domain/api/sync';
+import type { PullResponse } from '@jurat/domain/api/sync';
 import type { ApiClient } from '../../api/apiClient';
 import { REQUEST_TIMEOUT_MS } from '../../api/httpClient';
 import { fetchPullPage } from '../../api/syncApi';
 import { getFailureCode } from '../failureCode';
 import { ResendRequiredError } from './resendRequired';
 
+/** Half the server's limit: larger pages take more memory and time, and smaller ones more commits. */
+export const MAX_PAGE_BYTES = 2 * 1024 * 1024;
 const MIN_PAGE_BYTES = 64 * 1024;
 const PAGE_SIZE_FACTOR = 4;
 
@@ -19,7 +21,7 @@ export type DownloadPage = (cursor: string | null) => Promise<PullResponse>;
  * shrinks after a timeout, and grows after a full page that arrived quickly.
  */
 export function createPageDownloader(api: ApiClient): DownloadPage {
-  let maxBytes = MAX_PULL_BYTES;
+  let maxBytes = MAX_PAGE_BYTES;
 
   return async function downloadPage(cursor) {
     const startedAtMs = Date.now();
@@ -33,7 +35,7 @@ export function createPageDownloader(api: ApiClient): DownloadPage {
       throw new ResendRequiredError();
     }
     if (page.hasMore && Date.now() - startedAtMs < FAST_PAGE_DURATION_MS) {
-      maxBytes = Math.min(maxBytes * PAGE_SIZE_FACTOR, MAX_PULL_BYTES);
+      maxBytes = Math.min(maxBytes * PAGE_SIZE_FACTOR, MAX_PAGE_BYTES);
     }
     return page;
   };

@@ -1,0 +1,11 @@
+import { normaliseSearchText, parseSearchTerms } from './searchText';
+
+it.each([
+  ['an upper-case accented letter', 'ÉGLISE', 'eglise'],
+  ['a combining accent', 'e\u0301glise', 'eglise'],
+  ['a final sigma', 'Οδός', 'ΟΔΟΣ'],
+  ['a letter outside the basic plane', '𝐌ill', 'mill'],
+  ['Arabic vowel marks in either order', 'د\u064e\u0651', 'د\u0651\u064e'],
+])('matches %s', (_description, text, query) => {
+  expect(parseSearchTerms(query)).toEqual([normaliseSearchText(text)]);
+});
