@@ -84,7 +84,13 @@ describe('on returning to the foreground', () => {
       { wallMs: GRACE_PERIOD_MS, lifecycleState: 'inactive' },
     ],
     ['locked', 'after the grace period', { wallMs: GRACE_PERIOD_MS }],
+    ['unlocked', 'after the clocks drifted by 20 ms', { wallMs: 60_020, monotonicMs: 60_000 }],
     ['locked', 'after the phone slept', { wallMs: GRACE_PERIOD_MS, monotonicMs: 1000 }],
+    [
+      'locked',
+      'after the phone slept and its clock was set back into the grace period',
+      { wallMs: 120_000, monotonicMs: 30_000 },
+    ],
     ['locked', 'after the clock was set back a day', { wallMs: -86_400_000, monotonicMs: 1000 }],
     [
       'locked',

@@ -10,8 +10,8 @@ import { hasLocalStore, type SessionState } from './session/sessionState';
 declare const performance: { now(): number };
 
 export const GRACE_PERIOD_MINUTES = 3;
-/** Network time corrections move the wall clock by less than this. */
-const CLOCK_TOLERANCE_MS = 2000;
+/** Above the drift between the two clocks during one grace period. */
+const CLOCK_TOLERANCE_MS = 100;
 
 /**
  * `covered` hides the content without asking for authentication. It lasts from leaving the
@@ -36,12 +36,16 @@ function readClocks(): ClockReading {
   return { wallMs: Date.now(), monotonicMs: performance.now() };
 }
 
-/** The monotonic clock can pause while the phone sleeps, and the wall clock can be set back. */
+/**
+ * The monotonic clock pauses while the phone sleeps, and the user can set the wall clock. The time
+ * away is known only if both agree, so sleep and any change of the wall clock end the grace period.
+ */
 function hasGracePeriodEnded(start: ClockReading): boolean {
   const end = readClocks();
   const wallElapsedMs = end.wallMs - start.wallMs;
-  const wasClockSetBack = wallElapsedMs < end.monotonicMs - start.monotonicMs - CLOCK_TOLERANCE_MS;
-  return wasClockSetBack || wallElapsedMs >= GRACE_PERIOD_MINUTES * millisecondsInMinute;
+  const monotonicElapsedMs = end.monotonicMs - start.monotonicMs;
+  const haveClocksDiverged = Math.abs(wallElapsedMs - monotonicElapsedMs) > CLOCK_TOLERANCE_MS;
+  return haveClocksDiverged || wallElapsedMs >= GRACE_PERIOD_MINUTES * millisecondsInMinute;
 }
 
 export function createAppLock(

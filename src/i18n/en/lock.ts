@@ -8,7 +8,7 @@ export const lock = {
     'You will need your password and a connection to sign in again. Work that was not sent stays on this phone.',
   setting: {
     title: 'App lock',
-    hint: 'Locks when Jurat starts and after {{minutes}} minutes away',
+    hint: 'Locks when Jurat starts, after the phone sleeps, and after {{minutes}} minutes away',
     unavailable: 'Set a screen lock on this phone first. Unavailable before Android 11.',
   },
 } as const;

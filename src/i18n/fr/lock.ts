@@ -11,7 +11,7 @@ export const lock: Translation<typeof en.lock> = {
     'Il vous faudra votre mot de passe et du réseau pour vous reconnecter. Le travail non envoyé reste sur ce téléphone.',
   setting: {
     title: 'Verrouillage',
-    hint: 'Au lancement de Jurat et après {{minutes}} minutes d’absence',
+    hint: 'Au lancement de Jurat, après une veille ou {{minutes}} minutes d’absence',
     unavailable: 'Définissez d’abord un code sur ce téléphone. Indisponible avant Android 11.',
   },
 };
