@@ -35,6 +35,7 @@ export interface OutboxEntry {
   mutation: Mutation;
 }
 
+const IS_QUEUED_SQL = "state IN ('pending', 'sent', 'rejected')";
 const IS_UNCONFIRMED_SQL = "state IN ('pending', 'sent', 'rejected', 'acknowledged')";
 const IS_SENDABLE_SQL = "state IN ('pending', 'sent') AND sequence > ?";
 
@@ -85,19 +86,18 @@ export function listRejectedEntries(database: SqlExecutor): Promise<OutboxEntry[
 
 /** Returns the entries that the server has not accepted. */
 export function listQueuedEntries(database: SqlExecutor): Promise<OutboxEntry[]> {
-  return selectEntries(
-    database,
-    "WHERE state IN ('pending', 'sent', 'rejected') ORDER BY sequence",
-  );
+  return selectEntries(database, `WHERE ${IS_QUEUED_SQL} ORDER BY sequence`);
 }
 
+/** Returns the entries whose effects the pulled rows lack. A requeued one keeps `confirmed_at`. */
 export function listUnconfirmedEntries(
   database: SqlExecutor,
   caseIds: string[],
 ): Promise<OutboxEntry[]> {
   return selectEntries(
     database,
-    `WHERE ${IS_UNCONFIRMED_SQL} AND case_id IN (SELECT value FROM json_each(?))
+    `WHERE ${IS_UNCONFIRMED_SQL} AND confirmed_at IS NULL
+       AND case_id IN (SELECT value FROM json_each(?))
      ORDER BY sequence`,
     [JSON.stringify(caseIds)],
   );
@@ -177,9 +177,19 @@ export async function requeueAcceptedEntries(database: SqlExecutor): Promise<voi
      SET state = 'sent', waiting_since_ms = NULL,
          mutation_json = json_set(mutation_json, '$.resend', json_object(
            'firstReceivedAt', received_at,
-           'reference', (SELECT reference FROM cases WHERE id = target_id)
+           'reference', coalesce(
+             (SELECT reference FROM cases WHERE id = target_id),
+             mutation_json ->> '$.resend.reference'
+           )
          ))
      WHERE state IN ('acknowledged', 'confirmed')`,
+  );
+}
+
+/** After a pull from a restored server, the rows lack the effects of what is still queued. */
+export async function unconfirmQueuedEntries(database: SqlExecutor): Promise<void> {
+  await database.execute(
+    `UPDATE outbox SET confirmed_at = NULL WHERE ${IS_QUEUED_SQL} AND confirmed_at IS NOT NULL`,
   );
 }
 

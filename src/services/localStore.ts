@@ -3,6 +3,7 @@ import { findById } from '@jurat/domain/model/rowSet';
 import { listMembers } from '../database/members';
 import { STORE_MIGRATIONS } from '../database/migrations';
 import { openDatabase } from '../database/openDatabase';
+import { requeueAcceptedEntries } from '../database/outbox';
 import { isCorruptionError } from '../database/salvage';
 import { deleteSyncedRows, hasUnsyncedWork } from '../database/storeContents';
 import type { Platform } from '../platform';
@@ -46,6 +47,8 @@ export interface ReleaseOptions {
   deletesSyncedData: boolean;
   /** A store that is kept can never be transferred to a new account with the same address. */
   deletesIdentity?: boolean;
+  /** The accepted mutations become unsynced work again, in case a restore has lost them. */
+  requeuesAcceptedMutations?: boolean;
 }
 
 /** Whether all of a damaged database's unsynced work could be read. */
@@ -55,11 +58,11 @@ function getStoresDirectory({ files }: Platform): string {
   return `${files.dataDirectory}/stores`;
 }
 
-export function getStoreLocation(
-  platform: Platform,
-  { serverUrl, memberId }: StoreOwner,
-): StoreLocation {
-  const storeName = encodeURIComponent(`${memberId}@${serverUrl}`).replaceAll('%', '_');
+function getStoreName({ serverUrl, memberId }: StoreOwner): string {
+  return encodeURIComponent(`${memberId}@${serverUrl}`).replaceAll('%', '_');
+}
+
+function getLocationByName(platform: Platform, storeName: string): StoreLocation {
   const directory = `${getStoresDirectory(platform)}/${storeName}`;
   return {
     fileName: `${storeName}.sqlite`,
@@ -67,6 +70,10 @@ export function getStoreLocation(
     cacheDirectory: `${directory}/cache`,
     identityPath: `${directory}/identity.json`,
   };
+}
+
+export function getStoreLocation(platform: Platform, owner: StoreOwner): StoreLocation {
+  return getLocationByName(platform, getStoreName(owner));
 }
 
 /** Returns the ids of the members who have a store on this phone, for any server. */
@@ -124,10 +131,9 @@ export async function loadTeam(
 
 async function deleteReleasedData(
   platform: Platform,
-  owner: StoreOwner,
-  { deletesSyncedData, deletesIdentity }: ReleaseOptions,
+  location: StoreLocation,
+  { deletesSyncedData, deletesIdentity, requeuesAcceptedMutations }: ReleaseOptions,
 ): Promise<void> {
-  const location = getStoreLocation(platform, owner);
   const { fileName, directory, cacheDirectory, identityPath } = location;
   if (deletesIdentity) {
     await platform.files.deletePath(identityPath);
@@ -139,6 +145,10 @@ async function deleteReleasedData(
   const uploadFileNames = await platform.files.listDirectory(`${directory}/${UPLOAD_DIRECTORY}`);
   const { database } = await openStoreDatabase(platform, location);
   try {
+    if (requeuesAcceptedMutations) {
+      // This copies each case's reference into its mutations, so it precedes the deletion.
+      await requeueAcceptedEntries(database);
+    }
     if (uploadFileNames.length > 0 || (await hasUnsyncedWork(database))) {
       if (deletesSyncedData) {
         await deleteSalvagedDatabases(platform, location);
@@ -156,32 +166,57 @@ async function deleteReleasedData(
   await platform.sqlite.deleteDatabase(fileName);
 }
 
-/** Replaces a closed, damaged database with a new one that holds only its unsynced work. */
-export async function rebuildLocalStore(
-  platform: Platform,
-  owner: StoreOwner,
-): Promise<StoreRepair> {
-  const location = getStoreLocation(platform, owner);
+async function rebuildDatabase(platform: Platform, location: StoreLocation): Promise<StoreRepair> {
   await quarantineDatabase(platform, location);
   const { database, isSalvageComplete } = await openStoreDatabase(platform, location);
   await database.close();
   return isSalvageComplete ? 'complete' : 'partial';
 }
 
-/** Deletes a closed store, unless it holds work that exists nowhere else. */
-export async function releaseLocalStore(
+/** Replaces a closed, damaged database with a new one that holds only its unsynced work. */
+export function rebuildLocalStore(platform: Platform, owner: StoreOwner): Promise<StoreRepair> {
+  return rebuildDatabase(platform, getStoreLocation(platform, owner));
+}
+
+async function releaseLocation(
   platform: Platform,
-  owner: StoreOwner,
+  location: StoreLocation,
   options: ReleaseOptions,
 ): Promise<void> {
   try {
-    await deleteReleasedData(platform, owner, options);
+    await deleteReleasedData(platform, location, options);
   } catch (error) {
     if (!options.deletesSyncedData || !isCorruptionError(error)) {
       throw error;
     }
     // Rows cannot be deleted from a corrupt file, so the unsynced work moves out of it instead.
-    await rebuildLocalStore(platform, owner);
-    await deleteReleasedData(platform, owner, options);
+    await rebuildDatabase(platform, location);
+    await deleteReleasedData(platform, location, options);
+  }
+}
+
+/** Deletes a closed store, unless it holds work that exists nowhere else. */
+export function releaseLocalStore(
+  platform: Platform,
+  owner: StoreOwner,
+  options: ReleaseOptions,
+): Promise<void> {
+  return releaseLocation(platform, getStoreLocation(platform, owner), options);
+}
+
+/**
+ * Deletes the downloaded data of every store but that of `currentOwner`. The phone has no token
+ * for those stores, so no server can order their deletion. The next call repeats one that fails.
+ */
+export async function releaseOtherStores(
+  platform: Platform,
+  currentOwner: StoreOwner | null,
+): Promise<void> {
+  const currentStoreName = currentOwner && getStoreName(currentOwner);
+  const storeNames = await platform.files.listDirectory(getStoresDirectory(platform));
+  const options = { deletesSyncedData: true, requeuesAcceptedMutations: true };
+  for (const storeName of storeNames.filter(name => name !== currentStoreName)) {
+    const location = getLocationByName(platform, storeName);
+    await releaseLocation(platform, location, options).catch(platform.crashReporter.recordError);
   }
 }

@@ -18,7 +18,7 @@ import { createHttpClient, type HttpClient } from '../../api/httpClient';
 import { passesQuickCheck } from '../../database/salvage';
 import type { Platform } from '../../platform';
 import { getFailureCode } from '../failureCode';
-import { rebuildLocalStore, type StoreRepair } from '../localStore';
+import { rebuildLocalStore, releaseOtherStores, type StoreRepair } from '../localStore';
 import type { Preferences } from '../preferences';
 import { clearTemporaryDirectory } from '../temporaryDirectory';
 import { deleteCredentials, loadCredentials, type Credentials } from './credentials';
@@ -66,12 +66,13 @@ export function createSessionManager(platform: Platform, preferences: Preference
   async function enterSession(membership?: Membership): Promise<void> {
     const { api, getCredentials } = getConnection(context);
     const { serverUrl, email, memberId } = getCredentials();
-    if (memberId === null) {
+    const account = memberId === null ? null : { serverUrl, email, memberId };
+    await releaseOtherStores(platform, account).catch(crashReporter.recordError);
+    if (!account) {
       setSessionState(context, { status: 'firm_required', email });
       return;
     }
     try {
-      const account = { serverUrl, email, memberId };
       const session = await openSession(platform, preferences, api, account, membership);
       setSessionState(context, { status: 'ready', session });
     } catch (error) {

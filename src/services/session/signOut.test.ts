@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { joinAsMember, pullAll } from '../../../test/helpers/apiClient';
+import { joinAsMember, pullAll, pushCase } from '../../../test/helpers/apiClient';
+import { syncAndUpload, takePhoto } from '../../../test/helpers/deviceMedia';
 import { setUpFakeServer } from '../../../test/helpers/setUpFakeServer';
 import {
   addNote,
@@ -7,6 +8,7 @@ import {
   createSignedInDevice,
   readCaseRows,
   readQueueCounts,
+  restartDevice,
   signInDevice,
   syncDevice,
   waitForSessionTransitions,
@@ -138,6 +140,66 @@ it('deletes synced data when a member deactivated while signed out tries to sign
   await expect(signInDevice(device, officer)).rejects.toMatchObject({ code: 'member_deactivated' });
 
   expect(readDatabaseFiles(device)).not.toContain(CLIENT_NAME);
+});
+
+describe('the store of an expired session, when another account signs in', () => {
+  let device, caseId, colleague, cacheDirectory;
+
+  beforeEach(async () => {
+    caseId = await pushCase(firm.admin, { clientName: CLIENT_NAME });
+    colleague = await joinAsMember(firm.admin);
+    device = await firm.createAdminDevice();
+    ({ cacheDirectory } = device.session.store);
+    await takePhoto(device, caseId);
+    await syncAndUpload(device);
+    await takePhoto(device, caseId);
+    await addNote(device, caseId, NOTE_TEXT);
+    firm.server.expireSessions();
+    await contactServer(device);
+  });
+
+  it('loses its downloaded rows', async () => {
+    await signInDevice(device, colleague);
+
+    expect(readDatabaseFiles(device)).not.toContain(CLIENT_NAME);
+  });
+
+  it('loses its cached files', async () => {
+    await signInDevice(device, colleague);
+
+    expect(await device.platform.files.listDirectory(cacheDirectory)).toEqual([]);
+  });
+
+  it('loses its downloaded rows although the new account has no firm', async () => {
+    const request = { email: 'new@example.org', password: colleague.password, displayName: 'Ada' };
+
+    await device.runtime.sessionManager.signUp(request);
+
+    expect(readDatabaseFiles(device)).not.toContain(CLIENT_NAME);
+  });
+
+  it('loses its downloaded rows at the next launch if the deletion failed', async () => {
+    jest.spyOn(device.platform.sqlite, 'openDatabase').mockRejectedValueOnce(new Error('ENOSPC'));
+    await signInDevice(device, colleague);
+
+    await restartDevice(device);
+
+    expect(readDatabaseFiles(device)).not.toContain(CLIENT_NAME);
+  });
+
+  it('delivers each pending and accepted item once when its owner returns', async () => {
+    await signInDevice(device, colleague);
+    await device.runtime.sessionManager.signOut();
+
+    await signInDevice(device, firm.admin);
+    await syncAndUpload(device);
+
+    expect(await readCaseRows(device, caseId)).toMatchObject({
+      notes: [{ text: NOTE_TEXT }],
+      photos: [{ mediaUrl: expect.any(String) }, { mediaUrl: expect.any(String) }],
+    });
+    expect(await readQueueCounts(device)).toEqual({ pendingCount: 0, failedCount: 0 });
+  });
 });
 
 describe('a session that has expired but is still known to the server', () => {
