@@ -115,6 +115,13 @@ export async function hasAcknowledgedEntries(database: SqlExecutor): Promise<boo
   return rows.length > 0;
 }
 
+export async function hasEntryForTarget(database: SqlExecutor, targetId: string): Promise<boolean> {
+  const rows = await database.execute('SELECT 1 FROM outbox WHERE target_id = ? LIMIT 1', [
+    targetId,
+  ]);
+  return rows.length > 0;
+}
+
 export async function insertOutboxEntry(database: SqlExecutor, mutation: Mutation): Promise<void> {
   await database.execute(
     `INSERT INTO outbox (case_id, target_id, type, state, mutation_json)
