@@ -5,7 +5,8 @@ it.each([
   ['a combining accent', 'e\u0301glise', 'eglise'],
   ['a final sigma', 'Οδός', 'ΟΔΟΣ'],
   ['a letter outside the basic plane', '𝐌ill', 'mill'],
-  ['Arabic vowel marks in either order', 'د\u064e\u0651', 'د\u0651\u064e'],
+  ['a query with Arabic vowel marks in another order', 'د\u064e\u0651', 'د\u0651\u064e'],
+  ['Arabic vowel marks that are not in canonical order', 'د\u0651\u064e', 'د\u0651\u064e'],
 ])('matches %s', (_description, text, query) => {
   expect(parseSearchTerms(query)).toEqual([normaliseSearchText(text)]);
 });

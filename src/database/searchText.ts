@@ -9,26 +9,26 @@ const PHONE_NUMBER = /(?:^|[\s(])(?:(?:\+|00)(?:[\s.()-]*\d){10,12}|0(?:[\s.()-]
 /** The digits that the national and international forms of a phone number have in common. */
 const PHONE_SUFFIX_LENGTH = 9;
 
-/** Includes the second half of a surrogate pair. The `u` flag would make the scan slower. */
-const NON_ASCII_CHARACTER = /[\u0080-\uffff][\udc00-\udfff]?/g;
+const NON_ASCII_RUN = /[\u0080-\uffff]+/g;
 
-/** A first sync folds every note, and few of their characters need Unicode normalisation. */
-const foldedCharacters = new Map<string, string>();
+/** A first sync folds every note, and Latin text repeats a few short runs of accented letters. */
+const MAX_CACHED_RUN_LENGTH = 2;
+const foldedRuns = new Map<string, string>();
 
-function foldCharacter(character: string): string {
-  let folded = foldedCharacters.get(character);
+/** Takes a whole run, because normalisation reorders adjacent combining marks. */
+function foldNonAsciiRun(run: string): string {
+  let folded = foldedRuns.get(run);
   if (folded === undefined) {
-    folded = foldText(character).replace(/[‘’]/g, "'").replace(/[‐–—]/g, '-').replace(/ς/g, 'σ');
-    foldedCharacters.set(character, folded);
+    folded = foldText(run).replace(/[‘’]/g, "'").replace(/[‐–—]/g, '-').replace(/ς/g, 'σ');
+    if (run.length <= MAX_CACHED_RUN_LENGTH) {
+      foldedRuns.set(run, folded);
+    }
   }
   return folded;
 }
 
 function normaliseField(text: string): string {
-  return text
-    .replace(NON_ASCII_CHARACTER, foldCharacter)
-    .toLowerCase()
-    .replace(DIGIT_SEPARATORS, '$1');
+  return text.replace(NON_ASCII_RUN, foldNonAsciiRun).toLowerCase().replace(DIGIT_SEPARATORS, '$1');
 }
 
 /**
@@ -42,7 +42,6 @@ export function normaliseSearchText(...fields: (string | null)[]): string {
 /** Returns the substrings that a case's `search_text` columns must hold to match `query`. */
 export function parseSearchTerms(query: string): string[] {
   const words = query
-    .normalize('NFC')
     .replace(PHONE_NUMBER, match => ` ${match.replace(/\D/g, '').slice(-PHONE_SUFFIX_LENGTH)}`)
     .split(/\s+/)
     .flatMap(word => normaliseField(word).split(WORD_SEPARATORS));
