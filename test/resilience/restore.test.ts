@@ -114,6 +114,36 @@ describe('a case created after the backup', () => {
   });
 });
 
+it('shows no conflict with its own resent saves before the pull that follows them', async () => {
+  await backUpDatabase();
+  const caseId = await addSyncedCase(adminDevice, { assigneeId: officer.member.id });
+  await syncDevice(officerDevice);
+  const draft = await addDraft(officerDevice, caseId, 'I attended');
+  await syncDevice(officerDevice);
+  await saveDraft(officerDevice, draft, 'I attended the flat');
+  await syncDevice(officerDevice);
+  await rollBackDatabase();
+  await addNote(officerDevice, caseId, 'Door was locked');
+  officerDevice.platform.network.dropNextRequest('/sync/pull');
+
+  await officerDevice.session.syncEngine.runSync();
+
+  expect((await readCaseRows(officerDevice, caseId)).reports).toMatchObject([
+    { body: 'I attended the flat' },
+  ]);
+});
+
+it('keeps showing a lost case whose resend is still queued after the pull', async () => {
+  await backUpDatabase();
+  const caseId = await addSyncedCase(officerDevice);
+  await rollBackDatabase();
+  officerDevice.platform.network.stubNextResponse('/sync/push', 200, { results: [] });
+
+  await syncDevice(officerDevice);
+
+  expect((await readCaseRows(officerDevice, caseId)).cases).toHaveLength(1);
+});
+
 describe('a case in the backup', () => {
   let id;
 

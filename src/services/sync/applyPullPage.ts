@@ -9,6 +9,7 @@ import {
   confirmAcknowledgedEntries,
   deleteEntriesConfirmedBefore,
   listUnconfirmedCaseIds,
+  unconfirmQueuedEntries,
 } from '../../database/outbox';
 import { deleteRowSet, upsertRowSet } from '../../database/rowSets';
 import { deleteServerCopies, upsertServerCopies } from '../../database/serverCopies';
@@ -44,6 +45,7 @@ async function completePull(transaction: SqlExecutor, memberId: string): Promise
   }
   const now = new Date();
   await confirmAcknowledgedEntries(transaction, now.toISOString());
+  await unconfirmQueuedEntries(transaction);
   await deleteEntriesConfirmedBefore(
     transaction,
     subDays(now, CONFIRMED_RETENTION_DAYS).toISOString(),
