@@ -23,17 +23,6 @@ export async function unmarkStaleRows(database: SqlExecutor, rowIds: string[]): 
   ]);
 }
 
-export async function filterStaleRowIds(
-  database: SqlExecutor,
-  rowIds: string[],
-): Promise<Set<string>> {
-  const rows = await database.execute<{ id: string }>(
-    'SELECT id FROM stale_rows WHERE id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(rowIds)],
-  );
-  return new Set(rows.map(row => row.id));
-}
-
 export async function deleteStaleRows(database: SqlExecutor): Promise<void> {
   for (const table of ROW_TABLES) {
     await database.execute(`DELETE FROM ${table} WHERE id IN (SELECT id FROM stale_rows)`);

@@ -4,6 +4,7 @@ import type { SyncState } from '../../database/syncState';
 import type { LocalStore } from '../localStore';
 import { applyPullPage } from './applyPullPage';
 import type { DownloadPage } from './pageDownloader';
+import { waitForBoth } from './waitForBoth';
 
 interface PullOptions {
   /** `null` pulls everything. The stored cursor then stays until the first page replaces it. */
@@ -30,12 +31,9 @@ export async function pullChanges(
     return;
   }
   while (page.hasMore) {
-    // The next page downloads while this one is written. Neither outlives the other's failure.
+    // The next page downloads while this one is written.
     const download = downloadPage(page.cursor);
-    const commit = commitPage(page);
-    await Promise.allSettled([download, commit]);
-    await commit;
-    page = await download;
+    [, page] = await waitForBoth(commitPage(page), download);
   }
   await commitPage(page);
 }

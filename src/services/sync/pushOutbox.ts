@@ -20,6 +20,7 @@ import type { LocalStore } from '../localStore';
 import { dependsOnMutation } from './mutationDependencies';
 import { rebuildCases } from './rebuildCases';
 import { ResendRequiredError } from './resendRequired';
+import { waitForBoth } from './waitForBoth';
 
 /** Small enough to be sent within the request timeout on a weak connection. */
 const TARGET_BATCH_BYTES = 256 * 1024;
@@ -135,13 +136,12 @@ export async function pushOutbox(
   let batch = await takeBatch(store, 0);
   let unsavedResults: EntryResult[] = [];
   while (batch) {
+    const { entries, lastSequence }: Batch = batch;
     // During a request, the previous results are saved and the next batch is taken.
-    const request = sendBatch(api, cursor, batch.entries);
-    const { lastSequence } = batch;
-    const nextBatch = saveResults(store, unsavedResults).then(() => takeBatch(store, lastSequence));
-    await Promise.allSettled([request, nextBatch]);
-    unsavedResults = await request;
-    batch = await nextBatch;
+    [unsavedResults, batch] = await waitForBoth(
+      sendBatch(api, cursor, entries),
+      saveResults(store, unsavedResults).then(() => takeBatch(store, lastSequence)),
+    );
   }
   await saveResults(store, unsavedResults);
 }
