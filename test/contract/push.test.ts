@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { fetchAuditEvents, pullAll, pushCase, pushMutations } from '../helpers/apiClient';
 import { buildCaseCreate, buildMutation, buildNoteCreate } from '../helpers/mutationBuilders';
 import { buildErrorResponse, describeContract } from './describeContract';
@@ -92,6 +93,18 @@ describeContract(context => {
 
     expect(earlyResult.error.code).toBe('case_not_found');
     expect(laterResult.outcome).toBe('applied');
+  });
+
+  it('ignores the author that a note claims', async () => {
+    const noteCreate = buildNoteCreate({ caseId: await pushCase(context.admin) });
+
+    await pushAsAdmin({
+      ...noteCreate,
+      payload: { ...noteCreate.payload, authorId: randomUUID() },
+    });
+
+    const { notes } = (await pullAll(context.admin)).changes;
+    expect(notes).toMatchObject([{ authorId: context.admin.member.id }]);
   });
 
   it('rejects a note that has the id of an earlier note of its case', async () => {

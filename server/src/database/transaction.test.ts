@@ -20,3 +20,36 @@ it('reports the first failure among concurrent queries', async () => {
 
   await expect(result).rejects.toThrow('division by zero');
 });
+
+it('rolls back a write that was sent before a concurrent branch threw', async () => {
+  await runTransaction(server.pool, client =>
+    Promise.all([
+      client.query('SELECT pg_sleep(0.05)'),
+      client.query("INSERT INTO token_tombstones VALUES ('hash')"),
+      Promise.reject(new Error('Branch failed')),
+    ]),
+  ).catch(() => {});
+
+  expect((await server.pool.query('SELECT FROM token_tombstones')).rowCount).toBe(0);
+});
+
+it('fails every pipelined query when the connection is lost', async () => {
+  let results;
+
+  await runTransaction(server.pool, async client => {
+    results = await Promise.allSettled([
+      client.query('SELECT pg_terminate_backend(pg_backend_pid())'),
+      client.query('SELECT 1'),
+    ]);
+  }).catch(() => {});
+
+  expect(results).toMatchObject([{ status: 'rejected' }, { status: 'rejected' }]);
+});
+
+it('rejects when PostgreSQL answers COMMIT with a rollback', async () => {
+  const result = runTransaction(server.pool, client =>
+    Promise.allSettled([client.query('SELECT 1 / 0')]),
+  );
+
+  await expect(result).rejects.toThrow('rolled back');
+});

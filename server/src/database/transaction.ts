@@ -32,7 +32,10 @@ export async function runTransaction<Result>(
   try {
     await client.query(beginStatement);
     const result = await runWithScopedClient(client, operation);
-    await client.query('COMMIT');
+    const { command } = await client.query('COMMIT');
+    if (command !== 'COMMIT') {
+      throw new Error('The transaction was rolled back: `operation` ignored a failed query');
+    }
     return result;
   } catch (error) {
     await client.query('ROLLBACK').catch(() => {
