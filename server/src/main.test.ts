@@ -1,7 +1,9 @@
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { request as createTlsRequest } from 'node:https';
+import { Client } from 'pg';
 import { createFirmWithAdmin, pushAcceptedMutations, pushCase } from '../../test/helpers/apiClient';
+import { createTestDatabase } from '../../test/helpers/databaseServer';
 import { buildReportSave } from '../../test/helpers/mutationBuilders';
 import { runCommand, setUpProductionBuild } from '../../test/helpers/productionServer';
 import { setUpReverseProxy } from '../../test/helpers/reverseProxy';
@@ -71,6 +73,17 @@ it('names DATABASE_URL and the cause when it cannot connect', async () => {
   const { errorOutput } = await build.spawnServer({ ...PROXY_VARIABLES, DATABASE_URL }).exit;
 
   expect(errorOutput).toMatch(/DATABASE_URL does not accept a connection \(.*jurat_missing/);
+});
+
+it('refuses a database that a later version has migrated', async () => {
+  const database = await createTestDatabase();
+  const client = await new Client(database.url).connect();
+  await client.query("INSERT INTO migrations (name, run_on) VALUES ('9999_later', now())");
+  await client.end();
+
+  const server = build.startServer({ ...PROXY_VARIABLES, DATABASE_URL: database.url });
+
+  await expect(server).rejects.toThrow('9999_later');
 });
 
 it('serves TLS with its certificate', async () => {

@@ -2,7 +2,7 @@ import type { Pool } from 'pg';
 import { createConfiguredModel } from './assistant/assistantSettings';
 import { MODEL_TIMEOUT_MS } from './assistant/requestSuggestion';
 import type { Configuration } from './configuration';
-import { migrateDatabase } from './database/migrate';
+import { checkSchemaVersion, migrateDatabase } from './database/migrate';
 import { createPool, getOnlyRow } from './database/pool';
 import type { AppDependencies } from './dependencies';
 import { createLogger } from './logger';
@@ -29,6 +29,7 @@ export async function createDependencies(configuration: Configuration): Promise<
   const pool = createPool(configuration.DATABASE_URL, logger);
   await checkDatabase(pool);
   await migrateDatabase(configuration.DATABASE_URL, logger);
+  await checkSchemaVersion(pool);
   return {
     pool,
     logger,
