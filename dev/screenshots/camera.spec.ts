@@ -1,5 +1,6 @@
 import { getDemoPhotoPath } from '../../test/e2e/support/demoPhotos';
 import type { Device } from '../../test/e2e/support/device';
+import { fillStorageAfterCapture } from '../../test/e2e/support/fillStorageAfterCapture';
 import { test } from '../../test/e2e/support/fixtures';
 import { captureScreen } from './support/captureScreen';
 
@@ -39,6 +40,21 @@ test('camera without location or storage', async ({ t }) => {
   await captureScreen(device, 'camera-unsaved');
   await getButton(t('camera:failure.stay')).click();
   await captureScreen(device, 'camera-save-failed');
+});
+
+test('camera photo waiting to be saved', async ({ t }) => {
+  await getButton(t('media:addPhoto')).click();
+  await fillStorageAfterCapture(device);
+  await getButton(t('camera:takePhoto')).click();
+  await getButton(t('camera:unsaved.view')).waitFor();
+  await captureScreen(device, 'camera-photo-waiting');
+  await getButton(t('common:actions.done')).click();
+  await getButton(t('media:addNote')).waitFor();
+  await captureScreen(device, 'case-photo-waiting');
+  await getButton(t('camera:unsaved.view')).click();
+  await captureScreen(device, 'photos-waiting');
+  await getButton(new RegExp(t('camera:unsaved.discardLabel', { dateTime: '' }))).click();
+  await captureScreen(device, 'photos-waiting-delete');
 });
 
 test('camera unavailable', async ({ t }) => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { listUploadFiles } from '../../test/helpers/deviceMedia';
 import { pressButton } from '../../test/helpers/pressControl';
 import { renderApp } from '../../test/helpers/renderApp';
 import { setUpFakeServer } from '../../test/helpers/setUpFakeServer';
@@ -67,14 +68,50 @@ it('stops the camera and the location updates in the background', async () => {
   expect(device.platform.location.countWatchers()).toBe(0);
 });
 
-it('asks before closing with a photo that could not be saved', async () => {
-  jest.spyOn(device.platform.files, 'moveFile').mockRejectedValue(new Error('ENOSPC'));
-  await openCamera();
-  await pressButton('Take photo');
+describe('a photo that could not be saved', () => {
+  let commitSpy;
 
-  await pressButton('Done');
+  beforeEach(async () => {
+    commitSpy = jest.spyOn(device.session.writer, 'commitMutations');
+    commitSpy.mockRejectedValue(new Error('database or disk is full'));
+    await openCamera();
+    await pressButton('Take photo');
+    await screen.findByText(/Free some space on this phone/);
+  });
 
-  expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+  it('is shown in its case after the camera closes', async () => {
+    await pressButton('Done');
+
+    await screen.findByRole('button', { name: 'Add note' });
+    expect(screen.getByRole('alert')).toHaveTextContent(/1 photo is waiting to be saved/);
+  });
+
+  it('is saved by Retry', async () => {
+    await pressButton('View');
+    commitSpy.mockRestore();
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('1 photo saved')).toBeOnTheScreen();
+  });
+
+  it('is deleted after a confirmation', async () => {
+    await pressButton('View');
+    await pressButton(/Delete the photo of/);
+
+    await pressButton('Delete');
+
+    await screen.findByRole('button', { name: 'Take photo' });
+    expect(await listUploadFiles(device)).toEqual([]);
+  });
+
+  it('asks before closing would lose its caption', async () => {
+    fireEvent.changeText(screen.getByLabelText('Caption of the last photo'), 'Hall wall');
+
+    await pressButton('Done');
+
+    expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+  });
 });
 
 it('offers the gallery on a phone without a camera', async () => {

@@ -3,6 +3,7 @@ import { pullAll, pushCase, type ApiClient } from '../helpers/apiClient';
 import { getButton } from './support/commonSteps';
 import { getDemoPhotoPath } from './support/demoPhotos';
 import type { Device } from './support/device';
+import { fillStorageAfterCapture } from './support/fillStorageAfterCapture';
 import { expect, test } from './support/fixtures';
 import { pinchOutwards } from './support/pinchOutwards';
 
@@ -106,6 +107,21 @@ test('does not count a photo taken on a full phone', async () => {
 
   await expect(device.getByRole('alert')).toContainText('run out of storage');
   await expect(device.getByRole('heading', { name: 'Add photo' })).toBeVisible();
+});
+
+test('saves a photo after a relaunch if the phone was full when it was taken', async ({
+  firmAdmin,
+}) => {
+  await getButton(device, 'Add photo').click();
+  await expect(device.getByText('Location ±6 m')).toBeVisible();
+  await fillStorageAfterCapture(device);
+  await getButton(device, 'Take photo').click();
+  await expect(device.getByRole('alert')).toContainText('1 photo is waiting to be saved');
+
+  await device.reload();
+  await device.setStorageFull(false);
+
+  await expect.poll(() => fetchPhotos(firmAdmin)).toMatchObject([{ lat: 51.45064, accuracyM: 6 }]);
 });
 
 test('imports the valid gallery photos and says why the others were not added', async () => {

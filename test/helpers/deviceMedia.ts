@@ -1,6 +1,6 @@
 import type { CaseDocument, Photo } from '@jurat/domain/model/media';
 import { findById } from '@jurat/domain/model/rowSet';
-import type { CameraImport } from '../../src/services/media/mediaImporter';
+import type { CameraImport } from '../../src/services/capture/cameraImporter';
 import { createJpeg, createPdf } from './sampleFiles';
 import { readCaseRows, syncDevice, type TestDevice } from './testDevice';
 

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { listFailedCaptures, type CaptureQueue } from '../../services/capture/captureQueue';
+import { listFailedCaptions, type CaptureQueue } from '../../services/capture/captureQueue';
 import { Banner } from '../common';
-import { useFailureSummary } from './useFailureSummary';
+import { UnsavedPhotosBanner } from './UnsavedPhotosBanner';
 
 export function CaptureFailureBanners({ queue }: { queue: CaptureQueue }) {
   const { t } = useTranslation(['camera', 'common']);
   const getErrorMessage = useErrorMessage();
   const state = useStore(queue.state);
-  const failedCaptures = listFailedCaptures(state);
-  const summary = useFailureSummary(failedCaptures);
-  const lastFailure = failedCaptures.at(-1);
+  // The caption of an unsaved photo has no retry of its own.
+  const failedCaptions = listFailedCaptions(state).filter(capture => capture.photo !== null);
+  const lastFailure = failedCaptions.at(-1);
 
   return (
     <>
@@ -22,12 +22,13 @@ export function CaptureFailureBanners({ queue }: { queue: CaptureQueue }) {
           message={getErrorMessage(state.cameraError)}
         />
       )}
+      <UnsavedPhotosBanner />
       {lastFailure && (
         <Banner
           colorVariant="red"
-          title={summary}
+          title={t('failure.captions', { count: failedCaptions.length })}
           message={getErrorMessage(lastFailure.saveError)}
-          action={{ label: t('common:actions.retry'), onPress: queue.retryFailedSaves }}
+          action={{ label: t('common:actions.retry'), onPress: queue.saveCaptions }}
         />
       )}
     </>

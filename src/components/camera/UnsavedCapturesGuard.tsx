@@ -4,35 +4,34 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import {
-  hasUnsavedCaptures,
-  listFailedCaptures,
+  hasUnsavedWork,
+  listFailedCaptions,
   type CaptureQueue,
 } from '../../services/capture/captureQueue';
 import { ConfirmDialog } from '../common';
-import { useFailureSummary } from './useFailureSummary';
 
-/** Keeps the screen open until every photo and caption is saved, and asks if a save has failed. */
+/** Keeps the screen open until every save has ended, and asks before a failed caption is lost. */
 export function UnsavedCapturesGuard({ queue }: { queue: CaptureQueue }) {
   const { t } = useTranslation(['camera', 'common']);
   const navigation = useNavigation();
   const isScreenActive = useIsScreenActive();
   const state = useStore(queue.state);
   const [closeAction, setCloseAction] = useState<NavigationAction | null>(null);
-  const hasUnsavedWork = hasUnsavedCaptures(state);
-  const failedCaptures = listFailedCaptures(state);
-  const summary = useFailureSummary(failedCaptures);
+  const isCloseBlocked = hasUnsavedWork(state);
+  const failedCaptionCount = listFailedCaptions(state).length;
+  const summary = t('failure.captions', { count: failedCaptionCount });
 
-  usePreventRemove(hasUnsavedWork, ({ data }) => {
+  usePreventRemove(isCloseBlocked, ({ data }) => {
     void queue.saveCaptions();
     setCloseAction(data.action);
   });
 
   useEffect(() => {
-    if (closeAction && !hasUnsavedWork) {
+    if (closeAction && !isCloseBlocked) {
       setCloseAction(null);
       navigation.dispatch(closeAction);
     }
-  }, [closeAction, hasUnsavedWork, navigation]);
+  }, [closeAction, isCloseBlocked, navigation]);
 
   // The OS can end an app in the background without notice.
   useEffect(() => {
@@ -43,14 +42,14 @@ export function UnsavedCapturesGuard({ queue }: { queue: CaptureQueue }) {
 
   return (
     <ConfirmDialog
-      visible={closeAction !== null && state.runningSaveCount === 0 && failedCaptures.length > 0}
+      visible={closeAction !== null && state.runningSaveCount === 0 && failedCaptionCount > 0}
       destructive
       icon="alert-circle-outline"
       title={t('failure.discardTitle')}
       message={t('failure.discardMessage', { summary })}
       confirmLabel={t('common:actions.discard')}
       cancelLabel={t('failure.stay')}
-      onConfirm={queue.discardFailedSaves}
+      onConfirm={queue.discardFailedCaptions}
       onCancel={() => setCloseAction(null)}
     />
   );

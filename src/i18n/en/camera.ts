@@ -37,13 +37,24 @@ export const camera = {
   },
   failure: {
     notTaken: 'The photo was not taken.',
-    photos_one: '{{count, number}} photo not saved.',
-    photos_other: '{{count, number}} photos not saved.',
     captions_one: '{{count, number}} caption not saved.',
     captions_other: '{{count, number}} captions not saved.',
     discardTitle: 'Leave without saving?',
-    discardMessage: '{{summary}} Stay to retry. Anything unsaved is lost when you leave.',
+    discardMessage: '{{summary}} If you leave, that text is lost. Your photos are kept.',
     stay: 'Stay',
+  },
+  unsaved: {
+    photoCount_one: '{{count, number}} photo is waiting to be saved.',
+    photoCount_other: '{{count, number}} photos are waiting to be saved.',
+    storageFull: 'Free some space on this phone.',
+    retrying: 'Jurat keeps trying.',
+    view: 'View',
+    title: 'Waiting to be saved',
+    explanation:
+      'Each photo is kept on this phone with its time and location, and is added to its case as soon as possible.',
+    discardLabel: 'Delete the photo of {{dateTime}}',
+    discardTitle: 'Delete this photo?',
+    discardMessage: 'It was never added to its case, and this is the only copy.',
   },
   import: {
     title: 'Adding photos',

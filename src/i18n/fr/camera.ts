@@ -46,13 +46,24 @@ export const camera: Translation<typeof en.camera> = {
   },
   failure: {
     notTaken: 'La photo n’a pas été prise.',
-    photos_one: '{{count, number}} photo non enregistrée.',
-    photos_other: '{{count, number}} photos non enregistrées.',
     captions_one: '{{count, number}} légende non enregistrée.',
     captions_other: '{{count, number}} légendes non enregistrées.',
     discardTitle: 'Quitter sans enregistrer\u00A0?',
-    discardMessage: '{{summary}} Restez pour réessayer, sinon la perte sera définitive.',
+    discardMessage: '{{summary}} Si vous quittez, ce texte sera perdu. Vos photos sont conservées.',
     stay: 'Rester',
+  },
+  unsaved: {
+    photoCount_one: '{{count, number}} photo reste à enregistrer.',
+    photoCount_other: '{{count, number}} photos restent à enregistrer.',
+    storageFull: 'Libérez de l’espace sur ce téléphone.',
+    retrying: 'Jurat réessaie automatiquement.',
+    view: 'Voir',
+    title: 'Photos à enregistrer',
+    explanation:
+      'Chaque photo reste sur ce téléphone avec son heure et sa position, et rejoint son dossier dès que possible.',
+    discardLabel: 'Supprimer la photo du {{dateTime}}',
+    discardTitle: 'Supprimer cette photo\u00A0?',
+    discardMessage: 'Elle n’a pas été ajoutée à son dossier, et il n’en existe aucune copie.',
   },
   import: {
     title: 'Ajout des photos',

@@ -2,13 +2,12 @@ import { removeUnsupportedCharacters } from '@jurat/domain/validation/text';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { recordUnexpectedError } from '../failureCode';
-import type { CameraImport, ImportedPhoto } from '../media/mediaImporter';
+import type { ImportedPhoto } from '../media/mediaImporter';
 import type { Session } from '../session/session';
+import type { CameraImport } from './cameraImporter';
 
 export interface Capture {
   id: string;
-  /** Kept for a retry. `null` once the photo is saved. */
-  request: CameraImport | null;
   /** `null` until the photo is durably saved. */
   photo: ImportedPhoto | null;
   /** A typed caption that is not saved yet. */
@@ -26,7 +25,10 @@ export interface CaptureQueueState {
   cameraError: unknown;
 }
 
-/** Tracks the photos and captions of one camera screen until they are saved. Nothing rejects. */
+/**
+ * Tracks the photos and captions of one camera screen. Nothing rejects. A photo whose save fails
+ * outlives the screen, in the importer's `unsavedPhotos`.
+ */
 export interface CaptureQueue {
   state: StoreApi<CaptureQueueState>;
   addCapture(request: CameraImport): Promise<void>;
@@ -34,16 +36,16 @@ export interface CaptureQueue {
   setCaptionDraft(captureId: string, captionDraft: string): void;
   /** Each saved caption is an audit event, so call this when typing ends, not on each key. */
   saveCaptions(): Promise<void>;
-  retryFailedSaves(): Promise<void>;
-  discardFailedSaves(): Promise<void>;
+  discardFailedCaptions(): void;
 }
 
-export function listFailedCaptures({ captures }: CaptureQueueState): Capture[] {
-  return captures.filter(capture => capture.saveError !== null);
+/** Returns the captures whose caption is unsaved because its own save or its photo's has failed. */
+export function listFailedCaptions({ captures }: CaptureQueueState): Capture[] {
+  return captures.filter(capture => capture.captionDraft !== null && capture.saveError !== null);
 }
 
-export function hasUnsavedCaptures({ captures }: CaptureQueueState): boolean {
-  return captures.some(capture => capture.photo === null || capture.captionDraft !== null);
+export function hasUnsavedWork({ captures, runningSaveCount }: CaptureQueueState): boolean {
+  return runningSaveCount > 0 || captures.some(capture => capture.captionDraft !== null);
 }
 
 export function createCaptureQueue({ platform, mediaImporter, writer }: Session): CaptureQueue {
@@ -53,9 +55,9 @@ export function createCaptureQueue({ platform, mediaImporter, writer }: Session)
     cameraError: null,
   }));
 
-  function insertCapture(fields: Pick<Capture, 'request' | 'photo'>): Capture {
+  function insertCapture(photo: ImportedPhoto | null): Capture {
     const id = platform.createUuid();
-    const capture = { ...fields, id, captionDraft: null, saveError: null, saveLock: new Mutex() };
+    const capture = { id, photo, captionDraft: null, saveError: null, saveLock: new Mutex() };
     state.setState(({ captures }) => ({ captures: [...captures, capture] }));
     return capture;
   }
@@ -74,12 +76,15 @@ export function createCaptureQueue({ platform, mediaImporter, writer }: Session)
     state.setState(({ captures }) => ({ captures: captures.filter(capture => capture.id !== id) }));
   }
 
-  async function savePhoto(id: string): Promise<void> {
-    const request = findCapture(id)?.request;
-    if (request) {
-      const photo = await mediaImporter.importCameraPhoto(request);
-      updateCapture(id, { photo, request: null, saveError: null });
-    }
+  async function savePhoto(capture: Capture, request: CameraImport): Promise<void> {
+    const setPhoto = (photo: ImportedPhoto) =>
+      updateCapture(capture.id, { photo, saveError: null });
+    const onRetrySuccess = (photo: ImportedPhoto) => {
+      setPhoto(photo);
+      void runSave(capture, saveCaption);
+    };
+    const onDiscard = () => removeCapture(capture.id);
+    setPhoto(await mediaImporter.importCameraPhoto({ ...request, onRetrySuccess, onDiscard }));
   }
 
   async function saveCaption(id: string): Promise<void> {
@@ -110,45 +115,28 @@ export function createCaptureQueue({ platform, mediaImporter, writer }: Session)
     }
   }
 
-  async function retrySave(capture: Capture): Promise<void> {
-    updateCapture(capture.id, { saveError: null });
-    await Promise.all([runSave(capture, savePhoto), runSave(capture, saveCaption)]);
-  }
-
-  async function discardSave({ id, request }: Capture): Promise<void> {
-    if (request) {
-      removeCapture(id);
-      await request.capture
-        .then(path => platform.files.deletePath(path))
-        .catch(platform.crashReporter.recordError);
-    } else {
-      updateCapture(id, { captionDraft: null, saveError: null });
-    }
-  }
-
   return {
     state,
     addCapture(request) {
       state.setState({ cameraError: null });
-      const capture = insertCapture({ request, photo: null });
+      const capture = insertCapture(null);
       // Without a file there is nothing to retry.
       request.capture.catch(cameraError => {
         removeCapture(capture.id);
         state.setState({ cameraError });
       });
-      return runSave(capture, savePhoto);
+      return runSave(capture, () => savePhoto(capture, request));
     },
-    addSavedPhotos: photos => photos.forEach(photo => insertCapture({ request: null, photo })),
+    addSavedPhotos: photos => photos.forEach(insertCapture),
     setCaptionDraft: (captureId, captionDraft) => updateCapture(captureId, { captionDraft }),
     async saveCaptions() {
       const captures = state.getState().captures.filter(capture => capture.captionDraft !== null);
       await Promise.all(captures.map(capture => runSave(capture, saveCaption)));
     },
-    async retryFailedSaves() {
-      await Promise.all(listFailedCaptures(state.getState()).map(retrySave));
-    },
-    async discardFailedSaves() {
-      await Promise.all(listFailedCaptures(state.getState()).map(discardSave));
+    discardFailedCaptions() {
+      for (const { id, photo, saveError } of listFailedCaptions(state.getState())) {
+        updateCapture(id, { captionDraft: null, saveError: photo ? null : saveError });
+      }
     },
   };
 }

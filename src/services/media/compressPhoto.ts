@@ -5,22 +5,34 @@ import { decodeImage, inspectFile } from './inspectFile';
 
 const PHOTO_FORMAT = { maxDimension: 2560, quality: 82 };
 
-/** Returns a compressed copy, or `sourcePath` itself if compression fails on a complete JPEG. */
-export async function compressCameraPhoto(
-  { files, imageResizer, crashReporter }: Platform,
+async function copyCompleteJpeg(
+  { files, createUuid }: Platform,
   sourcePath: string,
 ): Promise<string> {
+  const { mimeType } = await inspectFile(files, sourcePath);
+  if (mimeType !== PHOTO_MIME_TYPE) {
+    throw new CatalogueError('file_type_unsupported');
+  }
+  const copyPath = `${files.temporaryDirectory}/${createUuid()}.jpg`;
   try {
-    const compressedPath = await imageResizer.resizeToJpeg(sourcePath, PHOTO_FORMAT);
-    await inspectFile(files, compressedPath);
+    await files.copyFile(sourcePath, copyPath);
+    return copyPath;
+  } catch (error) {
+    await files.deletePath(copyPath);
+    throw error;
+  }
+}
+
+/** Returns a temporary copy, which is uncompressed if compression fails on a complete JPEG. */
+export async function compressCameraPhoto(platform: Platform, sourcePath: string): Promise<string> {
+  try {
+    const compressedPath = await platform.imageResizer.resizeToJpeg(sourcePath, PHOTO_FORMAT);
+    await inspectFile(platform.files, compressedPath);
     return compressedPath;
   } catch (error) {
-    crashReporter.recordError(error);
-    const { mimeType } = await inspectFile(files, sourcePath);
-    if (mimeType !== PHOTO_MIME_TYPE) {
-      throw new CatalogueError('file_type_unsupported');
-    }
-    return sourcePath;
+    const copyPath = await copyCompleteJpeg(platform, sourcePath);
+    platform.crashReporter.recordError(error);
+    return copyPath;
   }
 }
 

@@ -109,15 +109,13 @@ describe('a camera photo', () => {
 });
 
 describe('a camera photo whose upload row cannot be written', () => {
-  let request;
   let failureCode;
 
   beforeEach(async () => {
     const { database } = device.session.store;
     await database.execute(`CREATE TRIGGER fail_insert BEFORE INSERT ON uploads
       BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`);
-    request = captureContent(await createJpeg());
-    failureCode = await takePhoto(device, caseId, request).catch(getFailureCode);
+    failureCode = await takePhoto(device, caseId).catch(getFailureCode);
     await database.execute('DROP TRIGGER fail_insert');
   });
 
@@ -128,11 +126,16 @@ describe('a camera photo whose upload row cannot be written', () => {
   it('is neither counted nor queued', async () => {
     expect((await readCaseRows(device, caseId)).cases).toMatchObject([{ photoCount: 0 }]);
     expect(await readQueueCounts(device)).toEqual({ pendingCount: 0, failedCount: 0 });
-    expect(await listUploadFiles(device)).toEqual([]);
   });
 
-  it('can be imported again', async () => {
-    expect(await takePhoto(device, caseId, request)).toMatchObject({ photoNumber: 1 });
+  it('leaves only its capture file', async () => {
+    expect(await listUploadFiles(device)).toEqual([expect.stringMatching(/^capture_/)]);
+  });
+
+  it('is saved by a retry', async () => {
+    await device.session.mediaImporter.retryUnsavedPhotos();
+
+    expect((await readCaseRows(device, caseId)).photos).toMatchObject([{ photoNumber: 1 }]);
   });
 });
 

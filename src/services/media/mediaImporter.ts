@@ -2,31 +2,25 @@ import { PHOTO_MIME_TYPE, type Photo } from '@jurat/domain/model/media';
 import { Mutex } from 'async-mutex';
 import { insertUpload } from '../../database/uploads';
 import type { Platform } from '../../platform';
-import type { LocationFix, PickedFile } from '../../platform/capture';
+import type { PickedFile } from '../../platform/capture';
+import { createCameraImporter, type CameraImporter } from '../capture/cameraImporter';
+import type { CaptureFile } from '../capture/captureFile';
 import type { LocalStore } from '../localStore';
 import type { MutationWriter } from '../sync/mutationWriter';
 import { storeUploadFile, type UploadIdentity } from '../uploads/uploadDirectory';
-import { compressCameraPhoto, compressGalleryPhoto } from './compressPhoto';
+import { compressGalleryPhoto } from './compressPhoto';
 import { inspectDocument, type InspectedDocument } from './inspectDocument';
-import {
-  buildPhotoPayload,
-  getCameraProvenance,
-  IMPORTED_PROVENANCE,
-  type Provenance,
-} from './photoMutation';
+import { buildPhotoPayload, IMPORTED_PROVENANCE, type Provenance } from './photoMutation';
 
 export type ImportedPhoto = Pick<Photo, 'id' | 'caseId' | 'photoNumber'>;
 
-interface PhotoTarget {
+export interface PhotoTarget {
   caseId: string;
   areaLabel?: string;
 }
 
-export interface CameraImport extends PhotoTarget {
-  /** The pending result of `capturePhoto`. Its file is kept if the import fails, for a retry. */
-  capture: Promise<string>;
-  takenAt: Date;
-  locationFix: LocationFix | null;
+export interface NewPhoto extends PhotoTarget, Provenance {
+  id: string;
 }
 
 interface GalleryImport extends PhotoTarget {
@@ -48,9 +42,7 @@ interface DocumentImport {
 }
 
 /** An import resolves once its file, row, mutation and upload are all stored. */
-export interface MediaImporter {
-  /** Photos are numbered in the order of the calls, whichever `capture` resolves first. */
-  importCameraPhoto(request: CameraImport): Promise<ImportedPhoto>;
+export interface MediaImporter extends CameraImporter {
   importGalleryPhotos(request: GalleryImport): Promise<GalleryImportResult>;
   /** Rejects, and deletes the copy, if `file` cannot be added as a document. */
   inspectDocument(file: PickedFile): Promise<InspectedDocument>;
@@ -65,6 +57,7 @@ export function createMediaImporter(
   platform: Platform,
   store: LocalStore,
   writer: MutationWriter,
+  restoredFiles: CaptureFile[],
 ): MediaImporter {
   const { files, createUuid, crashReporter } = platform;
   const photoLock = new Mutex();
@@ -74,8 +67,7 @@ export function createMediaImporter(
     return files.deletePath(path).catch(crashReporter.recordError);
   }
 
-  function savePhoto(jpegPath: string, { caseId, areaLabel }: PhotoTarget, provenance: Provenance) {
-    const id = createUuid();
+  function savePhoto(jpegPath: string, { id, caseId, areaLabel, ...provenance }: NewPhoto) {
     const identity: UploadIdentity = { id, caseId, kind: 'photo', mimeType: PHOTO_MIME_TYPE };
     return storeUploadFile({ files, store }, jpegPath, identity, upload =>
       writer.commitMutations(async (queueMutation, transaction) => {
@@ -84,34 +76,12 @@ export function createMediaImporter(
         await insertUpload(transaction, upload);
         return { id, caseId, photoNumber: payload.photoNumber };
       }),
-    );
+    ).finally(() => deleteTemporaryFile(jpegPath));
   }
 
-  function importCameraPhoto(request: CameraImport): Promise<ImportedPhoto> {
-    const provenance = getCameraProvenance(request.takenAt, request.locationFix);
-    // A rejection is reported when this photo gets the lock, and is not unhandled until then.
-    request.capture.catch(() => undefined);
-    return photoLock.runExclusive(async () => {
-      const sourcePath = await request.capture;
-      const jpegPath = await compressCameraPhoto(platform, sourcePath);
-      try {
-        const photo = await savePhoto(jpegPath, request, provenance);
-        await deleteTemporaryFile(sourcePath);
-        return photo;
-      } catch (error) {
-        if (jpegPath !== sourcePath) {
-          await deleteTemporaryFile(jpegPath);
-        }
-        throw error;
-      }
-    });
-  }
-
-  async function importGalleryPhoto(file: PickedFile, target: PhotoTarget) {
+  async function importGalleryPhoto(file: PickedFile, { caseId, areaLabel }: PhotoTarget) {
     const jpegPath = await compressGalleryPhoto(platform, file.path);
-    return savePhoto(jpegPath, target, IMPORTED_PROVENANCE).finally(() =>
-      deleteTemporaryFile(jpegPath),
-    );
+    return savePhoto(jpegPath, { id: createUuid(), caseId, areaLabel, ...IMPORTED_PROVENANCE });
   }
 
   async function importGalleryPhotos(request: GalleryImport): Promise<GalleryImportResult> {
@@ -143,7 +113,7 @@ export function createMediaImporter(
   }
 
   return {
-    importCameraPhoto,
+    ...createCameraImporter({ platform, store, photoLock, restoredFiles, savePhoto }),
     importGalleryPhotos,
     inspectDocument: file => inspectDocument(platform, file),
     importDocument,

@@ -1,4 +1,6 @@
 import { combineSubscriptions, type Unsubscribe } from '../../platform/subscription';
+import { restoreCaptureFiles } from '../capture/captureFile';
+import { UPLOAD_DIRECTORY } from '../localStore';
 import type { MutationWriter } from '../sync/mutationWriter';
 import { subscribeToSyncEnd } from '../sync/subscribeToSyncEnd';
 import { failDamagedUploads, requeueOrphanedFiles } from '../uploads/uploadDirectory';
@@ -11,6 +13,8 @@ import { createFileCache, type FileCache } from './fileCache';
 import { createMediaFileProvider, type MediaFileProvider } from './mediaFileProvider';
 import { createMediaImporter, type MediaImporter } from './mediaImporter';
 import { createMediaPrefetcher } from './mediaPrefetcher';
+
+const SAVE_RETRY_INTERVAL_MS = 30_000;
 
 export interface MediaServices {
   mediaImporter: MediaImporter;
@@ -26,11 +30,16 @@ interface MediaServicesOptions extends Omit<UploadQueueOptions, 'fileCache'> {
 /** Composes a session's media services, and returns them with their lifecycle. */
 export async function openMediaServices(options: MediaServicesOptions) {
   const { platform, store, api, writer, syncEngine } = options;
-  const { files, crashReporter } = platform;
+  const { files, crashReporter, lifecycle } = platform;
+  // The disk may be full by the time the first capture file moves into it.
+  await files
+    .createDirectory(`${store.directory}/${UPLOAD_DIRECTORY}`)
+    .catch(crashReporter.recordError);
+  const captureFiles = await restoreCaptureFiles(files, store);
   await failDamagedUploads(files, store).catch(crashReporter.recordError);
   await requeueOrphanedFiles(files, store).catch(crashReporter.recordError);
 
-  const mediaImporter = createMediaImporter(platform, store, writer);
+  const mediaImporter = createMediaImporter(platform, store, writer, captureFiles);
   const fileCache = createFileCache(platform, store, api);
   const mediaFiles = createMediaFileProvider(platform, store, api, fileCache);
   const uploadQueue = createUploadQueue({ ...options, fileCache });
@@ -45,10 +54,27 @@ export async function openMediaServices(options: MediaServicesOptions) {
     }
   }
 
+  async function retryUnsavedPhotos(): Promise<void> {
+    if (!isStopped) {
+      await mediaImporter.retryUnsavedPhotos();
+    }
+  }
+
+  function retryInForeground(): void {
+    if (lifecycle.getState() === 'active') {
+      void retryUnsavedPhotos();
+    }
+  }
+
   return {
     services,
+    retryUnsavedPhotos,
     start(): Unsubscribe {
+      const retryTimer = setInterval(retryInForeground, SAVE_RETRY_INTERVAL_MS);
+      retryInForeground();
       return combineSubscriptions(
+        () => clearInterval(retryTimer),
+        lifecycle.subscribe(retryInForeground),
         uploadQueue.start(),
         subscribeToSyncEnd(syncEngine, maintainCache),
       );

@@ -18,10 +18,13 @@ export const IMPORTED_PROVENANCE: Provenance = {
   ...NO_COORDINATES,
 };
 
-export function getCameraProvenance(takenAt: Date, locationFix: LocationFix | null): Provenance {
+export function getFreshCoordinates(
+  takenAt: Date,
+  locationFix: LocationFix | null,
+): Pick<Photo, 'lat' | 'lng' | 'accuracyM'> {
   const isFresh = isFreshLocationFix(locationFix, takenAt.getTime());
   const { lat, lng, accuracyM } = isFresh ? locationFix : NO_COORDINATES;
-  return { captureSource: 'camera', takenAt: takenAt.toISOString(), lat, lng, accuracyM };
+  return { lat, lng, accuracyM };
 }
 
 /** Returns the `photo.create` payload of `upload`, with the next number in its case. */

@@ -117,6 +117,7 @@ async function createSession(
       );
     },
     async runBackgroundTasks() {
+      await media.retryUnsavedPhotos();
       await syncEngine.runSync();
       await reminderScheduler.updateSchedule();
       await exportAudit.sendPendingExports();

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { groupPhotosForGrid, type PhotoGridGroup } from '../../../services/media/photoOrder';
+import { UnsavedPhotosBanner } from '../../camera/UnsavedPhotosBanner';
 import type { CaseContents, CaseSection, CaseSectionItem } from '../../caseDetail/caseSectionTypes';
 import { Button, EmptyState, SectionLabel } from '../../common';
 import { PHOTO_CHUNK_SIZE, PhotoGridChunk } from './PhotoGridChunk';
@@ -32,21 +33,24 @@ function PhotoActions({ caseRow }: CaseContents) {
   const isNarrow = useIsNarrowLayout();
   const params = { caseId: caseRow.id };
   return (
-    <View style={styles.actions}>
-      <Button
-        icon="camera"
-        label={t('addPhoto')}
-        onPress={() => navigation.navigate('Camera', params)}
-        style={styles.mainAction}
-      />
-      <Button
-        variant="tonal"
-        icon={isNarrow ? undefined : 'note-edit-outline'}
-        label={t('addNote')}
-        onPress={() => navigation.navigate('NoteEditor', params)}
-        style={styles.secondaryAction}
-      />
-    </View>
+    <>
+      <UnsavedPhotosBanner caseId={caseRow.id} />
+      <View style={styles.actions}>
+        <Button
+          icon="camera"
+          label={t('addPhoto')}
+          onPress={() => navigation.navigate('Camera', params)}
+          style={styles.mainAction}
+        />
+        <Button
+          variant="tonal"
+          icon={isNarrow ? undefined : 'note-edit-outline'}
+          label={t('addNote')}
+          onPress={() => navigation.navigate('NoteEditor', params)}
+          style={styles.secondaryAction}
+        />
+      </View>
+    </>
   );
 }
 
