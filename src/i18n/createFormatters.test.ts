@@ -18,6 +18,15 @@ it.each([
   expect(french.formatDueDate(dueDate)).toBe(expectedFrench);
 });
 
+it.each([
+  ['Europe/London', 'Europe / London', 'Europe / Londres'],
+  ['America/Los_Angeles', 'America / Los Angeles', 'Amérique / Los Angeles'],
+  ['UTC', 'UTC', 'UTC'],
+])('names the time zone %s', (timeZone, expectedEnglish, expectedFrench) => {
+  expect(english.formatTimeZone(timeZone)).toBe(expectedEnglish);
+  expect(french.formatTimeZone(timeZone)).toBe(expectedFrench);
+});
+
 it('adds the year to a date outside the current year', () => {
   expect(english.formatShortDate('2026-12-31')).toBe('Thu 31 Dec 2026');
 });

@@ -8,6 +8,7 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
 import type { i18n } from 'i18next';
 import { selectLanguage } from './selectLanguage';
+import { getTimeZoneName } from './timeZoneNames';
 
 const LOCALES: Record<Language, Locale> = { en: enGB, fr };
 // Shared, because constructing an Intl formatter is slow on Hermes and every list row needs one.
@@ -142,6 +143,11 @@ export function createFormatters(instance: i18n, languageTag: string = instance.
     return t('kilobytes', { size: numberFormat.format(Math.ceil(byteCount / KILOBYTE)) });
   }
 
+  /** "Europe / London", for an IANA identifier. */
+  function formatTimeZone(timeZone: string): string {
+    return getTimeZoneName(timeZone, language);
+  }
+
   return {
     formatCoordinates,
     formatCount,
@@ -156,6 +162,7 @@ export function createFormatters(instance: i18n, languageTag: string = instance.
     formatPattern,
     formatShortDate,
     formatTime,
+    formatTimeZone,
     formatWeekday,
   };
 }

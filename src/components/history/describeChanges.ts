@@ -29,6 +29,8 @@ function formatFieldValue(context: DescriptionContext, field: string, value: unk
       return t(`common:serviceOutcome.${value as ServiceOutcome}`);
     case 'dueDate':
       return formatters.formatShortDate(text);
+    case 'timeZone':
+      return formatters.formatTimeZone(text);
     case 'quantity':
       return formatters.formatCount(Number(value));
     case 'unitValueCents':

@@ -1,20 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../context/RuntimeContext';
-import { searchTimeZones } from '../../services/searchTimeZones';
-import { AppText, OptionSheet, SearchField, SelectField, type SheetOption } from '../common';
+import { useFormatters } from '../../hooks/useFormatters';
+import { selectLanguage } from '../../i18n/selectLanguage';
+import { AppText, OptionSheet, SearchField, SelectField } from '../common';
+import { searchTimeZoneOptions } from './searchTimeZoneOptions';
 
 /** A sheet renders all of its rows at once. */
 const MAX_RESULT_COUNT = 20;
-
-function buildOption(timeZone: string, description?: string): SheetOption<string> {
-  return { value: timeZone, title: formatTimeZone(timeZone), description };
-}
-
-/** "America / Los Angeles". */
-function formatTimeZone(timeZone: string): string {
-  return timeZone.replaceAll('_', ' ').replaceAll('/', ' / ');
-}
 
 interface TimeZoneFieldProps {
   value: string;
@@ -23,16 +16,19 @@ interface TimeZoneFieldProps {
 }
 
 export function TimeZoneField({ value, error, onChange }: TimeZoneFieldProps) {
-  const { t } = useTranslation('team', { keyPrefix: 'timeZone' });
+  const { t, i18n } = useTranslation('team', { keyPrefix: 'timeZone' });
+  const { formatTimeZone } = useFormatters();
   const deviceTimeZone = usePlatform().deviceInfo.getTimeZone();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [query, setQuery] = useState('');
 
-  const suggestions = [...new Set([value, deviceTimeZone])].map(timeZone =>
-    buildOption(timeZone, timeZone === deviceTimeZone ? t('ofPhone') : undefined),
-  );
+  const suggestions = [...new Set([value, deviceTimeZone])].map(timeZone => ({
+    value: timeZone,
+    title: formatTimeZone(timeZone),
+    description: timeZone === deviceTimeZone ? t('ofPhone') : undefined,
+  }));
   const options = query.trim()
-    ? searchTimeZones(query).map(zone => buildOption(zone.name, zone.mainCities.join(', ')))
+    ? searchTimeZoneOptions(query, selectLanguage([i18n.language]))
     : suggestions;
 
   function openSheet() {

@@ -110,10 +110,9 @@ export const team: Translation<typeof en.team> = {
   timeZone: {
     label: 'Fuseau horaire',
     hint: 'Les dates et heures des rapports suivent ce fuseau.',
-    search: 'Rechercher une ville',
+    search: 'Ville ou pays',
     ofPhone: 'Fuseau de ce téléphone',
-    noResults:
-      'Aucun fuseau ne correspond. Essayez une grande ville proche, sous son nom anglais (Brussels, London).',
+    noResults: 'Aucun fuseau ne correspond. Essayez le pays ou une grande ville proche.',
     tooManyResults: 'Voici les premiers résultats. Continuez à écrire pour les affiner.',
   },
   currency: {

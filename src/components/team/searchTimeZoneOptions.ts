@@ -1,0 +1,27 @@
+import type { Language } from '@jurat/domain/model/firm';
+import { foldText } from '@jurat/domain/text/foldText';
+import { rawTimeZones } from '@vvo/tzdb';
+import { getCountryName, getTimeZoneName } from '../../i18n/timeZoneNames';
+import { searchTimeZones } from '../../services/searchTimeZones';
+import type { SheetOption } from '../common';
+
+/** Puts one space before each word, so that `includes` matches only from the start of a word. */
+function normaliseWords(text: string): string {
+  return ` ${foldText(text).trim()}`.replace(/[\s/'’-]+/g, ' ');
+}
+
+/** Matches the zones' names in `language` first, then their countries, then the English data. */
+export function searchTimeZoneOptions(query: string, language: Language): SheetOption<string>[] {
+  const queryWords = normaliseWords(query);
+  const matchesQuery = (text: string) => normaliseWords(text).includes(queryWords);
+  const zones = new Set([
+    ...rawTimeZones.filter(zone => matchesQuery(getTimeZoneName(zone.name, language))),
+    ...rawTimeZones.filter(zone => matchesQuery(getCountryName(zone, language))),
+    ...searchTimeZones(query),
+  ]);
+  return [...zones].map(zone => ({
+    value: zone.name,
+    title: getTimeZoneName(zone.name, language),
+    description: getCountryName(zone, language),
+  }));
+}
