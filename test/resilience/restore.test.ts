@@ -1,3 +1,4 @@
+import { verifyFirm } from '../../server/src/integrity/verifyFirm';
 import { createFirmWithAdmin, describeFile, joinAsMember, uploadMedia } from '../helpers/apiClient';
 import { buildPhotoCreate, buildReportFinalise } from '../helpers/mutationBuilders';
 import { createJpeg } from '../helpers/sampleFiles';
@@ -225,6 +226,18 @@ describe('a case in the backup', () => {
     await signInAgainAndSync(officerDevice, officer);
 
     expect((await readServerRows(id)).photos).toMatchObject([{ mediaUrl: `/media/${photo.id}` }]);
+  });
+
+  it('passes the integrity check once a photo has come back', async () => {
+    await uploadMedia(officer, await addPhotoRow(id));
+    await restoreDatabase();
+
+    await signInAgainAndSync(officerDevice, officer);
+
+    expect(await verifyFirm(getServer().dependencies, admin.firm.id)).toMatchObject({
+      fileCount: 1,
+      violations: [],
+    });
   });
 
   it('does not link a row to a file that was uploaded for another row', async () => {
