@@ -97,7 +97,7 @@ describe('a photo that could not be saved', () => {
 
   it('is deleted after a confirmation', async () => {
     await pressButton('View');
-    await pressButton(/Delete the photo of/);
+    await pressButton(/Delete photo,/);
 
     await pressButton('Delete');
 

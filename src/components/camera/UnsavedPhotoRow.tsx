@@ -48,12 +48,7 @@ export function UnsavedPhotoRow({ photo, onDiscard }: UnsavedPhotoRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: SPACING.md,
-    paddingLeft: SPACING.md,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
   thumbnail: { width: SIZES.control, height: SIZES.control, borderRadius: RADIUS.control },
-  text: { flex: 1, marginLeft: SPACING.md },
+  text: { flex: 1 },
 });

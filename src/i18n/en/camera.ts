@@ -52,7 +52,7 @@ export const camera = {
     title: 'Waiting to be saved',
     explanation:
       'Each photo is kept on this phone with its time and location, and is added to its case as soon as possible.',
-    discardLabel: 'Delete the photo of {{dateTime}}',
+    discardLabel: 'Delete photo, {{dateTime}}',
     discardTitle: 'Delete this photo?',
     discardMessage: 'It was never added to its case, and this is the only copy.',
   },

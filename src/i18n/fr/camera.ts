@@ -61,7 +61,7 @@ export const camera: Translation<typeof en.camera> = {
     title: 'Photos à enregistrer',
     explanation:
       'Chaque photo reste sur ce téléphone avec son heure et sa position, et rejoint son dossier dès que possible.',
-    discardLabel: 'Supprimer la photo du {{dateTime}}',
+    discardLabel: 'Supprimer la photo, {{dateTime}}',
     discardTitle: 'Supprimer cette photo\u00A0?',
     discardMessage: 'Elle n’a pas été ajoutée à son dossier, et il n’en existe aucune copie.',
   },
