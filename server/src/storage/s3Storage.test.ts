@@ -17,8 +17,6 @@ async function sendStubResponse(request, response) {
 }
 
 beforeAll(async () => {
-  // The SDK warns about each failed streaming request.
-  jest.spyOn(console, 'warn').mockImplementation();
   stubServer = await startLoopbackServer(sendStubResponse);
   const settings = {
     endpoint: stubServer.url,
@@ -56,6 +54,23 @@ it('puts a file in the configured bucket with the configured credentials', async
     }),
     body: 'content',
   });
+});
+
+it('repeats the put of a small file after a transient failure', async () => {
+  handleRequest.mockReturnValue({ status: 200, body: '' });
+  handleRequest.mockReturnValueOnce({ status: 500, body: '' });
+
+  await storeText('firm/marker', 'marker');
+
+  expect(handleRequest).toHaveBeenLastCalledWith(expect.objectContaining({ body: 'marker' }));
+});
+
+it('puts the whole of a file that is too large to buffer', async () => {
+  handleRequest.mockReturnValue({ status: 200, body: '' });
+
+  await storeText('firm/file', 'x'.repeat(2_000_000));
+
+  expect(handleRequest.mock.lastCall[0].body).toHaveLength(2_000_000);
 });
 
 it('returns an object with its size', async () => {

@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import {
   GetObjectCommand,
@@ -14,6 +14,9 @@ import type { MediaStorage } from './mediaStorage';
 const CONNECTION_TIMEOUT_MS = 5_000;
 const SOCKET_TIMEOUT_MS = 60_000;
 const HTTP_INSUFFICIENT_STORAGE = 507;
+
+/** The SDK retries a failed request only if its body is not a stream. */
+const MAX_BUFFERED_BYTES = 1024 * 1024;
 
 export interface S3Settings {
   endpoint: string;
@@ -45,13 +48,13 @@ export function createS3Storage(settings: S3Settings, temporaryDirectory: string
 
     async storeFile(key, temporaryPath) {
       const { size } = await stat(temporaryPath);
-      const body = createReadStream(temporaryPath);
+      const stream = size > MAX_BUFFERED_BYTES ? createReadStream(temporaryPath) : null;
       try {
         await client.send(
           new PutObjectCommand({
             Bucket: settings.bucket,
             Key: key,
-            Body: body,
+            Body: stream ?? (await readFile(temporaryPath)),
             ContentLength: size,
           }),
         );
@@ -61,7 +64,7 @@ export function createS3Storage(settings: S3Settings, temporaryDirectory: string
           error.$metadata.httpStatusCode === HTTP_INSUFFICIENT_STORAGE;
         throw isFull ? new CatalogueError('server_storage_full') : error;
       } finally {
-        body.destroy();
+        stream?.destroy();
       }
     },
 
