@@ -77,6 +77,14 @@ describe('text', () => {
     'Łucja Wiśniewska, Nguyễn Thị Hồng, Γιώργος Παπαδόπουλος, Дмитрий Ковалёв',
     'Kɔfi Ɛkua',
     '王小明、陳大文',
+    '김민준',
+    'Արամ Խաչատրյան',
+    'ნინო ბერიძე',
+    'ኃይሌ ገብረሥላሴ',
+    'ⵎⴰⵙⵉⵏⵉⵙⴰ',
+    'ᕿᓐᓄᐊᔪᐊᖅ',
+    'สมชาย',
+    'ແສງ',
     '👍',
     '<b>(2x4) -> \\n</b>',
   ])('prints %j as typed', async body => {
@@ -92,12 +100,42 @@ describe('text', () => {
     expect(text.match(/\p{Script=Arabic}+/gu)).toEqual([surname, givenName]);
   });
 
+  it('draws a Hebrew surname to the left of the given name', async () => {
+    const givenName = 'שרה';
+    const surname = 'כהן';
+
+    const text = await renderBodyText(`Mrs ${givenName} ${surname} came.`);
+
+    expect(text.match(/\p{Script=Hebrew}+/gu)).toEqual([surname, givenName]);
+  });
+
+  it.each([
+    ['Devanagari', 'क', '\u093f'],
+    ['Bengali', 'ক', '\u09c7'],
+    ['Gurmukhi', 'ਕ', '\u0a3f'],
+    ['Gujarati', 'ક', '\u0abf'],
+    ['Tamil', 'க', '\u0bc6'],
+    ['Malayalam', 'ക', '\u0d46'],
+    ['Sinhala', 'ක', '\u0dd9'],
+  ])('draws a pre-base vowel of %s before its consonant', async (_script, consonant, vowel) => {
+    expect(await renderBodyText(consonant + vowel)).toContain(vowel + consonant);
+  });
+
+  it.each([
+    ['an accent on an Armenian ligature', '\u0578\u0582\u0301'],
+    ['Devanagari marks with no letter', '\u094d\u200d\u093f\u093c'],
+    ['a vowel mark on the Allah ligature', '\u0627\u0644\u0644\u0651\u0670\u0647\u0650'],
+    ['a Hebrew point with no letter', '\u05b8'],
+  ])('prints the text after %s', async (_description, sequence) => {
+    expect(await renderBodyText(`${sequence} opened the door.`)).toContain('opened the door.');
+  });
+
   it('prints a narrow no-break space as a space', async () => {
     expect(await renderBodyText('1\u202F250')).toMatch(/1 ?250/);
   });
 
   it('identifies and explains a character that no font has', async () => {
-    expect(await renderBodyText('Mr 김')).toMatch(/Mr \[U\+AE40\].*its Unicode number/);
+    expect(await renderBodyText('Mr ᚠ')).toMatch(/Mr \[U\+16A0\].*its Unicode number/);
   });
 
   it('keeps all of a word that is wider than the page', async () => {

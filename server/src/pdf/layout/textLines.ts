@@ -23,22 +23,44 @@ export interface Column {
 const ALIGNMENT_FACTORS = { left: 0, center: 0.5, right: 1 };
 /** The distance from the middle of a line down to its baseline, as a share of the font size. */
 const BASELINE_OFFSET = 0.33;
+/** A character with its marks, or the Thai or Lao vowel AM. The limit keeps it within a column. */
+const CLUSTER = /.[\p{Mark}\p{Join_Control}\u0e33\u0eb3]{0,4}/gu;
+
+/** OpenType features that fontkit misapplies, each disabled for a run that has `characters`. */
+const FEATURE_OVERRIDES = [
+  // It gives a vowel sign its word-initial form inside a word too, which breaks the headline.
+  { characters: /\p{Script=Bengali}/u, features: { init: false } },
+  // It throws on a vowel mark after the Allah ligature, which is written with a superscript alef.
+  { characters: /\u0670/, features: { liga: false } },
+];
+
+/** pdfkit passes `features` on to fontkit, but its types lack the form that disables one. */
+function getShapingOptions(run: FontRun): object {
+  return {
+    features: FEATURE_OVERRIDES.find(({ characters }) => characters.test(run.text))?.features,
+  };
+}
+
+function measureRun(pdf: PdfDocument, run: FontRun, style: TextStyle): number {
+  return pdf.font(run.fontPath, style.size).widthOfString(run.text, getShapingOptions(run));
+}
 
 function measureRuns(pdf: PdfDocument, runs: FontRun[], style: TextStyle): number {
-  return runs.reduce(
-    (width, run) => width + pdf.font(run.fontPath, style.size).widthOfString(run.text),
-    0,
-  );
+  return runs.reduce((width, run) => width + measureRun(pdf, run, style), 0);
 }
 
 function measureText(pdf: PdfDocument, text: string, style: TextStyle): number {
   return measureRuns(pdf, splitFontRuns(text, style.font), style);
 }
 
-/** fontkit expects Arabic in logical order: it joins the letters, then reverses them itself. */
+/** fontkit expects Arabic and Hebrew in logical order: it shapes them, then reverses them itself. */
 function restoreLogicalOrder(run: FontRun): FontRun {
-  const isArabic = /\p{Script=Arabic}/u.test(run.text);
-  return isArabic ? { ...run, text: [...run.text].reverse().join('') } : run;
+  const isRightToLeft = /[\p{Script=Arabic}\p{Script=Hebrew}]/u.test(run.text);
+  return isRightToLeft ? { ...run, text: [...run.text].reverse().join('') } : run;
+}
+
+function splitClusters(word: string): string[] {
+  return word.match(CLUSTER) ?? [];
 }
 
 function* wrapParagraph(pdf: PdfDocument, text: string, style: TextStyle, width: number) {
@@ -46,7 +68,7 @@ function* wrapParagraph(pdf: PdfDocument, text: string, style: TextStyle, width:
   let line = '';
   let lineWidth = 0;
   for (const { substring: word } of new LineBreaker(text)) {
-    for (const segment of measureVisibleText(word) <= width ? [word] : [...word]) {
+    for (const segment of measureVisibleText(word) <= width ? [word] : splitClusters(word)) {
       if (line !== '' && lineWidth + measureVisibleText(segment) > width) {
         yield line;
         line = '';
@@ -59,7 +81,7 @@ function* wrapParagraph(pdf: PdfDocument, text: string, style: TextStyle, width:
   yield line;
 }
 
-/** Wraps `text` to `width`. A word that is wider breaks between characters. '' has no lines. */
+/** Wraps `text` to `width`. A word that is wider breaks between clusters. '' has no lines. */
 export function* wrapText(
   pdf: PdfDocument,
   text: string,
@@ -89,7 +111,11 @@ export function drawLine(
   pdf.fillColor(style.color);
   for (const run of runs) {
     pdf.font(run.fontPath, style.size);
-    pdf.text(run.text, left, baseline, { lineBreak: false, baseline: 'alphabetic' });
-    left += pdf.widthOfString(run.text);
+    pdf.text(run.text, left, baseline, {
+      lineBreak: false,
+      baseline: 'alphabetic',
+      ...getShapingOptions(run),
+    });
+    left += measureRun(pdf, run, style);
   }
 }

@@ -2,25 +2,29 @@ import createBidi from 'bidi-js';
 
 const bidi = createBidi();
 
+/** The only right-to-left scripts that the fonts cover. */
+const RIGHT_TO_LEFT_CHARACTERS = /[\p{Script_Extensions=Arabic}\p{Script=Hebrew}]/gu;
+
 function countMatches(text: string, pattern: RegExp): number {
   return text.match(pattern)?.length ?? 0;
 }
 
 /**
  * Yields each of `lines`, which together are `paragraph`, with its characters in the order in which
- * they appear from left to right. Arabic is the only right-to-left script that the fonts cover.
+ * they appear from left to right.
  */
 export function* convertToVisualOrder(
   paragraph: string,
   lines: Iterable<string>,
 ): Generator<string> {
-  const arabicCount = countMatches(paragraph, /\p{Script_Extensions=Arabic}/gu);
-  if (arabicCount === 0) {
+  const rightToLeftCount = countMatches(paragraph, RIGHT_TO_LEFT_CHARACTERS);
+  if (rightToLeftCount === 0) {
     yield* lines;
     return;
   }
-  // An English sentence stays left-to-right even if it starts with an Arabic name.
-  const direction = arabicCount > countMatches(paragraph, /\p{Script=Latin}/gu) ? 'auto' : 'ltr';
+  // An English sentence stays left-to-right even if it starts with a right-to-left name.
+  const direction =
+    rightToLeftCount > countMatches(paragraph, /\p{Script=Latin}/gu) ? 'auto' : 'ltr';
   const characters = [...paragraph];
   // bidi-js reads UTF-16 code units, so each surrogate pair is given to it as one neutral character.
   const bidiText = characters.map(character => (character.length > 1 ? '*' : character)).join('');
