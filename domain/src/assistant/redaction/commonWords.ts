@@ -50,6 +50,32 @@ const HOMONYMS = createWordSet(`
   avril bon bonne cher client cousin jeune janvier juge mai mars voisin
 `);
 
+/** Everyday words that are one edit from a frequent name, as "durant" is from Durand. */
+export const NEAR_NAME_WORDS = createWordSet(`
+  across again alike alive alley alone armed barrel began blank blown bone bright burnt butter
+  button candle cannot career carry cell chamber charge clerk collect cooker copper crown date
+  element fallen farmer faster file flower former game gather glove grade grave grown handy harder
+  hardly hurry july june line lunch many margin marine marshal matches matter media model monday
+  motel name night normal opens parked part party pattern person piece plain prime reward serve
+  shape share shine stole store sunday tank tells tennis them then they toward turn turned walked
+  wants warned weight while word write
+
+  aile aller allez barbe base baton cadre canon carte carton centaine changer chantier chaude clair
+  colis colle coller colline couper cousine dans depuis donner durant elle faire faute fermer fleche
+  fleur fournir foyer francais francaise france gagner garder glace homme jambe jeter jolie loyer
+  maire mariee marin matin matinee meler mener mille mine morceau noyer panne parler parti patron
+  paye payee poche portee preter prise prive proche regard rendez retard serie serre sinon sonner
+  terre tourner
+`);
+
+/** Abbreviations and short words that are more often meant than a person with these initials. */
+export const COMMON_ACRONYMS = createWordSet(`
+  ac ai am bmw bt cc ccj cd cm dc dob dvd eg epc eu gb gp gps hp id ie kg km lcd led lg lh mb mdf
+  mot nb ok pc pdf pm ps pvc rh sms sn tv uk us usb vat vin vw wc
+  cb cf ch cp cpc edf hs ht pj pv ras rc rdc rdv rib sam sdb ttc tva vmc
+  ne nw se sw
+`);
+
 export function isCommonNounOrAdjective(foldedWord: string): boolean {
   return DESCRIPTIVE_WORDS.has(foldedWord) || HOMONYMS.has(foldedWord);
 }

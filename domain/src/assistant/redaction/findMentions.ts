@@ -3,10 +3,10 @@ import { findDateFacts } from '../facts/dateFacts';
 import { isMeasurement } from './contactPatterns';
 import { followsPersonMarker, isBareSubject, isUsedAsName } from './nameContext';
 import type { Term, TermIndex } from './termIndex';
-import { tokenizeText, type Token } from './tokens';
+import type { Token } from './tokens';
 import { PARTICLES } from './vocabulary';
 
-type Mention = TextRange & Pick<Term, 'label'>;
+export type Mention = TextRange & Pick<Term, 'label'>;
 
 /** What may separate the tokens of one name or address. */
 const TERM_SEPARATOR = /^[\s,.'’‘ʼ`´&/()\u00ad\u200b\u2010-\u2015-]*$/;
@@ -28,26 +28,31 @@ function findLongestMention(tokens: Token[], startIndex: number, termIndex: Term
   const start = tokens[startIndex]?.start ?? 0;
   let mention: Mention | undefined;
   let key = '';
+  let isMisspelled = false;
   for (let index = startIndex; index < tokens.length; index++) {
     const token = tokens[index];
-    if (!token || !termIndex.prefixKeys.has(key + token.key)) {
+    if (!token || (index > startIndex && !TERM_SEPARATOR.test(token.separator))) {
       break;
     }
-    if (index > startIndex && !TERM_SEPARATOR.test(token.separator)) {
+    if (termIndex.prefixKeys.has(key + token.key)) {
+      key += token.key;
+    } else if (token.correctedKey && termIndex.prefixKeys.has(key + token.correctedKey)) {
+      key += token.correctedKey;
+      isMisspelled = true;
+    } else {
       break;
     }
-    key += token.key;
     const term = termIndex.termsByKey.get(key);
     if (term && isMention(term, tokens, index)) {
-      mention = { start, end: token.end, label: term.label };
+      // "Louise Martin" may be a typo for Louis Martin or another person, so she takes no label.
+      mention = { start, end: token.end, label: isMisspelled ? null : term.label };
     }
   }
   return mention;
 }
 
 /** Returns the ranges of `text` that mention an indexed name or address. They can overlap. */
-export function findMentions(text: string, termIndex: TermIndex): Mention[] {
-  const tokens = tokenizeText(text);
+export function findMentions(text: string, tokens: Token[], termIndex: TermIndex): Mention[] {
   const dates = findDateFacts(text);
   return tokens.flatMap((_, index) => {
     const mention = findLongestMention(tokens, index, termIndex);

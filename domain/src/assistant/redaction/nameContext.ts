@@ -28,6 +28,17 @@ export function followsPersonMarker(tokens: Token[], index: number): boolean {
   return isTitle || (introducesPerson && !SENTENCE_END.test(separator));
 }
 
+/** Stricter than `followsPersonMarker`: a lower-case "m" or "me" is a unit or a pronoun. */
+export function followsTitle(tokens: Token[], index: number): boolean {
+  const previous = tokens[index - 1];
+  return (
+    previous !== undefined &&
+    TITLES.has(previous.folded) &&
+    !/^m[me]?$/.test(previous.text) &&
+    /^\.?\s?$/.test(tokens[index]?.separator ?? '')
+  );
+}
+
 /** Returns the next word of the sentence that is not an auxiliary, or '' if there is none. */
 function getNextWord(tokens: Token[], index: number): string {
   const next = tokens
@@ -44,6 +55,12 @@ function isCapitalExpected(tokens: Token[], index: number): boolean {
   }
   const bothWords = previous.text + token.text;
   return bothWords === bothWords.toUpperCase();
+}
+
+/** Whether the word at `index` has a capital that its position does not explain. */
+export function hasUnexpectedCapital(tokens: Token[], index: number): boolean {
+  const word = tokens[index]?.text ?? '';
+  return word !== word.toLowerCase() && !isCapitalExpected(tokens, index);
 }
 
 /** "left" is excluded, because "Wall left at 10" is as likely as "Wall left of the door". */

@@ -19,7 +19,7 @@ const respellingArbitrary = fc.constantFrom(
 const separatorArbitrary = fc.constantFrom(' ', '\n', ', ', '-', '’', '\u00a0', '(', '/', '_');
 
 const FRAGMENTS =
-  'Tom Wall|wall|WALL|Mr |14 Mill Rd|[CLIENT]|[CLIENT_V1]|[LITERAL_1]|[address]|PERSON_1|{Phone 1}|[|]|_|06 12 34 56 78|tom@example.org|48.85661, 2.35222| |\n'.split(
+  'Tom Wall|wall|WALL|Wal|T.W.|T. |Mr |14 Mill Rd|[CLIENT]|[CLIENT_V1]|[LITERAL_1]|[address]|PERSON_1|{Phone 1}|[|]|_|06 12 34 56 78|tom@example.org|48.85661, 2.35222| |\n'.split(
     '|',
   );
 

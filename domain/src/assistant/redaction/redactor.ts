@@ -7,8 +7,11 @@ import {
   findPhoneNumbers,
 } from './contactPatterns';
 import { findMentions } from './findMentions';
+import { buildInitialsSet, findInitials } from './initials';
+import { createSpellingCorrector } from './misspellings';
 import { findPlaceholders, formatPlaceholder, type PlaceholderValues } from './placeholders';
 import { buildTermIndex, type Entity } from './termIndex';
+import { tokenizeText } from './tokens';
 
 /** Redacts the texts of one request, so that a string has the same placeholder in all of them. */
 interface Redactor {
@@ -54,6 +57,11 @@ function labelRanges(ranges: TextRange[], labelPrefix: string): SensitiveRange[]
  */
 export function createRedactor(entities: Entity[], knownPhoneNumbers: string[]): Redactor {
   const termIndex = buildTermIndex(entities);
+  const names = entities
+    .filter(({ kind }) => kind === 'name')
+    .map(({ value }) => tokenizeText(value));
+  const correctSpelling = createSpellingCorrector(names);
+  const knownInitials = buildInitialsSet(names);
   const phonePatterns = createPhonePatterns(knownPhoneNumbers);
   const values: PlaceholderValues = {};
   const placeholdersByValue = new Map<string, string>();
@@ -73,12 +81,15 @@ export function createRedactor(entities: Entity[], knownPhoneNumbers: string[]):
   }
 
   function findSensitiveRanges(text: string): SensitiveRange[] {
+    const tokens = correctSpelling(tokenizeText(text));
+    const mentions = findMentions(text, tokens, termIndex);
+    const initials = findInitials(text, tokens, knownInitials, mentions);
     return mergeOverlappingRanges([
       ...labelRanges(findPlaceholders(text), 'LITERAL_'),
       ...labelRanges(findEmailAddresses(text), 'EMAIL_'),
       ...labelRanges(findCoordinates(text), 'COORDINATES_'),
       ...labelRanges(findPhoneNumbers(text, phonePatterns), 'PHONE_'),
-      ...findMentions(text, termIndex).map(({ start, end, label }) => ({
+      ...[...mentions, ...initials].map(({ start, end, label }) => ({
         start,
         end,
         labelPrefix: label ? `${label}_V` : 'NAME_',

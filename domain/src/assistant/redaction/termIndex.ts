@@ -48,7 +48,7 @@ function isParticle(token: Token): boolean {
   return PARTICLES.has(token.folded);
 }
 
-function isDistinctive({ folded }: Token, kind: Entity['kind']): boolean {
+export function isDistinctive({ folded }: Token, kind: Entity['kind']): boolean {
   if (kind === 'name' && IDEOGRAPH.test(folded)) {
     return true;
   }
@@ -62,7 +62,7 @@ function isStreetName(tokens: Token[]): boolean {
   return words.length >= 2 && words.some(token => STREET_TYPES.has(token.folded));
 }
 
-function isOrdinaryWord({ folded }: Token): boolean {
+export function isOrdinaryWord({ folded }: Token): boolean {
   const isGeneric = GENERIC_WORDS.name.has(folded) || GENERIC_WORDS.address.has(folded);
   const isInitial = folded.length === 1 && !IDEOGRAPH.test(folded);
   return isGeneric || isInitial || isCommonWord(folded);

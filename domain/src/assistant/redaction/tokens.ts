@@ -7,6 +7,8 @@ export interface Token extends TextRange {
   folded: string;
   /** `folded`, abbreviated where addresses abbreviate it. */
   key: string;
+  /** The key of the recorded name that this token misspells, if any. */
+  correctedKey?: string;
   /** The text between the previous token and this one. */
   separator: string;
 }
