@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { FONTS, SPACING } from '../../constants/theme';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../../context/ThemeContext';
@@ -23,19 +23,23 @@ export function SectionTabs<Value extends string>({
 }: SectionTabsProps<Value>) {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
-  const { width } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
-  const [tabOffsets, setTabOffsets] = useState<Record<string, number>>({});
-  const scrollOffset = Math.max(0, (tabOffsets[value] ?? 0) - SCROLL_MARGIN);
+  const tabOffsetsRef = useRef(new Map<Value, number>());
 
-  // `width` limits how far the row can scroll, so a resize repeats the scroll.
-  useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: scrollOffset, animated: !isMotionReduced });
-  }, [scrollOffset, isMotionReduced, width]);
+  function scrollToSelectedTab({ animated }: { animated: boolean }) {
+    const tabOffset = tabOffsetsRef.current.get(value) ?? 0;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, tabOffset - SCROLL_MARGIN), animated });
+  }
 
   function storeTabOffset(tabValue: Value, offset: number) {
-    setTabOffsets(offsets => ({ ...offsets, [tabValue]: offset }));
+    tabOffsetsRef.current.set(tabValue, offset);
+    if (tabValue === value) {
+      scrollToSelectedTab({ animated: false });
+    }
   }
+
+  const revealSelection = useEffectEvent(() => scrollToSelectedTab({ animated: !isMotionReduced }));
+  useEffect(() => revealSelection(), [value]);
 
   return (
     <View style={{ backgroundColor: colors.background }}>
@@ -45,6 +49,8 @@ export function SectionTabs<Value extends string>({
         role="tablist"
         horizontal
         showsHorizontalScrollIndicator={false}
+        // The row's own width limits its scroll offset, and changes later than the window's.
+        onLayout={() => scrollToSelectedTab({ animated: false })}
         contentContainerStyle={styles.content}
       >
         {tabs.map(tab => {
