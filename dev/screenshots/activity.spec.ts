@@ -1,5 +1,5 @@
 import { pressButton, pressRow } from '../../test/e2e/support/commonSteps';
-import { test } from '../../test/e2e/support/fixtures';
+import { expect, test } from '../../test/e2e/support/fixtures';
 import { captureScreen } from './support/captureScreen';
 
 test('activity', async ({ openDemoDevice, t }) => {
@@ -15,11 +15,27 @@ test('activity', async ({ openDemoDevice, t }) => {
   await captureScreen(device, 'activity-measure');
 });
 
+test('activity by month', async ({ openDemoDevice, t }) => {
+  const device = await openDemoDevice();
+  await device.getByRole('tab', { name: t('navigation:Activity') }).click();
+  await pressButton(device, t('activity:listMonths'));
+  await captureScreen(device, 'activity-months');
+  await device
+    .getByRole('dialog')
+    .getByRole('button', { name: /\d{4}, / })
+    .nth(1)
+    .click();
+  await captureScreen(device, 'activity-list-month');
+});
+
 test('activity lists', async ({ openDemoDevice, t }) => {
   const device = await openDemoDevice();
   await device.getByRole('tab', { name: t('navigation:Activity') }).click();
+  const closedTotal = device.getByRole('button', { name: `${t('activity:measure.closed')},` });
+  const currentMonthText = await closedTotal.textContent();
   await device.getByRole('button', { name: t('common:controls.previousMonth') }).click();
-  await pressRow(device, `${t('activity:measure.closed')},`);
+  await expect(closedTotal).not.toHaveText(currentMonthText ?? '');
+  await closedTotal.click();
   await captureScreen(device, 'activity-list-closed');
   await pressButton(device, t('common:actions.back'));
   await pressRow(device, `${t('activity:measure.reports')},`);

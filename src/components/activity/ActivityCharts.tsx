@@ -60,7 +60,7 @@ export function ActivityCharts({ summary, onMeasureChange, onSelect }: ActivityC
         emptyMessage={emptyMessage}
         counts={summary.trend}
       >
-        <TrendChart counts={summary.trend} onSelect={onSelect} />
+        <TrendChart measure={summary.measure} counts={summary.trend} onSelect={onSelect} />
       </ChartCard>
       <BarListCard
         title={t('byStatus')}

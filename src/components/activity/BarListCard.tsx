@@ -1,59 +1,20 @@
-import { StyleSheet, View } from 'react-native';
-import { SPACING, type Tone } from '../../constants/theme';
-import { useFormatters } from '../../hooks/useFormatters';
-import type { ScopeCount } from '../../services/activity/activitySummary';
 import type { ActivityScope } from '../../types/activity';
-import { AppText, ProgressBar, Touchable } from '../common';
-import { layoutStyles } from '../common/layoutStyles';
+import { BarList, type BarListProps } from './BarList';
 import { ChartCard, type ChartCardProps } from './ChartCard';
 
-interface BarListCardProps<Scope extends ActivityScope> extends Omit<ChartCardProps, 'children'> {
-  counts: ScopeCount<Scope>[];
-  getLabel: (scope: Scope) => string;
-  getTone?: (scope: Scope) => Tone;
-  onSelect: (scope: Scope) => void;
-}
+type BarListCardProps<Scope extends ActivityScope> = BarListProps<Scope> &
+  Pick<ChartCardProps, 'title' | 'headerRight' | 'emptyMessage'>;
 
 export function BarListCard<Scope extends ActivityScope>({
+  counts,
   getLabel,
   getTone,
   onSelect,
   ...cardProps
 }: BarListCardProps<Scope>) {
-  const { formatCount } = useFormatters();
-  const maxCount = Math.max(...cardProps.counts.map(({ count }) => count));
-
   return (
-    <ChartCard {...cardProps}>
-      {cardProps.counts.map(({ scope, count }, index) => (
-        <Touchable
-          key={index}
-          aria-label={`${getLabel(scope)}, ${formatCount(count)}`}
-          onPress={() => onSelect(scope)}
-          style={styles.row}
-        >
-          <AppText variant="secondary" numberOfLines={2} style={styles.label}>
-            {getLabel(scope)}
-          </AppText>
-          <View aria-hidden style={layoutStyles.fill}>
-            <ProgressBar
-              value={count}
-              max={maxCount}
-              label={getLabel(scope)}
-              tone={getTone?.(scope)}
-            />
-          </View>
-          <AppText variant="label" align="right" style={styles.count}>
-            {formatCount(count)}
-          </AppText>
-        </Touchable>
-      ))}
+    <ChartCard counts={counts} {...cardProps}>
+      <BarList counts={counts} getLabel={getLabel} getTone={getTone} onSelect={onSelect} />
     </ChartCard>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  label: { width: '36%' },
-  count: { minWidth: 28 },
-});

@@ -26,6 +26,7 @@ export const activity = {
   byWeek: 'By week',
   byAssignee: 'By assignee',
   trend: 'Over twelve months',
+  listMonths: 'List the twelve months',
   byStatus: 'Open cases by status',
   now: 'Now',
   empty: {

@@ -29,6 +29,7 @@ export const activity: Translation<typeof en.activity> = {
   byWeek: 'Par semaine',
   byAssignee: 'Par responsable',
   trend: 'Sur douze mois',
+  listMonths: 'Détailler les douze mois',
   byStatus: 'En cours, par statut',
   now: 'À ce jour',
   empty: {
