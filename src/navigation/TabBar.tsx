@@ -1,4 +1,8 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../components/common';
@@ -56,14 +60,17 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
-  const barStyle = {
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    paddingBottom: insets.bottom,
-  };
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const barStyle = { backgroundColor: colors.surface, borderColor: colors.border };
   return (
-    <View style={[styles.bar, barStyle]}>
-      <View role="tablist" style={[layoutStyles.readableWidth, styles.tabs]}>
+    <View
+      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[styles.bar, barStyle]}
+    >
+      <View
+        role="tablist"
+        style={[layoutStyles.readableWidth, styles.tabs, { marginBottom: insets.bottom }]}
+      >
         {state.routes.map((route, index) => (
           <TabButton
             key={route.key}

@@ -9,8 +9,16 @@ const TRANSITION_DURATION_MS = 450;
 
 const LOADING_THUMBNAIL_SELECTOR = '[aria-hidden="true"][aria-busy="true"]';
 
-/** These disappear on a timer, so they would be in some variants of a picture and not in others. */
-const TRANSIENT_SELECTOR = '.system-request, [data-testid="toastAnimatedContainer"]';
+// These disappear on a timer, so they would be in some variants of a picture and not in others.
+const SYSTEM_REQUEST_SELECTOR = '.system-request';
+const TOAST_SELECTOR = '[data-testid="toastAnimatedContainer"]';
+
+interface CaptureOptions {
+  /** Runs after each variant's viewport is set. */
+  prepareVariant?: () => Promise<void>;
+  /** For a toast that lasts through every variant, or that `prepareVariant` triggers. */
+  includeToast?: boolean;
+}
 
 async function waitForRendering(page: Page): Promise<void> {
   await page.waitForTimeout(TRANSITION_DURATION_MS);
@@ -27,11 +35,14 @@ async function waitForRendering(page: Page): Promise<void> {
 export async function captureScreen(
   device: Page,
   name: string,
-  prepareVariant?: () => Promise<void>,
+  { prepareVariant, includeToast = false }: CaptureOptions = {},
 ): Promise<void> {
   const { locale } = test.info().project.use;
   const variants = SELECTED_VARIANTS.filter(variant => LOCALES[variant.language] === locale);
   const initialViewport = device.viewportSize();
+  const hiddenSelector = includeToast
+    ? SYSTEM_REQUEST_SELECTOR
+    : `${SYSTEM_REQUEST_SELECTOR}, ${TOAST_SELECTOR}`;
 
   for (const variant of variants) {
     await device.setViewportSize(variant.viewport);
@@ -40,7 +51,7 @@ export async function captureScreen(
     await waitForRendering(device);
     await device.screenshot({
       path: path.join(OUTPUT_DIRECTORY, `${name}.${variant.name}.png`),
-      style: `${TRANSIENT_SELECTOR} { visibility: hidden; }`,
+      style: `${hiddenSelector} { visibility: hidden; }`,
     });
   }
 
@@ -52,9 +63,11 @@ export async function captureScreen(
 
 /** Captures a case's detail scrolled to its section tabs, whose offset depends on the viewport. */
 export function captureCaseSection(device: Page, name: string): Promise<void> {
-  return captureScreen(device, name, async () => {
-    await waitForRendering(device);
-    const tab = device.getByRole('tab', { name: 'Documents', includeHidden: true }).first();
-    await tab.evaluate(element => element.scrollIntoView());
+  return captureScreen(device, name, {
+    async prepareVariant() {
+      await waitForRendering(device);
+      const tab = device.getByRole('tab', { name: 'Documents', includeHidden: true }).first();
+      await tab.evaluate(element => element.scrollIntoView());
+    },
   });
 }

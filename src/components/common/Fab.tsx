@@ -3,6 +3,7 @@ import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useToastClearance } from './useToastClearance';
 
 const FAB_SIZE = 56;
 
@@ -16,6 +17,7 @@ interface FabProps {
 
 export function Fab({ label, onPress }: FabProps) {
   const { colors, shadows } = useTheme();
+  useToastClearance(FAB_SIZE + SPACING.lg);
   return (
     <Touchable
       aria-label={label}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { layoutStyles } from './layoutStyles';
 import { useBottomInset } from './useBottomInset';
+import { useToastClearance } from './useToastClearance';
 
 export interface ScreenSlots {
   /** A `TabHeader` or a `StackHeader`. */
@@ -24,6 +25,8 @@ export function Screen({ header, footer, avoidKeyboard = false, children }: Scre
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  // Keeps toasts above the tab bar, if there is one.
+  useToastClearance(0);
   const frameStyle = {
     backgroundColor: colors.background,
     paddingTop: insets.top,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -11,6 +11,7 @@ import { IconTile } from './IconTile';
 import { Overlay } from './overlay/Overlay';
 import { OverlayScrollView } from './overlay/OverlayScrollView';
 import { useSwipeToClose } from './overlay/useSwipeToClose';
+import { useToastClearance } from './useToastClearance';
 
 interface SheetHeaderProps {
   title: string;
@@ -77,7 +78,7 @@ function SheetPanel({
       ) : (
         <View style={[styles.content, styles.fixedContent]}>{children}</View>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? <SheetFooter>{footer}</SheetFooter> : null}
     </Animated.View>
   );
 }
@@ -111,6 +112,20 @@ function SheetHeader({ title, subtitle, largeTitle, icon, headerRight }: SheetHe
   );
 }
 
+function SheetFooter({ children }: { children: ReactNode }) {
+  const { colors } = useTheme();
+  const [height, setHeight] = useState(0);
+  useToastClearance(height);
+  return (
+    <View
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.footer, { borderColor: colors.border }]}
+    >
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   panel: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   handle: {
@@ -135,7 +150,7 @@ const styles = StyleSheet.create({
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.md,
+    paddingVertical: 10,
+    borderTopWidth: 1,
   },
 });
