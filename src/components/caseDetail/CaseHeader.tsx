@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { AppText, joinDetails } from '../common';
+import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
 import { FieldRecordsCard } from '../fieldRecords/FieldRecordsCard';
 import { SyncBadge } from '../sync/SyncBadge';
 import { CaseBanners } from './CaseBanners';
@@ -16,12 +17,13 @@ interface CaseHeaderProps {
 export function CaseHeader({ contents, onOpenReports }: CaseHeaderProps) {
   const { t } = useTranslation();
   const { caseRow } = contents;
+  const separator = useIsNarrowLayout() ? '\n' : ' · ';
   const counts = joinDetails([
     t('photoCount', { count: caseRow.photoCount }),
     t('documentCount', { count: caseRow.docCount }),
   ]);
   // No-break spaces move both counts to the second line together.
-  const summary = `${t(`caseType.${caseRow.type}`)} · ${counts.replace(/ /g, '\u00A0')}`;
+  const summary = `${t(`caseType.${caseRow.type}`)}${separator}${counts.replace(/ /g, '\u00A0')}`;
 
   return (
     <View style={styles.header}>

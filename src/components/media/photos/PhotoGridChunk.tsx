@@ -2,9 +2,9 @@ import type { Photo } from '@jurat/domain/model/media';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme';
 import type { QueueState } from '../../../database/queuedItems';
+import { useIsNarrowLayout } from '../../common/useIsNarrowLayout';
 import { getUploadState } from '../uploadState';
 import { PhotoTile } from './PhotoTile';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 /** Fills whole rows with either two or three columns. */
 export const PHOTO_CHUNK_SIZE = 6;

@@ -7,8 +7,8 @@ import { groupPhotosForGrid, type PhotoGridGroup } from '../../../services/media
 import { UnsavedPhotosBanner } from '../../camera/UnsavedPhotosBanner';
 import type { CaseContents, CaseSection, CaseSectionItem } from '../../caseDetail/caseSectionTypes';
 import { Button, EmptyState, SectionLabel } from '../../common';
+import { useIsNarrowLayout } from '../../common/useIsNarrowLayout';
 import { PHOTO_CHUNK_SIZE, PhotoGridChunk } from './PhotoGridChunk';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 function GroupLabel({ group }: { group: PhotoGridGroup }) {
   const { t } = useTranslation('media');
