@@ -27,6 +27,21 @@ it.each([
   expect(french.formatTimeZone(timeZone)).toBe(expectedFrench);
 });
 
+it.each([
+  ['2027-02-01', '1 February 2027', '1er février 2027'],
+  ['2027-02-21', '21 February 2027', '21 février 2027'],
+])('writes the day of %s as each language does', (date, expectedEnglish, expectedFrench) => {
+  expect(english.formatFullDate(date)).toBe(expectedEnglish);
+  expect(french.formatFullDate(date)).toBe(expectedFrench);
+});
+
+it.each([
+  ['2027-01-07T09:12', 'yesterday at 09:12'],
+  ['2027-01-05T09:12', 'Tue 5 Jan, 09:12'],
+])('writes %s for the middle of a sentence', (timestamp, expected) => {
+  expect(english.formatInlineDateTime(timestamp)).toBe(expected);
+});
+
 it('adds the year to a date outside the current year', () => {
   expect(english.formatShortDate('2026-12-31')).toBe('Thu 31 Dec 2026');
 });

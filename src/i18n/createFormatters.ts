@@ -11,6 +11,8 @@ import { selectLanguage } from './selectLanguage';
 import { getTimeZoneName } from './timeZoneNames';
 
 const LOCALES: Record<Language, Locale> = { en: enGB, fr };
+/** With a month, the French `do` writes "1er" for the first day and plain numbers for the others. */
+const DAY_TOKENS: Record<Language, string> = { en: 'd', fr: 'do' };
 // Shared, because constructing an Intl formatter is slow on Hermes and every list row needs one.
 const NUMBER_FORMATS: Record<Language, Intl.NumberFormat> = {
   en: new Intl.NumberFormat(enGB.code, { maximumFractionDigits: 1 }),
@@ -53,6 +55,7 @@ export function createFormatters(instance: i18n, languageTag: string = instance.
   const language = selectLanguage([languageTag]);
   const locale = LOCALES[language];
   const t = instance.getFixedT(language, 'formats');
+  const dayToken = DAY_TOKENS[language];
   const numberFormat = NUMBER_FORMATS[language];
 
   /** `pattern` uses the tokens of date-fns's `format`. */
@@ -66,17 +69,17 @@ export function createFormatters(instance: i18n, languageTag: string = instance.
 
   /** "Fri 15 Jan", followed by the year when it is not the current one. */
   function formatShortDate(input: DateInput): string {
-    return formatWithYearIfNeeded(input, 'EEE d MMM');
+    return formatWithYearIfNeeded(input, `EEE ${dayToken} MMM`);
   }
 
   /** "Tuesday 12 January", followed by the year when it is not the current one. */
   function formatLongDate(input: DateInput): string {
-    return formatWithYearIfNeeded(input, 'EEEE d MMMM');
+    return formatWithYearIfNeeded(input, `EEEE ${dayToken} MMMM`);
   }
 
   /** "8 January 2027". */
   function formatFullDate(input: DateInput): string {
-    return formatPattern(input, 'd MMMM yyyy');
+    return formatPattern(input, `${dayToken} MMMM yyyy`);
   }
 
   /** "Yesterday", "Today", "Tomorrow" or "Tuesday 12 January". */
@@ -113,6 +116,19 @@ export function createFormatters(instance: i18n, languageTag: string = instance.
     return relativeDayKey
       ? t('relativeDayAtTime', { day: t(relativeDayKey), time })
       : t('dateAtTime', { day: formatShortDate(input), time });
+  }
+
+  /** "today at 09:12" or "Wed 6 Jan, 07:40", for the middle of a sentence. */
+  function formatInlineDateTime(input: DateInput): string {
+    const text = formatDateTime(input);
+    return RELATIVE_DAY_KEYS.has(countDaysFromToday(input)) ? text.toLowerCase() : text;
+  }
+
+  /** "Today, 09:02–10:15" or "Wed 6 Jan, 07:40–08:05". Both times are on the same day. */
+  function formatTimeRange(start: DateInput, end: DateInput): string {
+    const relativeDayKey = RELATIVE_DAY_KEYS.get(countDaysFromToday(start));
+    const day = relativeDayKey ? t(relativeDayKey) : formatShortDate(start);
+    return `${day}, ${formatTime(start)}–${formatTime(end)}`;
   }
 
   /** "2 days overdue", "Due today", "Due tomorrow" or "Due Tue 12 Jan". */
@@ -157,11 +173,13 @@ export function createFormatters(instance: i18n, languageTag: string = instance.
     formatDueDate,
     formatFileSize,
     formatFullDate,
+    formatInlineDateTime,
     formatLongDate,
     formatMonthYear,
     formatPattern,
     formatShortDate,
     formatTime,
+    formatTimeRange,
     formatTimeZone,
     formatWeekday,
   };

@@ -36,7 +36,7 @@ it('asks for the departure time of a visit left open, and labels it', async () =
   await pressButton('Leave');
   fireEvent.changeText(await screen.findByLabelText('Departure, time'), '10:15');
   await pressButton('Save');
-  await pressButton(/Yesterday at 09:00–10:15/);
+  await pressButton(/Yesterday, 09:00–10:15/);
 
   expect(await screen.findByText('Entered afterwards')).toBeOnTheScreen();
 });
@@ -58,7 +58,7 @@ it('plans a visit and cancels it', async () => {
   await pressButton('Plan visit');
   fireEvent.changeText(await screen.findByLabelText('Date and time, time'), '14:30');
   await pressButton('Save');
-  await screen.findByText('Planned: Tomorrow at 14:30');
+  await screen.findByText('Planned for tomorrow at 14:30');
 
   await pressButton('Reschedule');
   await pressButton('Cancel the visit');

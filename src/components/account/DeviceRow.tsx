@@ -16,7 +16,7 @@ export function DeviceRow({
   onChanged: () => void;
 }) {
   const { t } = useTranslation('account', { keyPrefix: 'devices' });
-  const { formatDateTime, formatFullDate } = useFormatters();
+  const { formatInlineDateTime, formatFullDate } = useFormatters();
   const { api } = useSession();
   const [isConfirming, setIsConfirming] = useState(false);
   const name = device.deviceName || t('unnamed');
@@ -38,7 +38,7 @@ export function DeviceRow({
         icon="cellphone"
         colorVariant="grey"
         title={name}
-        subtitle={t('lastSeen', { time: formatDateTime(device.lastSeenAt) })}
+        subtitle={t('lastSeen', { time: formatInlineDateTime(device.lastSeenAt) })}
         control={
           <Button
             variant="dangerText"

@@ -20,7 +20,7 @@ export const account = {
     offline: 'You are offline. Connect to see and revoke your devices.',
     current: 'This phone',
     unnamed: 'Unnamed device',
-    lastSeen: 'Last seen: {{time}}',
+    lastSeen: 'Last seen {{time}}',
     signInRequired: 'Needs your new password',
     revoke: 'Revoke',
     revokeNamed: 'Revoke {{name}}',

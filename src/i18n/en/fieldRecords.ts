@@ -84,7 +84,7 @@ export const fieldRecords = {
     inFuture: 'This time is in the future.',
     enterDeparture: 'Enter time',
     departureTitle: 'When did you leave?',
-    departureHint: 'Arrival: {{time}}. The departure is labelled as entered afterwards.',
+    departureHint: 'Arrived {{time}}. The departure is labelled as entered afterwards.',
     leaveNow: 'I am leaving now',
     retract: {
       action: 'Mark as entered in error',
@@ -99,7 +99,7 @@ export const fieldRecords = {
     actionShort: 'Plan visit',
     changeShort: 'Reschedule',
     title: 'Planned visit',
-    summary: 'Planned: {{time}}',
+    summary: 'Planned for {{time}}',
     hint: 'It appears in the Agenda and reminders.',
     dateAndTime: 'Date and time',
     inPast: 'This time has already passed.',

@@ -24,20 +24,20 @@ export const account: Translation<typeof en.account> = {
     offline: 'Vous êtes hors ligne. Il faut une connexion pour voir et révoquer vos appareils.',
     current: 'Ce téléphone',
     unnamed: 'Appareil sans nom',
-    lastSeen: 'Activité\u00A0: {{time}}',
+    lastSeen: 'Vu {{time}}',
     signInRequired: 'Attend le nouveau mot de passe',
     revoke: 'Révoquer',
     revokeNamed: 'Révoquer {{name}}',
     revokeTitle: 'Révoquer {{name}}\u00A0?',
     revokeMessage:
-      'Connecté le {{date}}, cet appareil perd aussitôt son accès et effacera les dossiers de l’étude dès sa prochaine connexion. Le travail non envoyé y reste jusqu’à ce que vous vous y reconnectiez.',
+      'Connecté le {{date}}, cet appareil perdra aussitôt son accès et effacera les dossiers de l’étude dès sa prochaine connexion. Le travail non envoyé y restera jusqu’à ce que vous vous y reconnectiez.',
     revoked: '{{name}} n’a plus accès à l’étude',
   },
   deletion: {
     title: 'Demander la suppression',
     header: 'Suppression',
     introduction:
-      'Votre compte est supprimé dans les 30 jours qui suivent votre demande, ou plus tôt si un admin la traite. Vous pouvez travailler jusque-là.',
+      'Votre compte sera supprimé dans les 30\u00A0jours qui suivent votre demande, ou plus tôt si un admin la traite. Vous pouvez travailler jusque-là.',
     erased: {
       title: 'Ce qui est supprimé',
       identity: 'Vos données personnelles',

@@ -38,7 +38,7 @@ export const fieldRecords: Translation<typeof en.fieldRecords> = {
     count_other: '{{count, number}} passages',
     emptyTitle: 'Aucun passage',
     emptyMessage:
-      'Touchez Arriver à la porte, puis Partir en sortant. Les horaires et votre position figurent dans le rapport.',
+      'Touchez «\u00A0Arriver\u00A0» à la porte, puis «\u00A0Partir\u00A0» en sortant. Les horaires et votre position figurent dans le rapport.',
     addPast: 'Saisir un passage après coup',
     pastTitle: 'Passage antérieur',
   },
@@ -77,7 +77,7 @@ export const fieldRecords: Translation<typeof en.fieldRecords> = {
     pastHint: 'Avec la mention «\u00A0Saisi après coup\u00A0».',
     enteredAfterwards: 'Saisi après coup',
     retracted: 'Saisi par erreur',
-    recordedBy: 'Consigné par {{name}}',
+    recordedBy: 'Par {{name}}',
     authorOnly: 'Seul son auteur ou un admin peut modifier cette saisie.',
     present: 'Personnes présentes',
     presentPrompt: 'Qui est présent\u00A0?',
@@ -87,8 +87,7 @@ export const fieldRecords: Translation<typeof en.fieldRecords> = {
     inFuture: 'Cette heure n’est pas encore passée.',
     enterDeparture: 'Saisir',
     departureTitle: 'Heure de votre départ',
-    departureHint:
-      'Arrivée\u00A0: {{time}}. Le départ portera la mention «\u00A0Saisi après coup\u00A0».',
+    departureHint: 'Arrivée {{time}}. Le départ portera la mention «\u00A0Saisi après coup\u00A0».',
     leaveNow: 'Je pars maintenant',
     retract: {
       action: 'Marquer comme saisi par erreur',
@@ -103,7 +102,7 @@ export const fieldRecords: Translation<typeof en.fieldRecords> = {
     actionShort: 'Planifier',
     changeShort: 'Replanifier',
     title: 'Passage prévu',
-    summary: 'Prévu\u00A0: {{time}}',
+    summary: 'Prévu {{time}}',
     hint: 'Il figure dans l’Agenda et les rappels.',
     dateAndTime: 'Date et heure',
     inPast: 'Cette heure est déjà passée.',

@@ -71,7 +71,7 @@ export const media: Translation<typeof en.media> = {
   },
   delete: {
     title: {
-      photo: 'Supprimer la\u00A0{{name}}\u00A0?',
+      photo: 'Supprimer cette photo\u00A0?',
       document: 'Supprimer «\u00A0{{name}}\u00A0»\u00A0?',
     },
     photo:

@@ -9,8 +9,8 @@ export const reminders: Translation<typeof en.reminders> = {
     visitsOnly: 'Passages prévus uniquement',
   },
   permission: {
-    title: 'Ne manquez aucune échéance',
-    message: 'Recevez un rappel avant la date limite.',
+    title: 'Tenez vos délais',
+    message: 'Recevez un rappel avant chaque échéance.',
     allow: 'Activer les rappels',
     blockedTitle: 'Notifications désactivées',
     blockedMessage:

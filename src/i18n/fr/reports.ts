@@ -112,7 +112,7 @@ export const reports: Translation<typeof en.reports> = {
     despiteWarnings: 'Finaliser quand même',
     title: 'Finaliser la version {{version}}\u00A0?',
     subtitle:
-      'Elle est verrouillée en votre nom. Toute modification ouvrira la version {{nextVersion}}.',
+      'Elle sera verrouillée en votre nom. Toute modification ouvrira la version {{nextVersion}}.',
     stale: 'Ce rapport vient d’être modifié sur un autre appareil. Revenez d’abord le vérifier.',
     noPlaceholders: 'Plus rien à compléter',
     show: 'Voir',
@@ -140,7 +140,7 @@ export const reports: Translation<typeof en.reports> = {
   },
   view: {
     locked: 'Il sera définitif, et son PDF disponible, dès son arrivée au serveur.',
-    superseded: 'Un autre texte a remplacé celui-ci. Il est conservé pour que rien ne se perde.',
+    superseded: 'Ce texte a été remplacé. Il est conservé pour que rien ne se perde.',
     restore: 'Reprendre ce texte',
     restoreTitle: 'Reprendre ce texte\u00A0?',
     restoreMessage: 'Il devient le brouillon. Le texte qu’il remplace est conservé lui aussi.',

@@ -19,7 +19,7 @@ export const settings: Translation<typeof en.settings> = {
     action: 'Se déconnecter',
     title: 'Se déconnecter\u00A0?',
     syncedMessage:
-      'Tout a été envoyé. Vos dossiers sont retirés de ce téléphone et restent sur le serveur de l’étude.',
+      'Tout a été envoyé. Vos dossiers seront retirés de ce téléphone et resteront sur le serveur de l’étude.',
     unsyncedTitle: 'Tout n’a pas été envoyé',
     unsyncedMessage:
       'Ce travail reste sur ce téléphone jusqu’à votre prochaine connexion ici. D’ici là, vos collègues ne le voient pas.',

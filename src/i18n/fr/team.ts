@@ -93,7 +93,7 @@ export const team: Translation<typeof en.team> = {
     actionWithoutRequest: 'Supprimer le compte',
     title: 'Supprimer le compte de {{name}}\u00A0?',
     message:
-      'Son nom, son adresse e-mail et son mot de passe sont effacés définitivement, et son travail non envoyé ne pourra plus arriver. Ses contributions restent à l’étude, sous «\u00A0Ancien membre\u00A0».',
+      'Son nom, son adresse e-mail et son mot de passe seront effacés définitivement, et son travail non envoyé ne pourra plus arriver. Ses contributions resteront à l’étude, sous «\u00A0Ancien membre\u00A0».',
     done: 'Le compte a été supprimé',
   },
   firm: {

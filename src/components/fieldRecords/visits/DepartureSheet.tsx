@@ -25,7 +25,7 @@ interface DepartureSheetProps {
 export function DepartureSheet({ visit, onClose, children }: DepartureSheetProps) {
   const { t } = useTranslation(['fieldRecords', 'common']);
   const { writer } = useSession();
-  const { formatDateTime } = useFormatters();
+  const { formatInlineDateTime } = useFormatters();
   const today = useToday();
   const arrival = getLocalDateTime(visit.arrivedAt);
   const departureSchema = usePastTimeSchema().refine(
@@ -52,7 +52,7 @@ export function DepartureSheet({ visit, onClose, children }: DepartureSheetProps
   return (
     <FormSheet
       title={t('visit.departureTitle')}
-      subtitle={t('visit.departureHint', { time: formatDateTime(visit.arrivedAt) })}
+      subtitle={t('visit.departureHint', { time: formatInlineDateTime(visit.arrivedAt) })}
       submitLabel={t('common:actions.save')}
       hasChanges={formState.isDirty}
       isSubmitting={endVisit.isPending}

@@ -14,7 +14,7 @@ import { useVisitTexts } from './useVisitTexts';
 export function VisitSummaryRow({ records }: { records: FieldRecords }) {
   const { t } = useTranslation(['fieldRecords', 'common']);
   const navigation = useNavigation();
-  const { formatDateTime, formatShortDate } = useFormatters();
+  const { formatInlineDateTime, formatShortDate } = useFormatters();
   const { formatVisitTimes } = useVisitTexts(records);
   const { caseRow, rows } = records;
   const group = getVisitTextGroup(caseRow);
@@ -53,7 +53,7 @@ export function VisitSummaryRow({ records }: { records: FieldRecords }) {
     >
       {plannedVisitAt !== null && (
         <AppText variant="secondary" tone="accent">
-          {t('plan.summary', { time: formatDateTime(plannedVisitAt) })}
+          {t('plan.summary', { time: formatInlineDateTime(plannedVisitAt) })}
         </AppText>
       )}
     </ListRow>

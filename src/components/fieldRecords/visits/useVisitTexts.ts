@@ -9,7 +9,7 @@ import { getVisitTextGroup, type FieldRecords } from '../fieldRecords';
 
 export function useVisitTexts({ caseRow, rows }: FieldRecords) {
   const { t } = useTranslation(['fieldRecords', 'media']);
-  const { formatDateTime, formatTime } = useFormatters();
+  const { formatDateTime, formatTimeRange } = useFormatters();
   const { formatAccuracy } = usePhotoTexts();
 
   /** "Visit 2" or "Attempt 2", without the number once retracted. */
@@ -19,14 +19,14 @@ export function useVisitTexts({ caseRow, rows }: FieldRecords) {
     return visitNumber ? t(`${group}.numbered`, { visitNumber }) : t(`${group}.unnumbered`);
   }
 
-  /** "Today at 09:02–10:15", or the arrival alone. */
+  /** "Today, 09:02–10:15", or the arrival alone. */
   function formatVisitTimes({ arrivedAt, leftAt }: Visit): string {
     const arrival = formatDateTime(arrivedAt);
     if (leftAt === null) {
       return arrival;
     }
     return isSameDay(arrivedAt, leftAt)
-      ? `${arrival}–${formatTime(leftAt)}`
+      ? formatTimeRange(arrivedAt, leftAt)
       : `${arrival} – ${formatDateTime(leftAt)}`;
   }
 
