@@ -10,16 +10,16 @@ function normaliseWords(text: string): string {
   return ` ${foldText(text).trim()}`.replace(/[\s/'’-]+/g, ' ');
 }
 
-/** Matches the zones' names in `language` first, then their countries, then the English data. */
+/** Matches zones by name, then by country, in `language`. Falls back to their English main cities. */
 export function searchTimeZoneOptions(query: string, language: Language): SheetOption<string>[] {
   const queryWords = normaliseWords(query);
   const matchesQuery = (text: string) => normaliseWords(text).includes(queryWords);
-  const zones = new Set([
+  const matches = new Set([
     ...rawTimeZones.filter(zone => matchesQuery(getTimeZoneName(zone.name, language))),
     ...rawTimeZones.filter(zone => matchesQuery(getCountryName(zone, language))),
-    ...searchTimeZones(query),
   ]);
-  return [...zones].map(zone => ({
+  const zones = matches.size > 0 ? [...matches] : searchTimeZones(query);
+  return zones.map(zone => ({
     value: zone.name,
     title: getTimeZoneName(zone.name, language),
     description: getCountryName(zone, language),
