@@ -2,6 +2,7 @@ import { getErrorDetail } from '@jurat/domain/errors';
 import { pullAll, pushAcceptedMutations, pushCase } from '../../../test/helpers/apiClient';
 import { listUploadFiles, syncAndUpload, takePhoto } from '../../../test/helpers/deviceMedia';
 import { buildMutation } from '../../../test/helpers/mutationBuilders';
+import { createJpeg } from '../../../test/helpers/sampleFiles';
 import { setUpFakeServer } from '../../../test/helpers/setUpFakeServer';
 import {
   addCase,
@@ -80,13 +81,15 @@ describe('a failed upload', () => {
   });
 });
 
-describe('a photo whose import was interrupted before its transaction', () => {
+describe('a gallery photo whose import was interrupted before its transaction', () => {
   beforeEach(async () => {
+    device.platform.pickers.queuePhotos([{ content: await createJpeg() }]);
+    const files = await device.platform.pickers.pickPhotos();
     await new Promise(resolve => {
       jest
         .spyOn(device.session.writer, 'commitMutations')
         .mockImplementation(() => new Promise(resolve));
-      takePhoto(device, caseId);
+      device.session.mediaImporter.importGalleryPhotos({ caseId, files });
     });
     jest.spyOn(device.session.mediaImporter, 'waitForImports').mockResolvedValue();
     device = await restartDevice(device);
