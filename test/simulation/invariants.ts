@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { verifyFirm } from '../../server/src/integrity/verifyFirm';
 import { loadRowSet } from '../../src/database/rowSets';
+import { rebuildSearchDocuments } from '../../src/database/searchDocuments';
 import { pullAll } from '../helpers/apiClient';
 import { readQueueCounts } from '../helpers/testDevice';
 
@@ -39,14 +40,36 @@ async function listPhoneRows({ session }) {
   );
 }
 
+async function hasUnusedServerCopies(database) {
+  const rows = await database.execute(
+    `SELECT case_id FROM server_copies
+     EXCEPT SELECT case_id FROM outbox WHERE state != 'confirmed'`,
+  );
+  return rows.length > 0;
+}
+
+async function listSearchWords(database) {
+  const rows = await database.execute('SELECT case_id, search_text FROM search_documents');
+  return rows.flatMap(row => row.search_text.split(' ').map(word => `${row.case_id} ${word}`));
+}
+
+async function areSearchDocumentsCurrent(database) {
+  const storedWords = await listSearchWords(database);
+  await rebuildSearchDocuments(database);
+  return haveSameValues(storedWords, await listSearchWords(database));
+}
+
 async function checkPhone({ device, account, earlierErrors }, serverRows, members) {
   const member = members.find(({ id }) => id === account.member.id);
+  const { database } = device.session.store;
   return {
     'a phone holds exactly what its member may see': isDeepStrictEqual(
       await listPhoneRows(device),
       listVisibleRows(serverRows, member),
     ),
     'nothing stays pending': (await readQueueCounts(device)).pendingCount === 0,
+    'no server copy outlives its mutations': !(await hasUnusedServerCopies(database)),
+    'search documents match the rows': await areSearchDocumentsCurrent(database),
     'no unexpected error occurs':
       earlierErrors.length + device.platform.crashReporter.recordedErrors.length === 0,
   };
