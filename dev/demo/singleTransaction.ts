@@ -13,7 +13,7 @@ export function runInSingleTransaction(
 ): Promise<void> {
   return runTransaction(pool, client => {
     const query = async (text: string, values?: unknown[]) =>
-      TRANSACTION_STATEMENT.test(text) ? undefined : client.query(text, values);
+      TRANSACTION_STATEMENT.test(text) ? { command: text } : client.query(text, values);
     const connect = async () => ({ query, release() {} });
     return operation({ query, connect } as Pool);
   });
