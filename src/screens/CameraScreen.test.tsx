@@ -86,6 +86,15 @@ describe('a photo that could not be saved', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/1 photo is waiting to be saved/);
   });
 
+  it('counts as failed, and is shown in Sync status', async () => {
+    await pressButton('Done');
+
+    await pressButton(/1 failed/);
+
+    await screen.findByRole('button', { name: 'Sync now' });
+    expect(screen.getByRole('alert')).toHaveTextContent(/1 photo is waiting to be saved/);
+  });
+
   it('is saved by Retry', async () => {
     await pressButton('View');
     commitSpy.mockRestore();

@@ -4,18 +4,21 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { countUnsyncedWork } from '../../database/storeContents';
 import { useAction } from '../../hooks/useAction';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useUnsavedPhotos } from '../camera/useUnsavedPhotos';
 import { Button, ConfirmDialog } from '../common';
 import { UnsyncedWorkSheet } from './UnsyncedWorkSheet';
 
 export function SignOutButton() {
   const { t } = useTranslation('settings', { keyPrefix: 'signOut' });
   const signOut = useAction(useRuntime().sessionManager.signOut);
-  const counts = useLocalQuery(['unsyncedWorkCounts'], countUnsyncedWork);
+  const storeCounts = useLocalQuery(['unsyncedWorkCounts'], countUnsyncedWork);
+  const unsavedPhotos = useUnsavedPhotos();
   const [isConfirming, setIsConfirming] = useState(false);
-  if (!counts) {
+  if (!storeCounts) {
     return <Button variant="neutral" label={t('action')} disabled />;
   }
 
+  const counts = { ...storeCounts, failedCount: storeCounts.failedCount + unsavedPhotos.length };
   const hasUnsyncedWork = Object.values(counts).some(count => count > 0);
   return (
     <>

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import type { QueueState } from '../../database/queuedItems';
 import type { QueueItem } from '../../services/syncQueue/queueItems';
+import { UnsavedPhotosBanner } from '../camera/UnsavedPhotosBanner';
+import { useUnsavedPhotos } from '../camera/useUnsavedPhotos';
 import { EmptyState, SectionLabel, SkeletonRows } from '../common';
 import { QueueItemRow } from './QueueItemRow';
 import { SyncBanner } from './SyncBanner';
@@ -30,6 +32,7 @@ function groupByState(items: QueueItem[]): ListEntry[] {
 
 export function QueueList({ caseId, items, onSelectItem }: QueueListProps) {
   const { t } = useTranslation('sync');
+  const hasUnsavedPhotos = useUnsavedPhotos(caseId).length > 0;
 
   const renderEntry = ({ item: entry }: { item: ListEntry }) => (
     <View style={styles.entry}>
@@ -45,7 +48,7 @@ export function QueueList({ caseId, items, onSelectItem }: QueueListProps) {
     </View>
   );
 
-  const emptyState = (
+  const emptyState = hasUnsavedPhotos ? null : (
     <View style={styles.empty}>
       <EmptyState
         icon="cloud-check-outline"
@@ -68,6 +71,7 @@ export function QueueList({ caseId, items, onSelectItem }: QueueListProps) {
       ListHeaderComponent={
         <View style={styles.header}>
           <SyncStatusCard caseId={caseId} opensQueue={false} />
+          <UnsavedPhotosBanner caseId={caseId} />
           <SyncBanner />
         </View>
       }

@@ -4,6 +4,7 @@ import type { QueueCounts } from '../../database/queuedItems';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useQueueCounts, useSyncStatus } from '../../hooks/useSyncStatus';
 import type { SyncStatus } from '../../services/sync/syncEngine';
+import { useUnsavedPhotos } from '../camera/useUnsavedPhotos';
 import { joinDetails } from '../common';
 
 type SummaryState = 'failed' | 'offline' | 'pending' | 'error' | 'syncing' | 'synced';
@@ -34,13 +35,15 @@ function getWorstState(counts: QueueCounts, status: SyncStatus, isOnline: boolea
 /** Describes the worst sync state of the store, or of one case. `null` until it has been read. */
 export function useSyncSummary(caseId?: string) {
   const { t } = useTranslation('sync');
-  const counts = useQueueCounts(caseId);
+  const queueCounts = useQueueCounts(caseId);
+  const unsavedPhotos = useUnsavedPhotos(caseId);
   const status = useSyncStatus();
   const isOnline = useIsOnline();
-  if (!counts) {
+  if (!queueCounts) {
     return null;
   }
 
+  const counts = { ...queueCounts, failedCount: queueCounts.failedCount + unsavedPhotos.length };
   const state = getWorstState(counts, status, isOnline);
   const labelParts = [
     state !== 'failed' && state !== 'pending' && t(`state.${state}`),
