@@ -1,5 +1,6 @@
-import { createFirmWithAdmin, signUpUser } from '../../../test/helpers/apiClient';
+import { createApiClient, createFirmWithAdmin, signUpUser } from '../../../test/helpers/apiClient';
 import { setUpTestServer } from '../../../test/helpers/setUpTestServer';
+import { startTestServer } from '../../../test/helpers/startTestServer';
 
 const server = setUpTestServer({
   rateLimits: { requestsPerAccount: { maxAttemptCount: 2, windowSeconds: 900 } },
@@ -24,10 +25,37 @@ it('does not limit another account at the same address', async () => {
   expect((await colleague.get('/account')).status).toBe(200);
 });
 
-it('keeps its counts out of the database', async () => {
+it('writes nothing to the database for a few requests', async () => {
   const { rows } = await server.pool.query(
     "SELECT key FROM rate_limits WHERE starts_with(key, 'requestsPerAccount')",
   );
 
   expect(rows).toEqual([]);
+});
+
+describe('an account that exceeds its limit across two instances', () => {
+  const rateLimits = { requestsPerAccount: { maxAttemptCount: 150, windowSeconds: 900 } };
+  let instances;
+
+  beforeAll(async () => {
+    const startInstance = () => startTestServer({ pool: server.pool, rateLimits });
+    instances = [await startInstance(), await startInstance()];
+  });
+
+  afterAll(() => Promise.all(instances.map(instance => instance.close())));
+
+  function sendRequests({ url }, { tokens }, requestCount) {
+    const client = createApiClient(url, tokens.accessToken);
+    return Promise.all(Array.from({ length: requestCount }, () => client.get('/account')));
+  }
+
+  it('is rejected by an instance that has seen fewer requests', async () => {
+    const user = await signUpUser(server.url);
+    await sendRequests(instances[0], user, 100);
+    await sendRequests(instances[1], user, 100);
+
+    const [response] = await sendRequests(instances[1], user, 1);
+
+    expect(response.status).toBe(429);
+  });
 });

@@ -50,13 +50,14 @@ export function clearRateLimits(database: Queryable, keyParts: KeyParts): Promis
   return deleteRateLimits(database, hashKeyParts(keyParts));
 }
 
-/** Throws `rate_limited` if this attempt exceeds the limit of `store`. */
-export async function consumeAttempt(
+/** Returns the window's new total, or throws `rate_limited` if it exceeds the limit of `store`. */
+export async function consumeAttempts(
   store: RateLimiterMemory | RateLimiterPostgres,
   key: string,
-): Promise<void> {
+  attemptCount: number,
+): Promise<number> {
   try {
-    await store.consume(key);
+    return (await store.consume(key, attemptCount)).consumedPoints;
   } catch (error) {
     if (error instanceof RateLimiterRes) {
       throw new RateLimitError(Math.ceil(error.msBeforeNext / 1000));
@@ -82,8 +83,8 @@ export function createRateLimiter(
     duration: rateLimits[limitName].windowSeconds,
   });
 
-  function countAttempt(keyParts: KeyParts): Promise<void> {
-    return consumeAttempt(store, hashKey(keyParts));
+  async function countAttempt(keyParts: KeyParts, weight = 1): Promise<void> {
+    await consumeAttempts(store, hashKey(keyParts), weight);
   }
 
   /** Counts `attempt` first and refunds it on success, so that concurrent guesses all count. */
