@@ -71,11 +71,12 @@ async function insertSalvagedRows(
   rows: TableRow[],
 ): Promise<void> {
   const columns = await target.execute<{ name: string }>(`PRAGMA table_info(${table})`);
-  const statement = `INSERT OR IGNORE INTO ${table} VALUES (${columns.map(() => '?').join()})`;
   for (const row of rows) {
+    // A damaged file may predate a migration. The columns that it lacks take their defaults.
+    const names = columns.map(column => column.name).filter(name => name in row);
     await target.execute(
-      statement,
-      columns.map(({ name }) => row[name] ?? null),
+      `INSERT OR IGNORE INTO ${table} (${names.join()}) VALUES (${names.map(() => '?').join()})`,
+      names.map(name => row[name] ?? null),
     );
   }
 }
