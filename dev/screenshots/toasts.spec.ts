@@ -18,13 +18,16 @@ test('toast above the camera controls', async ({ openDemoDevice, t }) => {
   await device.setAirplaneMode(true);
   await openCase(device, 'Water damage, second-floor flat');
   await pressButton(device, t('media:addPhoto'));
+  const message = t('camera:import.addedCount', { count: 1 });
+  const toast = device.getByRole('status').filter({ hasText: message });
   await captureScreen(device, 'toast-camera', {
     includeToast: true,
     async prepareVariant() {
+      await toast.waitFor({ state: 'hidden' });
       await device.pickFiles(getButton(device, t('camera:pickFromGallery')), [
         getDemoPhotoPath('letterboxes.jpg'),
       ]);
-      await device.getByRole('status').last().waitFor();
+      await toast.waitFor();
     },
   });
 });
