@@ -22,12 +22,12 @@ test('acceptance check 11: the Closed card counts and lists two closed cases', a
   ]);
 });
 
-test('lists the cases of a bar in the twelve-month trend', async ({ openMemberDevice }) => {
+test('lists the cases of a month in the twelve-month trend', async ({ openMemberDevice }) => {
   const device = await openMemberDevice('admin');
   await device.getByRole('tab', { name: 'Activity' }).click();
-  const chart = device.getByRole('img', { name: /\d{4}, 2$/ });
+  await device.getByRole('button', { name: 'List the twelve months' }).click();
 
-  await chart.click({ position: { x: 315, y: 100 } });
+  await device.getByRole('button', { name: /\d{4}, 2$/ }).click();
 
   await expect(device.getByRole('heading', { name: '2 cases' })).toBeVisible();
 });
