@@ -10,7 +10,8 @@ interface TimeZoneNames {
   countries: Record<string, string>;
 }
 
-// Hermes has no Intl.DisplayNames, so the French names are copied from the Unicode CLDR.
+// Hermes has no Intl.DisplayNames, so the French names come from the Unicode CLDR
+// (© Unicode, Inc., Unicode License v3).
 const NAMES: Record<Language, TimeZoneNames> = {
   en: { segments: {}, countries: {} },
   fr: frenchNames,

@@ -4,6 +4,7 @@ import { AccountScreen } from '../screens/AccountScreen';
 import { ActivityListScreen } from '../screens/ActivityListScreen';
 import { AuditTrailScreen } from '../screens/AuditTrailScreen';
 import { BackupScreen } from '../screens/BackupScreen';
+import { CameraScreen } from '../screens/CameraScreen';
 import { CaseDetailScreen } from '../screens/CaseDetailScreen';
 import { CaseFormScreen } from '../screens/CaseFormScreen';
 import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
@@ -25,7 +26,6 @@ import { SyncQueueScreen } from '../screens/SyncQueueScreen';
 import { TeamScreen } from '../screens/TeamScreen';
 import { VisitsScreen } from '../screens/VisitsScreen';
 import type { MainStackParams } from '../types/navigation';
-import { CameraRoute } from './CameraRoute';
 import { TabNavigator } from './TabNavigator';
 import { useStackOptions } from './useStackOptions';
 
@@ -63,7 +63,11 @@ export function MainNavigator() {
         <Stack.Screen name="ReportEditor" component={ReportEditorScreen} />
         <Stack.Screen name="InventoryItemForm" component={InventoryItemFormScreen} />
         <Stack.Screen name="CaseForm" component={CaseFormScreen} />
-        <Stack.Screen name="Camera" component={CameraRoute} getId={({ params }) => params.caseId} />
+        <Stack.Screen
+          name="Camera"
+          component={CameraScreen}
+          getId={({ params }) => params.caseId}
+        />
         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />

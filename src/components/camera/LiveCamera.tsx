@@ -12,6 +12,7 @@ import type { Capture, CaptureQueue } from '../../services/capture/captureQueue'
 import { getInitialArea } from '../../services/capture/photoAreas';
 import { AppText, joinDetails, Screen, StackHeader } from '../common';
 import { useAnnouncement } from '../common/useAnnouncement';
+import { useToastClearance } from '../common/useToastClearance';
 import { AreaSelector } from './AreaSelector';
 import { CaptureFailureBanners } from './CaptureFailureBanners';
 import { FlashButton } from './FlashButton';
@@ -41,6 +42,8 @@ export function LiveCamera({ caseRow, photos, camera, queue, galleryImport }: Li
   const [areaLabel, setAreaLabel] = useState(() =>
     isFinding ? getInitialArea(photos, actor.id, Date.now()) : '',
   );
+  const [panelHeight, setPanelHeight] = useState(0);
+  useToastClearance(panelHeight);
 
   const photosById = new Map(photos.map(photo => [photo.id, photo]));
   const findPhoto = ({ photo }: Capture) => (photo ? photosById.get(photo.id) : undefined);
@@ -82,7 +85,10 @@ export function LiveCamera({ caseRow, photos, camera, queue, galleryImport }: Li
       <Viewfinder camera={camera}>
         <LocationIndicator key={location.status} location={location} />
       </Viewfinder>
-      <View style={styles.panel}>
+      <View
+        style={styles.panel}
+        onLayout={event => setPanelHeight(event.nativeEvent.layout.height)}
+      >
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={styles.banners}
