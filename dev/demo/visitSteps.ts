@@ -71,7 +71,7 @@ export async function addVisitSteps(history: CaseHistory, visit: DemoVisit): Pro
       description: item.description,
       quantity: item.quantity,
       serialNumber: item.serialNumber ?? '',
-      unitValueCents: item.unitValuePounds * 100,
+      unitValue: { cents: item.unitValuePounds * 100, currency: 'GBP' },
       photoId: null,
     });
   }

@@ -7,6 +7,7 @@ import {
   pressRow,
 } from '../../test/e2e/support/commonSteps';
 import { expect, test } from '../../test/e2e/support/fixtures';
+import { pushItemInFormerCurrency } from '../../test/e2e/support/inventorySteps';
 import { pushAcceptedMutations, pushCase } from '../../test/helpers/apiClient';
 import {
   buildMutation,
@@ -99,6 +100,20 @@ test('goods', async ({ openDemoDevice, t }) => {
   await openCase(device, 'Take control of café equipment');
   await pressRow(device, t('fieldRecords:inventory.title'));
   await captureScreen(device, 'field-goods');
+});
+
+test('goods in two currencies', async ({ firmAdmin, openMemberDevice, t }) => {
+  await pushItemInFormerCurrency(firmAdmin);
+  const device = await openMemberDevice('admin');
+  await openCase(device);
+  await pressRow(device, t('fieldRecords:inventory.title'));
+  await pressButton(device, t('fieldRecords:inventory.add'));
+  await fillField(device, t('fieldRecords:inventory.description'), 'Lathe');
+  await fillField(device, t('fieldRecords:inventory.unitValue'), '12400');
+  await pressButton(device, t('common:actions.save'));
+  await captureScreen(device, 'field-goods-currencies');
+  await pressRow(device, 'Workbench');
+  await captureScreen(device, 'field-item-currency');
 });
 
 test('empty lists', async ({ firmAdmin, openMemberDevice, t }) => {

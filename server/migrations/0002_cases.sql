@@ -153,7 +153,7 @@ CREATE TABLE inventory_items (
   description text NOT NULL,
   quantity integer NOT NULL,
   serial_number text NOT NULL,
-  unit_value_cents bigint,
+  unit_value json,
   photo_id uuid,
   author_id uuid NOT NULL,
   created_at timestamptz NOT NULL,

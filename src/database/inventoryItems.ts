@@ -1,20 +1,24 @@
 import type { InventoryItem } from '@jurat/domain/model/fieldRecords';
 import type { SqlExecutor } from '../platform/sqlite';
 import { insertRows } from './insertRows';
+import type { StoredRow } from './rowFormat';
+
+type StoredInventoryItem = StoredRow<InventoryItem, never, 'unitValue'>;
 
 export async function listInventoryItems(
   database: SqlExecutor,
   caseIds: string[],
 ): Promise<InventoryItem[]> {
-  return database.execute<InventoryItem>(
+  const rows = await database.execute<StoredInventoryItem>(
     `SELECT id, case_id AS caseId, description, quantity, serial_number AS serialNumber,
-            unit_value_cents AS unitValueCents, photo_id AS photoId, author_id AS authorId,
+            unit_value AS unitValue, photo_id AS photoId, author_id AS authorId,
             created_at AS createdAt, deleted_at AS deletedAt
      FROM inventory_items
      WHERE case_id IN (SELECT value FROM json_each(?))
      ORDER BY created_at, id`,
     [JSON.stringify(caseIds)],
   );
+  return rows.map(row => ({ ...row, unitValue: JSON.parse(row.unitValue) }));
 }
 
 export async function upsertInventoryItems(
@@ -24,7 +28,7 @@ export async function upsertInventoryItems(
   await insertRows(
     database,
     `INSERT OR REPLACE INTO inventory_items (
-       id, case_id, description, quantity, serial_number, unit_value_cents, photo_id, author_id,
+       id, case_id, description, quantity, serial_number, unit_value, photo_id, author_id,
        created_at, deleted_at
      )`,
     items.map(row => [
@@ -33,7 +37,7 @@ export async function upsertInventoryItems(
       row.description,
       row.quantity,
       row.serialNumber,
-      row.unitValueCents,
+      JSON.stringify(row.unitValue),
       row.photoId,
       row.authorId,
       row.createdAt,

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { letterheadSchema } from '@jurat/domain/api/account';
+import { firmDetailsSchema } from '@jurat/domain/api/account';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,7 @@ export function FirmDetailsScreen({ navigation }: MainScreenProps<'FirmDetails'>
   const { t } = useTranslation(['team', 'common']);
   const [initialFirm] = useState(useFirmContext().firm);
   const { control, formState, handleSubmit, setError } = useForm({
-    resolver: zodResolver(letterheadSchema),
+    resolver: zodResolver(firmDetailsSchema),
     defaultValues: initialFirm,
   });
   const { errors, isDirty } = formState;

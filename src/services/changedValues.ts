@@ -4,7 +4,8 @@ export function getChangedValues<Values extends object>(
   values: Values,
 ): Partial<Values> {
   const changedEntries = Object.entries(values).filter(
-    ([name, value]) => value !== initialValues[name as keyof Values],
+    ([name, value]) =>
+      JSON.stringify(value) !== JSON.stringify(initialValues[name as keyof Values]),
   );
   return Object.fromEntries(changedEntries) as Partial<Values>;
 }

@@ -74,7 +74,7 @@ describeContract(context => {
     [
       'inventoryItems',
       'inventoryItem.create',
-      buildInventoryItem({ unitValueCents: 10_000_000_000 }),
+      buildInventoryItem({ unitValue: { cents: 10_000_000_000, currency: 'EUR' } }),
     ],
   ])('sends every field of a row of %s', async (table, type, row) => {
     const caseCreate = buildCaseCreate({ id: row.caseId });

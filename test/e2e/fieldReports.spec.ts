@@ -5,6 +5,7 @@ import { countPdfImages, readPdfText } from '../helpers/pdfReader';
 import { fillField, getButton, openCase, pressRow } from './support/commonSteps';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
+import { pushItemInFormerCurrency } from './support/inventorySteps';
 import { getReportInput } from './support/reportSteps';
 
 const COORDINATES = /51\.45064.{1,6}2\.59471/g;
@@ -209,4 +210,32 @@ test('an enforcement with five items', async ({ openMemberDevice }) => {
   expect(text).toMatch(/2 Display fridge . 1 €1,250.50 €1,250.50 3 Convection oven . 1 €1,200.00/);
   expect(text).toMatch(/4 Oak chair . 12 €25.00 €300.00 5 Coffee grinder . 1 €199.00/);
   expect(countPdfImages(pdf)).toBe(0);
+});
+
+test.describe('after the firm changes its currency', () => {
+  let device: Device;
+
+  test.beforeEach(async ({ firmAdmin, openMemberDevice }) => {
+    await pushItemInFormerCurrency(firmAdmin);
+    device = await openMemberDevice('admin');
+    await openCase(device);
+    await pressRow(device, 'Goods');
+  });
+
+  test('only new items take the new currency', async () => {
+    await getButton(device, 'Add item').click();
+    await fillItem(device, 'Lathe', '400');
+    await getButton(device, 'Save').click();
+
+    await expect(device.getByText('€900.00 + £400.00', { exact: true })).toBeVisible();
+  });
+
+  test('an earlier value can be entered again in the new currency', async () => {
+    await pressRow(device, 'Workbench');
+    await device.getByRole('radio', { name: 'GBP' }).click();
+    await fillField(device, 'Estimated value', '£780');
+    await getButton(device, 'Save').click();
+
+    await expect(device.getByRole('button', { name: /Workbench.+£780\.00/ })).toBeVisible();
+  });
 });

@@ -140,7 +140,7 @@ export function buildInventoryItemCreate(overrides: ChildOverrides<'inventoryIte
     description: 'Espresso machine',
     quantity: 1,
     serialNumber: '',
-    unitValueCents: null,
+    unitValue: null,
     photoId: null,
     ...overrides,
   });

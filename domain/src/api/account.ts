@@ -7,6 +7,7 @@ import {
   shortTextSchema,
   storableTextSchema,
 } from '../validation/text';
+import { currencySchema } from '../validation/values';
 
 export const INVITE_CODE_LENGTH = 8;
 export const RESET_CODE_LENGTH = 12;
@@ -69,7 +70,7 @@ export const updateMemberSchema = z.object({
   active: z.boolean().optional(),
 });
 
-export const letterheadSchema = z.object({
+export const firmDetailsSchema = z.object({
   name: requiredNameSchema,
   address: shortTextSchema,
   phone: nameSchema,
@@ -78,10 +79,10 @@ export const letterheadSchema = z.object({
     .refine(text => text === '' || emailSchema.safeParse(text).success, 'invalidEmail'),
   language: z.enum(LANGUAGES),
   timeZone: timeZoneSchema,
-  currency: z.string().regex(/^[A-Z]{3}$/, 'invalidCurrency'),
+  currency: currencySchema,
 });
 
-export const updateFirmSchema = letterheadSchema.partial();
+export const updateFirmSchema = firmDetailsSchema.partial();
 
 export const updateAccountSchema = z.object({ displayName: requiredNameSchema });
 

@@ -1,7 +1,8 @@
 import type { PromptContext } from '../api/assistant';
-import { getInventoryTotal, getItemValueCents } from '../fieldRecords/inventoryTotal';
-import { formatMoney } from '../fieldRecords/money';
+import { getInventoryTotal, getItemValue } from '../fieldRecords/inventoryTotal';
+import { formatMoney, formatMoneySum } from '../fieldRecords/money';
 import type { Case, FormerDetail } from '../model/case';
+import type { Money } from '../model/fieldRecords';
 import type { Letterhead, Member } from '../model/firm';
 import { findById, type RowSet } from '../model/rowSet';
 import { selectReportableRows } from '../reports/reportableRows';
@@ -15,7 +16,7 @@ export interface CaseMaterial {
   caseRow: Case;
   /** The case's rows, deleted and retracted ones included. */
   rows: RowSet;
-  firm: Pick<Letterhead, 'language' | 'timeZone' | 'currency'>;
+  firm: Pick<Letterhead, 'language' | 'timeZone'>;
   members: Pick<Member, 'displayName'>[];
 }
 
@@ -66,8 +67,8 @@ export function buildPromptContext(
     date: formatReportDate(timestamp, firm),
     time: formatReportTime(timestamp, firm),
   });
-  const formatValue = (cents: number | null) =>
-    cents === null ? undefined : formatMoney(cents, firm.currency, firm.language);
+  const formatValue = (value: Money | null) =>
+    value ? formatMoney(value, firm.language) : undefined;
   const getPartyPlaceholder = (kind: 'PERSON' | 'ADDRESS', partyId: string) =>
     formatPlaceholder(`${kind}_${rows.caseParties.findIndex(party => party.id === partyId) + 1}`);
   const listPartyPlaceholders = (partyIds: (string | null)[]) =>
@@ -107,11 +108,12 @@ export function buildPromptContext(
       description: redactText(item.description),
       quantity: item.quantity,
       serialNumber: redactText(item.serialNumber) || undefined,
-      unitValue: formatValue(item.unitValueCents),
-      totalValue: formatValue(getItemValueCents(item)),
+      unitValue: formatValue(item.unitValue),
+      totalValue: formatValue(getItemValue(item)),
       photoNumber: findById(photos, item.photoId)?.photoNumber,
     })),
-    inventoryTotal: formatValue(getInventoryTotal(inventoryItems).totalCents),
+    inventoryTotal:
+      formatMoneySum(getInventoryTotal(inventoryItems).totals, firm.language) || undefined,
     body: redactText(body),
     selection: selection ? redactText(body, selection) : undefined,
   };

@@ -33,7 +33,11 @@ const CASE_ROWS = {
     }),
   ],
   inventoryItems: [
-    buildInventoryItem({ description: 'Van marked QURESHI', quantity: 2, unitValueCents: 125_050 }),
+    buildInventoryItem({
+      description: 'Van marked QURESHI',
+      quantity: 2,
+      unitValue: { cents: 125_050, currency: 'EUR' },
+    }),
   ],
 };
 

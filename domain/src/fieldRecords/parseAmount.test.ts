@@ -69,7 +69,7 @@ describe('parseAmount', () => {
       fc.constantFrom('EUR', 'GBP', 'CHF', 'USD', 'CAD', 'MAD'),
       fc.constantFrom(...LANGUAGES),
       (cents, currency, language) => {
-        const text = formatMoney(cents, currency, language);
+        const text = formatMoney({ cents, currency }, language);
         expect(parseAmount(text, currency)).toEqual({ kind: 'valid', cents });
       },
     );

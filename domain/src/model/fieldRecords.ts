@@ -51,14 +51,21 @@ export interface Visit {
   retractedAt: string | null;
 }
 
+export interface Money {
+  /** Hundredths of `currency`, whatever its own minor unit. */
+  cents: number;
+  /** An ISO 4217 code, such as "EUR". */
+  currency: string;
+}
+
 export interface InventoryItem {
   id: string;
   caseId: string;
   description: string;
   quantity: number;
   serialNumber: string;
-  /** The estimated value of one unit, in hundredths of the firm's currency. */
-  unitValueCents: number | null;
+  /** The estimated value of one unit. It keeps its currency when the firm's changes. */
+  unitValue: Money | null;
   photoId: string | null;
   authorId: string;
   createdAt: string;

@@ -13,11 +13,15 @@ export interface Letterhead {
   language: Language;
   /** An IANA name, such as "Europe/Paris". */
   timeZone: string;
-  /** An ISO 4217 code, such as "EUR". */
+}
+
+/** What an admin can edit. */
+export interface FirmDetails extends Letterhead {
+  /** The ISO 4217 code, such as "EUR", in which new values are entered. */
   currency: string;
 }
 
-export interface Firm extends Letterhead {
+export interface Firm extends FirmDetails {
   id: string;
   /** `null` unless the reader is an admin. */
   inviteCode: string | null;

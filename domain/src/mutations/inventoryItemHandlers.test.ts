@@ -9,7 +9,7 @@ function applyToItem(type, item, fields) {
 }
 
 it('adds an item with its quantity and value', () => {
-  const fields = { quantity: 3, unitValueCents: 125_050 };
+  const fields = { quantity: 3, unitValue: { cents: 125_050, currency: 'EUR' } };
 
   const { rows } = applyTestMutation(buildInventoryItemCreate({ caseId: CASE_ID, ...fields }));
 
@@ -17,11 +17,11 @@ it('adds an item with its quantity and value', () => {
 });
 
 it('clears a value that an update sets to null', () => {
-  const item = buildInventoryItem({ unitValueCents: 500 });
+  const item = buildInventoryItem({ unitValue: { cents: 500, currency: 'EUR' } });
 
-  const { rows } = applyToItem('inventoryItem.update', item, { unitValueCents: null });
+  const { rows } = applyToItem('inventoryItem.update', item, { unitValue: null });
 
-  expect(rows.inventoryItems).toEqual([{ ...item, unitValueCents: null }]);
+  expect(rows.inventoryItems).toEqual([{ ...item, unitValue: null }]);
 });
 
 it('audits the previous quantity', () => {

@@ -20,6 +20,7 @@ import {
   accuracySchema,
   calendarDateSchema,
   coordinatesSchema,
+  currencySchema,
   idSchema,
   latitudeSchema,
   localTimestampSchema,
@@ -65,11 +66,16 @@ export const visitFieldsSchema = z.object({
   recipientCapacity: nameSchema,
 });
 
+const unitValueSchema = z.object({
+  cents: z.int().min(0).max(MAX_UNIT_VALUE_CENTS, 'amountTooLarge'),
+  currency: currencySchema,
+});
+
 export const inventoryItemFieldsSchema = z.object({
   description: shortTextSchema.min(1, 'required'),
   quantity: z.int('invalidQuantity').min(1, 'invalidQuantity').max(MAX_QUANTITY, 'invalidQuantity'),
   serialNumber: nameSchema,
-  unitValueCents: z.int().min(0).max(MAX_UNIT_VALUE_CENTS, 'amountTooLarge').nullable(),
+  unitValue: unitValueSchema.nullable(),
   photoId: idSchema.nullable(),
 });
 

@@ -48,7 +48,7 @@ export function buildApprovedContent(input: ApprovedContentInput): ApprovedConte
       description: item.description,
       quantity: item.quantity,
       serialNumber: item.serialNumber,
-      unitValueCents: item.unitValueCents,
+      unitValue: item.unitValue,
       photoId: item.photoId,
     })),
   };

@@ -45,7 +45,7 @@ export interface SnapshotVisit extends Pick<
 
 export type SnapshotInventoryItem = Pick<
   InventoryItem,
-  'id' | 'description' | 'quantity' | 'serialNumber' | 'unitValueCents' | 'photoId'
+  'id' | 'description' | 'quantity' | 'serialNumber' | 'unitValue' | 'photoId'
 >;
 
 export interface SignOff {
@@ -154,7 +154,7 @@ function buildSignOff({ report, members, receivedAt }: SnapshotInput): SignOff |
 /** Combines the approved content with what the server attests: reference, signer, hashes, times. */
 export function buildReportSnapshot(input: SnapshotInput): ReportSnapshot {
   const { report, approved, caseRow } = input;
-  const { name, address, phone, email, language, timeZone, currency } = input.letterhead;
+  const { name, address, phone, email, language, timeZone } = input.letterhead;
   return {
     formatVersion: 1,
     reportId: report.id,
@@ -167,7 +167,7 @@ export function buildReportSnapshot(input: SnapshotInput): ReportSnapshot {
     address: approved.caseFields.address,
     body: approved.body,
     aiAssisted: report.aiAssisted,
-    letterhead: { name, address, phone, email, language, timeZone, currency },
+    letterhead: { name, address, phone, email, language, timeZone },
     signOff: buildSignOff(input),
     photos: buildPhotos(input),
     documents: buildDocuments(input),

@@ -203,10 +203,17 @@ describe('a record of service', () => {
 });
 
 describe('a record of enforcement', () => {
-  const chairs = buildInventoryItem({ description: 'Chair', quantity: 4, unitValueCents: 2_550 });
+  const chairs = buildInventoryItem({
+    description: 'Chair',
+    quantity: 4,
+    unitValue: { cents: 2_550, currency: 'EUR' },
+  });
 
   it('lists the inventory items and their total', () => {
-    const machine = buildInventoryItem({ serialNumber: 'X1', unitValueCents: 125_000 });
+    const machine = buildInventoryItem({
+      serialNumber: 'X1',
+      unitValue: { cents: 125_000, currency: 'EUR' },
+    });
 
     expect(writeTemplate({ type: 'enforcement', inventoryItems: [chairs, machine] })).toContain(
       '- Chair, quantity 4, estimated at €25.50 each, €102.00 in all.\n' +

@@ -19,6 +19,8 @@ export const localTimestampSchema = z.iso
 /** ISO 8601 with any offset, converted to UTC. */
 export const timestampSchema = localTimestampSchema.transform(text => new Date(text).toISOString());
 
+export const currencySchema = z.string().regex(/^[A-Z]{3}$/, 'invalidCurrency');
+
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 export const accuracySchema = z.number().min(0);

@@ -175,8 +175,19 @@ describe('tables', () => {
     );
   });
 
+  it('totals each currency of the inventory separately', async () => {
+    const inventoryItems = ['EUR', 'GBP'].map(currency =>
+      buildInventoryItem({ unitValue: { cents: 2_550, currency } }),
+    );
+
+    expect(await renderText({ inventoryItems })).toContain('Total estimated value €25.50 + £25.50');
+  });
+
   it('totals the inventory items and says what the total omits', async () => {
-    const chairs = buildInventoryItem({ quantity: 4, unitValueCents: 2_550 });
+    const chairs = buildInventoryItem({
+      quantity: 4,
+      unitValue: { cents: 2_550, currency: 'EUR' },
+    });
 
     expect(await renderText({ inventoryItems: [chairs, buildInventoryItem()] })).toContain(
       'Total estimated value €102.00 Excludes goods not valued',

@@ -50,7 +50,10 @@ it.each([
   ['caseParties', { name: 'Ana', role: 'witness', address: 'Bath', deletedAt: TIMESTAMP }],
   ['visits', { leftAt: TIMESTAMP, departureCoordinates: { lat: 51.4, lng: -2.6, accuracyM: 8 } }],
   ['visits', { outcome: 'refused', presentPartyIds: [ID], recipientPartyId: ID }],
-  ['inventoryItems', { quantity: 2, unitValueCents: 150, photoId: ID, deletedAt: TIMESTAMP }],
+  [
+    'inventoryItems',
+    { quantity: 2, unitValue: { cents: 150, currency: 'EUR' }, photoId: ID, deletedAt: TIMESTAMP },
+  ],
 ])('sends an updated row of %s in the next pull (%#)', async (tableName, fields) => {
   const { changes, cursor } = await pullAll(admin);
   const updatedRows = [{ ...changes[tableName][0], ...fields }];

@@ -1,6 +1,6 @@
 import {
   INVITE_CODE_LENGTH,
-  letterheadSchema,
+  firmDetailsSchema,
   type UpdateFirmRequest,
 } from '@jurat/domain/api/account';
 import type { Firm, Member } from '@jurat/domain/model/firm';
@@ -12,7 +12,7 @@ import { runMemberTransaction, type FirmTransaction } from './firmTransaction';
 import { requireRemainingAdmin } from './members';
 import { generateRandomCode } from './randomCode';
 
-const LETTERHEAD_FIELDS = letterheadSchema.keyof().options;
+const FIRM_DETAIL_FIELDS = firmDetailsSchema.keyof().options;
 
 /** Writes `changes` so that every device receives them in its next pull. */
 export async function saveFirm(
@@ -32,7 +32,7 @@ export function changeFirmDetails(
   return runMemberTransaction(dependencies, requester, async transaction => {
     const { firm, actor } = transaction;
     requireAdmin(actor);
-    const fields = LETTERHEAD_FIELDS.filter(
+    const fields = FIRM_DETAIL_FIELDS.filter(
       field => field in changes && changes[field] !== firm[field],
     );
     if (fields.length === 0) {

@@ -58,7 +58,11 @@ it("stores a report's snapshot as the exact text that its hash covers", async ()
 it.each([
   ['photos', { takenAt: '1900-01-01T00:00:00.000Z', lat: Number.MIN_VALUE }, buildPhotoCreate],
   ['photos', { takenAt: '9998-12-31T23:59:59.999Z', accuracyM: 1e308 }, buildPhotoCreate],
-  ['inventoryItems', { unitValueCents: 10_000_000_000 }, buildInventoryItemCreate],
+  [
+    'inventoryItems',
+    { unitValue: { cents: 10_000_000_000, currency: 'EUR' } },
+    buildInventoryItemCreate,
+  ],
   ['inventoryItems', { description: "'); -- \\u0000 $1 {}" }, buildInventoryItemCreate],
 ])('returns a row of %s with %j unchanged', async (tableName, fields, buildCreate) => {
   const caseId = await pushCase(admin);

@@ -1,6 +1,6 @@
 import type { AuditEntry } from '@jurat/domain/model/audit';
 import type { CaseType } from '@jurat/domain/model/case';
-import type { PartyRole, ServiceOutcome } from '@jurat/domain/model/fieldRecords';
+import type { Money, PartyRole, ServiceOutcome } from '@jurat/domain/model/fieldRecords';
 import { findById } from '@jurat/domain/model/rowSet';
 import type { DescriptionContext } from './descriptionContext';
 
@@ -33,8 +33,8 @@ function formatFieldValue(context: DescriptionContext, field: string, value: unk
       return formatters.formatTimeZone(text);
     case 'quantity':
       return formatters.formatCount(Number(value));
-    case 'unitValueCents':
-      return context.formatAmount(Number(value));
+    case 'unitValue':
+      return context.formatAmount(value as Money);
     case 'assigneeId':
       return context.getMemberName(text);
     case 'recipientPartyId':

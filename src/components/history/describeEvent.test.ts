@@ -14,7 +14,7 @@ function describeEntry(entry, { language = 'en', ...eventFields } = {}) {
   const context = {
     t: i18n.getFixedT(language, HISTORY_NAMESPACES),
     formatters: createFormatters(i18n),
-    formatAmount: cents => formatMoney(cents, 'EUR', language),
+    formatAmount: amount => formatMoney(amount, language),
     getMemberName: memberId => MEMBER_NAMES[memberId],
     rows: mergeRowSets([
       { photos: [{ id: 'photo', photoNumber: 3 }], caseParties: [{ id: 'dana', name: 'Dana' }] },
@@ -74,7 +74,7 @@ it.each([
   ['presentPartyIds', ['dana', 'unknown'], 'Dana, a person'],
   ['presentPartyIds', [], 'not set'],
   ['photoId', 'photo', 'Photo 3'],
-  ['unitValueCents', 125050, '€1,250.50'],
+  ['unitValue', { cents: 125_050, currency: 'EUR' }, '€1,250.50'],
 ])('displays the previous %s %j as "%s"', (field, previousValue, expected) => {
   const changes = [{ field, previousValue, value: null }];
 

@@ -1,3 +1,4 @@
+import type { Money } from '@jurat/domain/model/fieldRecords';
 import type { RowSet } from '@jurat/domain/model/rowSet';
 import type { TFunction } from 'i18next';
 import type { Formatters } from '../../i18n/createFormatters';
@@ -7,7 +8,7 @@ export const HISTORY_NAMESPACES = ['history', 'common', 'formats'] as const;
 export interface DescriptionContext {
   t: TFunction<typeof HISTORY_NAMESPACES>;
   formatters: Formatters;
-  formatAmount(cents: number): string;
+  formatAmount(amount: Money): string;
   getMemberName(memberId: string): string;
   /** Names the rows that events refer to by id. It can be empty. */
   rows: RowSet;

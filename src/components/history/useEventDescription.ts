@@ -1,7 +1,7 @@
 import { formatMoney } from '@jurat/domain/fieldRecords/money';
+import type { Money } from '@jurat/domain/model/fieldRecords';
 import { createEmptyRowSet, type RowSet } from '@jurat/domain/model/rowSet';
 import { useTranslation } from 'react-i18next';
-import { useFirmContext } from '../../context/SessionContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useMemberName } from '../../hooks/useMemberName';
@@ -15,9 +15,8 @@ export function useEventDescription(
 ): EventDescription {
   const { t } = useTranslation(HISTORY_NAMESPACES);
   const language = useLanguage();
-  const { firm } = useFirmContext();
   const formatters = useFormatters();
   const getMemberName = useMemberName();
-  const formatAmount = (cents: number) => formatMoney(cents, firm.currency, language);
+  const formatAmount = (amount: Money) => formatMoney(amount, language);
   return describeEvent({ t, formatters, formatAmount, getMemberName, rows }, event);
 }

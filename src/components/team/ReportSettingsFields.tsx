@@ -1,11 +1,11 @@
-import { LANGUAGES, type Letterhead } from '@jurat/domain/model/firm';
+import { LANGUAGES, type FirmDetails } from '@jurat/domain/model/firm';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceGrid, useValidationMessage } from '../common';
 import { CurrencyField } from './CurrencyField';
 import { TimeZoneField } from './TimeZoneField';
 
-export function ReportSettingsFields({ control }: { control: Control<Letterhead> }) {
+export function ReportSettingsFields({ control }: { control: Control<FirmDetails> }) {
   const { t } = useTranslation(['team', 'settings']);
   const language = useController({ control, name: 'language' }).field;
   const currency = useController({ control, name: 'currency' }).field;

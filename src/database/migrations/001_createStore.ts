@@ -153,7 +153,7 @@ const SYNCED_TABLES = [
     description TEXT NOT NULL,
     quantity INTEGER NOT NULL,
     serial_number TEXT NOT NULL,
-    unit_value_cents INTEGER,
+    unit_value TEXT NOT NULL,
     photo_id TEXT,
     author_id TEXT NOT NULL,
     created_at TEXT NOT NULL,

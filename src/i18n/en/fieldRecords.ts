@@ -131,6 +131,8 @@ export const fieldRecords = {
     serialNumberSummary: 'Serial no. {{serialNumber}}',
     unitValue: 'Estimated value',
     unitValueHint: 'Each, in {{currency}}',
+    currency: 'Currency',
+    currencyHint: 'The firm changed its currency after this value was entered.',
     photo: 'Photo',
     takePhoto: 'Take photo',
     choosePhoto: 'Choose',

@@ -128,7 +128,7 @@ export const history = {
     recipientCapacity: 'Capacity',
     quantity: 'Quantity',
     serialNumber: 'Serial number',
-    unitValueCents: 'Estimated value',
+    unitValue: 'Estimated value',
     photoId: 'Photo',
   },
   unknownAction: '{{actor}} made a change. Update Jurat to see it',

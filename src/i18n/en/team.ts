@@ -111,7 +111,7 @@ export const team = {
   },
   currency: {
     label: 'Currency',
-    hint: 'For the value of goods. Amounts already entered are not converted.',
+    hint: 'For the value of goods. Amounts already entered keep their currency.',
     names: {
       EUR: 'Euro',
       GBP: 'Pound sterling',

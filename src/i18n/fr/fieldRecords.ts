@@ -134,6 +134,8 @@ export const fieldRecords: Translation<typeof en.fieldRecords> = {
     serialNumberSummary: 'N° de série {{serialNumber}}',
     unitValue: 'Valeur estimée',
     unitValueHint: 'À l’unité, en {{currency}}',
+    currency: 'Devise',
+    currencyHint: 'L’étude a changé de devise depuis la saisie de cette valeur.',
     photo: 'Photo',
     takePhoto: 'Photographier',
     choosePhoto: 'Choisir',

@@ -132,7 +132,7 @@ export const history: Translation<typeof en.history> = {
     recipientCapacity: 'Qualité',
     quantity: 'Quantité',
     serialNumber: 'Numéro de série',
-    unitValueCents: 'Valeur estimée',
+    unitValue: 'Valeur estimée',
     photoId: 'Photo',
   },
   unknownAction: '{{actor}} a fait une modification. Mettez Jurat à jour pour la voir',

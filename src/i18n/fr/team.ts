@@ -117,7 +117,7 @@ export const team: Translation<typeof en.team> = {
   },
   currency: {
     label: 'Devise',
-    hint: 'Pour la valeur des biens. Les montants déjà saisis ne sont pas convertis.',
+    hint: 'Pour la valeur des biens. Les montants déjà saisis gardent leur devise.',
     names: {
       EUR: 'Euro',
       GBP: 'Livre sterling',

@@ -53,3 +53,23 @@ it('keeps a change to another field that was made while the form was open', asyn
     { quantity: 7, serialNumber: 'A1' },
   ]);
 });
+
+it('keeps a new value that was saved while the form held the previous one', async () => {
+  const unitValue = { cents: 100, currency: 'EUR' };
+  const { payload: item } = buildInventoryItemCreate({ caseId, unitValue });
+  await saveInventoryItem(device.session, { item });
+  const newValue = { cents: 200, currency: 'CHF' };
+  await saveInventoryItem(device.session, {
+    item: { ...item, unitValue: newValue },
+    initialItem: item,
+  });
+
+  await saveInventoryItem(device.session, {
+    item: { ...item, quantity: 3, unitValue: { ...unitValue } },
+    initialItem: item,
+  });
+
+  expect((await readCaseRows(device, caseId)).inventoryItems).toMatchObject([
+    { quantity: 3, unitValue: newValue },
+  ]);
+});

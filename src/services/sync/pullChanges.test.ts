@@ -63,7 +63,7 @@ it('stores every kind of row exactly as the server sent it', async () => {
     buildReportFinalise({ caseId }),
     buildPartyCreate({ caseId }),
     buildVisitCreate({ caseId, arrivalCoordinates: coordinates }),
-    buildInventoryItemCreate({ caseId, unitValueCents: 9_000_000_001 }),
+    buildInventoryItemCreate({ caseId, unitValue: { cents: 9_000_000_001, currency: 'EUR' } }),
   ]);
 
   const device = await firm.createAdminDevice();

@@ -1,6 +1,6 @@
-import { getInventoryTotal, getItemValueCents } from '../../fieldRecords/inventoryTotal';
-import { formatMoney } from '../../fieldRecords/money';
-import type { InventoryItem } from '../../model/fieldRecords';
+import { getInventoryTotal, getItemValue } from '../../fieldRecords/inventoryTotal';
+import { formatMoney, formatMoneySum } from '../../fieldRecords/money';
+import type { InventoryItem, Money } from '../../model/fieldRecords';
 import type { Photo } from '../../model/media';
 import { groupPhotosByArea } from '../photoGroups';
 import { escapeHeadingMarkers } from '../reportBody';
@@ -54,17 +54,15 @@ export function writeDocuments({ rows, phrases }: TemplateContext): string {
   );
 }
 
-function formatValue({ firm, phrases }: TemplateContext, cents: number | null): string {
-  return cents === null
-    ? phrases.placeholders.value
-    : formatMoney(cents, firm.currency, firm.language);
+function formatValue({ firm, phrases }: TemplateContext, value: Money | null): string {
+  return value ? formatMoney(value, firm.language) : phrases.placeholders.value;
 }
 
 /** The item's photo is not cited, because a citation would put it in the PDF. */
 function describeInventoryItem(context: TemplateContext, item: InventoryItem): string {
   const { phrases } = context;
-  const unitValue = formatValue(context, item.unitValueCents);
-  const itemValue = formatValue(context, getItemValueCents(item));
+  const unitValue = formatValue(context, item.unitValue);
+  const itemValue = formatValue(context, getItemValue(item));
   const clauses = [
     formatClause(item.description),
     item.quantity > 1 && phrases.quantity(item.quantity),
@@ -77,13 +75,12 @@ function describeInventoryItem(context: TemplateContext, item: InventoryItem): s
 }
 
 export function writeInventory(context: TemplateContext): string[] {
-  const { rows, phrases } = context;
+  const { rows, firm, phrases } = context;
   if (rows.inventoryItems.length === 0) {
     return [phrases.placeholders.inventoryItems];
   }
-  const { totalCents, unvaluedCount } = getInventoryTotal(rows.inventoryItems);
-  const total = formatValue(context, totalCents);
-  const isPartial = totalCents !== null && unvaluedCount > 0;
+  const { totals, isPartial } = getInventoryTotal(rows.inventoryItems);
+  const total = formatMoneySum(totals, firm.language) || phrases.placeholders.value;
   return [
     writeList(
       phrases.inventoryIntroduction,

@@ -10,7 +10,7 @@ const PHRASES: Record<Language, TemplatePhrases> = { en: englishPhrases, fr: fre
 export interface ReportTemplateInput {
   caseRow: Case;
   rows: RowSet;
-  firm: Pick<Letterhead, 'language' | 'timeZone' | 'currency'>;
+  firm: Pick<Letterhead, 'language' | 'timeZone'>;
   /** The member in whose first person the report is written. */
   officerId: string;
 }

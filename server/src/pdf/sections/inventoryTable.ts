@@ -1,5 +1,5 @@
-import { getInventoryTotal, getItemValueCents } from '@jurat/domain/fieldRecords/inventoryTotal';
-import { formatMoney } from '@jurat/domain/fieldRecords/money';
+import { getInventoryTotal, getItemValue } from '@jurat/domain/fieldRecords/inventoryTotal';
+import { formatMoney, formatMoneySum } from '@jurat/domain/fieldRecords/money';
 import { findById } from '@jurat/domain/model/rowSet';
 import { formatPhotoCitation } from '@jurat/domain/reports/reportFormats';
 import type { SnapshotInventoryItem } from '@jurat/domain/reports/reportSnapshot';
@@ -8,14 +8,10 @@ import { buildTitledTable, type Cell } from '../layout/tables';
 import { NO_VALUE } from './formats';
 import type { RenderContext } from './renderContext';
 
-function formatValue({ snapshot, labels }: RenderContext, cents: number | null): string {
-  const { currency, language } = snapshot.letterhead;
-  return cents === null ? labels.notValued : formatMoney(cents, currency, language);
-}
-
 function buildItemRow(context: RenderContext, item: SnapshotInventoryItem, index: number): Cell[] {
   const { photos, letterhead } = context.snapshot;
   const photo = findById(photos, item.photoId);
+  const itemValue = getItemValue(item);
   return [
     { text: String(index + 1) },
     {
@@ -24,17 +20,16 @@ function buildItemRow(context: RenderContext, item: SnapshotInventoryItem, index
     },
     { text: item.serialNumber || NO_VALUE },
     { text: String(item.quantity) },
-    { text: item.unitValueCents === null ? NO_VALUE : formatValue(context, item.unitValueCents) },
-    { text: formatValue(context, getItemValueCents(item)) },
+    { text: item.unitValue ? formatMoney(item.unitValue, letterhead.language) : NO_VALUE },
+    { text: itemValue ? formatMoney(itemValue, letterhead.language) : context.labels.notValued },
   ];
 }
 
-function buildTotalRow(context: RenderContext): Cell[] {
-  const { snapshot, labels } = context;
-  const { totalCents, unvaluedCount } = getInventoryTotal(snapshot.inventoryItems);
-  const isPartial = totalCents !== null && unvaluedCount > 0;
+function buildTotalRow({ snapshot, labels }: RenderContext): Cell[] {
+  const { totals, isPartial } = getInventoryTotal(snapshot.inventoryItems);
+  const total = formatMoneySum(totals, snapshot.letterhead.language) || labels.notValued;
   const label = { strong: labels.total, detail: isPartial ? labels.partialTotal : '' };
-  return [{}, label, {}, {}, {}, { strong: formatValue(context, totalCents) }];
+  return [{}, label, {}, {}, {}, { strong: total }];
 }
 
 export function buildInventoryTable(context: RenderContext): Promise<Block[]> {

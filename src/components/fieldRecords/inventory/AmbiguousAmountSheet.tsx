@@ -1,3 +1,4 @@
+import type { Money } from '@jurat/domain/model/fieldRecords';
 import { useTranslation } from 'react-i18next';
 import { Button, Sheet } from '../../common';
 import type { AmbiguousAmount } from './useItemForm';
@@ -11,11 +12,11 @@ export function AmbiguousAmountSheet({
   onClose: () => void;
 }) {
   const { t } = useTranslation(['fieldRecords', 'common']);
-  const { formatCents } = useMoneyFormat();
+  const { formatValue } = useMoneyFormat();
 
-  function selectCandidate(cents: number) {
+  function selectCandidate(candidate: Money) {
     onClose();
-    amount.onSelect(cents);
+    amount.onSelect(candidate);
   }
 
   return (
@@ -27,12 +28,12 @@ export function AmbiguousAmountSheet({
       footer={<Button variant="text" label={t('common:actions.keepEditing')} onPress={onClose} />}
       onClose={onClose}
     >
-      {amount.candidateCents.map(cents => (
+      {amount.candidates.map(candidate => (
         <Button
-          key={cents}
+          key={candidate.cents}
           variant="tonal"
-          label={formatCents(cents)}
-          onPress={() => selectCandidate(cents)}
+          label={formatValue(candidate)}
+          onPress={() => selectCandidate(candidate)}
         />
       ))}
     </Sheet>

@@ -10,6 +10,7 @@ import {
   Banner,
   BottomBar,
   Button,
+  ChoiceGrid,
   Columns,
   DestructiveButton,
   DiscardDialog,
@@ -23,7 +24,6 @@ import { AmbiguousAmountSheet } from './AmbiguousAmountSheet';
 import { ItemPhotoField } from './ItemPhotoField';
 import { useInventorySummary } from './useInventorySummary';
 import { useItemForm, type ItemFormOptions } from './useItemForm';
-import { useMoneyFormat } from './useMoneyFormat';
 
 interface ItemFormProps extends ItemFormOptions {
   rows: RowSet;
@@ -35,13 +35,12 @@ export function ItemForm({ rows, hasSavedPreviousItem, onAddAnother, ...options 
   const { t } = useTranslation(['fieldRecords', 'common']);
   const navigation = useNavigation();
   const { writer } = useSession();
-  const { currency } = useMoneyFormat();
   const { caseId, item } = options;
   const summary = useInventorySummary(rows.inventoryItems);
-  const { control, isDirty, isSaving, ambiguousAmount, clearAmbiguousAmount, submitForm } =
-    useItemForm(options);
+  const form = useItemForm(options);
+  const { control, currency, currencyOptions, isSaving, ambiguousAmount, submitForm } = form;
   const { field: photoField } = useController({ control, name: 'photoId' });
-  const guard = useDiscardGuard(isDirty);
+  const guard = useDiscardGuard(form.isDirty);
   const savedMessage = hasSavedPreviousItem ? t('inventory.saved') : undefined;
   useAnnouncement(savedMessage);
 
@@ -110,6 +109,15 @@ export function ItemForm({ rows, hasSavedPreviousItem, onAddAnother, ...options 
           keyboardType="decimal-pad"
         />
       </Columns>
+      {currencyOptions.length > 1 && (
+        <ChoiceGrid
+          label={t('inventory.currency')}
+          hint={t('inventory.currencyHint')}
+          options={currencyOptions.map(value => ({ value, title: value }))}
+          value={currency}
+          onChange={form.setCurrency}
+        />
+      )}
       <FormTextField
         control={control}
         name="serialNumber"
@@ -137,7 +145,7 @@ export function ItemForm({ rows, hasSavedPreviousItem, onAddAnother, ...options 
         />
       )}
       {ambiguousAmount && (
-        <AmbiguousAmountSheet amount={ambiguousAmount} onClose={clearAmbiguousAmount} />
+        <AmbiguousAmountSheet amount={ambiguousAmount} onClose={form.clearAmbiguousAmount} />
       )}
       <DiscardDialog {...guard.dialogProps} />
     </FormScreen>

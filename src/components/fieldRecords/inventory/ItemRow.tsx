@@ -1,5 +1,5 @@
 import { isCaseEditable } from '@jurat/domain/cases/transitions';
-import { getItemValueCents } from '@jurat/domain/fieldRecords/inventoryTotal';
+import { getItemValue } from '@jurat/domain/fieldRecords/inventoryTotal';
 import type { InventoryItem } from '@jurat/domain/model/fieldRecords';
 import { excludeDeleted, findById } from '@jurat/domain/model/rowSet';
 import { useNavigation } from '@react-navigation/native';
@@ -17,13 +17,13 @@ export function ItemRow({ records, item }: { records: FieldRecords; item: Invent
   const { t } = useTranslation('fieldRecords');
   const navigation = useNavigation();
   const { formatCount } = useFormatters();
-  const { formatCents } = useMoneyFormat();
-  const { id: itemId, caseId, quantity, serialNumber, unitValueCents } = item;
+  const { formatValue } = useMoneyFormat();
+  const { id: itemId, caseId, quantity, serialNumber, unitValue } = item;
   const photo = findById(excludeDeleted(records.rows.photos), item.photoId);
   const queueState = records.queueStates[itemId];
-  const isValued = unitValueCents !== null;
+  const isValued = unitValue !== null;
   const quantityText = isValued
-    ? `${formatCount(quantity)} × ${formatCents(unitValueCents)}`
+    ? `${formatCount(quantity)} × ${formatValue(unitValue)}`
     : t('inventory.quantitySummary', { quantity });
   const editItem = () => navigation.navigate('InventoryItemForm', { caseId, itemId });
 
@@ -46,7 +46,7 @@ export function ItemRow({ records, item }: { records: FieldRecords; item: Invent
           variant={isValued ? 'bodyStrong' : 'secondary'}
           tone={isValued ? 'default' : 'muted'}
         >
-          {formatCents(getItemValueCents(item))}
+          {formatValue(getItemValue(item))}
         </AppText>
       }
       onPress={isCaseEditable(records.caseRow) ? editItem : undefined}

@@ -27,7 +27,5 @@ export function createItemFormSchema(
     }
     return amount;
   });
-  return inventoryItemFieldsSchema
-    .omit({ unitValueCents: true })
-    .extend({ quantity: quantitySchema, unitValue: unitValueSchema });
+  return inventoryItemFieldsSchema.extend({ quantity: quantitySchema, unitValue: unitValueSchema });
 }

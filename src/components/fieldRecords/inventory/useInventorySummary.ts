@@ -7,16 +7,15 @@ import { useMoneyFormat } from './useMoneyFormat';
 /** Returns `undefined` for an empty inventory. */
 export function useInventorySummary(inventoryItems: InventoryItem[]) {
   const { t } = useTranslation('fieldRecords');
-  const { formatCents } = useMoneyFormat();
+  const { formatTotals } = useMoneyFormat();
   const items = excludeDeleted(inventoryItems);
   if (items.length === 0) {
     return undefined;
   }
-  const { totalCents, unvaluedCount } = getInventoryTotal(items);
-  const isPartial = totalCents !== null && unvaluedCount > 0;
+  const { totals, unvaluedCount, isPartial } = getInventoryTotal(items);
   return {
     countText: t('inventory.count', { count: items.length }),
-    totalText: formatCents(totalCents),
+    totalText: formatTotals(totals),
     unvaluedText: isPartial ? t('inventory.unvaluedCount', { count: unvaluedCount }) : '',
   };
 }

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { InventoryItem } from '@jurat/domain/model/fieldRecords';
+import type { InventoryItem, Money } from '@jurat/domain/model/fieldRecords';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../../context/SessionContext';
+import { useFirmContext, useSession } from '../../../context/SessionContext';
 import { useAction } from '../../../hooks/useAction';
 import { useNewRowId } from '../../../hooks/useNewRowId';
 import { saveInventoryItem } from '../../../services/fieldRecords/inventory';
@@ -21,18 +21,21 @@ export interface ItemFormOptions {
 /** A save that waits for the user to choose between the candidate values of an ambiguous amount. */
 export interface AmbiguousAmount {
   text: string;
-  candidateCents: number[];
-  onSelect: (cents: number) => void;
+  candidates: Money[];
+  onSelect: (value: Money) => void;
 }
 
-type ItemFields = Omit<ItemFormValues, 'unitValue'> & Pick<InventoryItem, 'unitValueCents'>;
+type ItemFields = Omit<ItemFormValues, 'unitValue'> & Pick<InventoryItem, 'unitValue'>;
 
 export function useItemForm({ caseId, item, capturedPhotoId }: ItemFormOptions) {
   const { t } = useTranslation('fieldRecords');
   const session = useSession();
-  const { currency, formatAmountInput } = useMoneyFormat();
+  const { firm } = useFirmContext();
+  const { formatAmountInput } = useMoneyFormat();
   const newItemId = useNewRowId();
   const [initialItem] = useState(item);
+  const [initialCurrency] = useState(item?.unitValue?.currency ?? firm.currency);
+  const [currency, setCurrency] = useState(initialCurrency);
   const [ambiguousAmount, setAmbiguousAmount] = useState<AmbiguousAmount | null>(null);
   const schema = createItemFormSchema(currency, cause =>
     t(`inventory.invalidAmount.${cause}`, { currency }),
@@ -42,7 +45,7 @@ export function useItemForm({ caseId, item, capturedPhotoId }: ItemFormOptions) 
     defaultValues: {
       description: item?.description ?? '',
       quantity: String(item?.quantity ?? 1),
-      unitValue: formatAmountInput(item?.unitValueCents ?? null),
+      unitValue: formatAmountInput(item?.unitValue ?? null),
       serialNumber: item?.serialNumber ?? '',
       photoId: item?.photoId ?? null,
     },
@@ -63,22 +66,28 @@ export function useItemForm({ caseId, item, capturedPhotoId }: ItemFormOptions) 
   );
 
   function saveValues({ unitValue, ...fields }: ItemFormValues, onSuccess: () => void) {
-    const saveWithValue = (unitValueCents: number | null) =>
-      saveItem.mutate({ ...fields, unitValueCents }, { onSuccess });
+    const saveWithValue = (value: Money | null) =>
+      saveItem.mutate({ ...fields, unitValue: value }, { onSuccess });
     if (unitValue.kind === 'ambiguous') {
       setAmbiguousAmount({
         text: getValues('unitValue').trim(),
-        candidateCents: [unitValue.thousandsCents, unitValue.decimalCents],
+        candidates: [unitValue.thousandsCents, unitValue.decimalCents].map(cents => ({
+          cents,
+          currency,
+        })),
         onSelect: saveWithValue,
       });
     } else {
-      saveWithValue(unitValue.kind === 'valid' ? unitValue.cents : null);
+      saveWithValue(unitValue.kind === 'valid' ? { cents: unitValue.cents, currency } : null);
     }
   }
 
   return {
     control,
-    isDirty: formState.isDirty,
+    currency,
+    currencyOptions: [...new Set([initialCurrency, firm.currency])],
+    setCurrency,
+    isDirty: formState.isDirty || currency !== initialCurrency,
     isSaving: saveItem.isPending || saveItem.isSuccess,
     ambiguousAmount,
     clearAmbiguousAmount: () => setAmbiguousAmount(null),
