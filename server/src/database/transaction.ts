@@ -1,19 +1,29 @@
 import type { Pool } from 'pg';
 import type { Queryable } from './pool';
 
-/** When one of several concurrent branches fails, the others must not query after the rollback. */
+/**
+ * When one of several concurrent branches fails, the others must not query after the rollback.
+ * Every query after a failed one rejects with that first error, since PostgreSQL's own answer,
+ * "current transaction is aborted", would hide the cause.
+ */
 async function runWithScopedClient<Result>(
   client: Queryable,
   operation: (client: Queryable) => Promise<Result>,
 ): Promise<Result> {
   let hasSettled = false;
+  let firstError: unknown;
   try {
     return await operation({
       async query(query, values) {
         if (hasSettled) {
           throw new Error('query() was called after its transaction ended');
         }
-        return client.query(query, values);
+        try {
+          return await client.query(query, values);
+        } catch (error) {
+          firstError ??= error;
+          throw firstError;
+        }
       },
     });
   } finally {
