@@ -57,9 +57,9 @@ function draftVisits(context: PromptContext, language: Language): SectionParagra
       : '';
     const text = joinSentences([
       outcome && phrases.attempt(index + 1),
-      index === 0
-        ? phrases.arrival(date, time, context.address ?? placeholders.address)
-        : phrases.laterArrival(date, time),
+      index > 0 && visit.addressPlaceholder === context.visits[index - 1]?.addressPlaceholder
+        ? phrases.laterArrival(date, time)
+        : phrases.arrival(date, time, visit.addressPlaceholder ?? placeholders.address),
       names && phrases.presentParties(names),
       outcome || phrases.departure(visit.leftAt?.time ?? placeholders.departureTime),
     ]);

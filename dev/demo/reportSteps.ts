@@ -4,7 +4,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { addStep, createChildKey, listCreatedRows, type CaseHistory } from './caseHistory';
 import { AMARA, PRIYA, type DemoAccount } from './demoAccounts';
 import { composeReportBody } from './demoReport';
-import { getOfficeTime } from './officeTime';
+import { DEMO_TIME_ZONE, getOfficeTime } from './officeTime';
 
 interface SavedDraft {
   id: string;
@@ -66,6 +66,7 @@ function addFinalisation(history: CaseHistory, finalisedAt: Date, draft: SavedDr
     ...draft,
     ...approvedRows,
     caseFields: history.demoCase,
+    locale: { language: 'en', timeZone: DEMO_TIME_ZONE },
     documentIds: documents.map(caseDocument => caseDocument.id),
     visitIds: visits.map(visit => visit.id),
   });

@@ -51,6 +51,7 @@ export async function addVisitSteps(history: CaseHistory, visit: DemoVisit): Pro
 
   addStep(history, officer, arrivedAt, 'visit.create', {
     ...visitKey,
+    address: history.demoCase.address,
     arrivedAt: arrivedAt.toISOString(),
     arrivalCoordinates: getCoordinates(history, arrivedAt),
     leftAt: null,

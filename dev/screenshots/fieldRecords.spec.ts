@@ -67,6 +67,23 @@ test('attempts', async ({ openDemoDevice, t }) => {
   await captureScreen(device, 'field-attempt-past');
 });
 
+test('attempts at two addresses', async ({ firmAdmin, openMemberDevice, t }) => {
+  const caseId = await pushCase(firmAdmin, { type: 'service' });
+  const arrivedAt = subDays(new Date(), 3).toISOString();
+  const address = 'Flat 2, 118 Old Market Street, Bath';
+  await pushAcceptedMutations(firmAdmin, [
+    buildVisitCreate({ caseId, address, arrivedAt, outcome: 'not_at_address' }),
+    buildVisitCreate({ caseId, outcome: 'no_answer' }),
+  ]);
+  const device = await openMemberDevice('admin');
+  await openCase(device);
+  await pressRow(device, t('fieldRecords:attempts.count', { count: 2 }));
+  await captureScreen(device, 'field-attempts-addresses');
+  await pressRow(device, address);
+  await getButton(device, t('fieldRecords:parties.useCaseAddress')).scrollIntoViewIfNeeded();
+  await captureScreen(device, 'field-attempt-address');
+});
+
 test('goods', async ({ openDemoDevice, t }) => {
   const device = await openDemoDevice();
   await openCase(device, 'Take control of café equipment');

@@ -130,6 +130,7 @@ CREATE TABLE visits (
   firm_id uuid NOT NULL,
   id uuid NOT NULL,
   case_id uuid NOT NULL,
+  address text NOT NULL,
   arrived_at timestamptz NOT NULL,
   arrival_coordinates json,
   left_at timestamptz,

@@ -11,7 +11,7 @@ type StoredVisit = StoredRow<
 
 export async function listVisits(database: SqlExecutor, caseIds: string[]): Promise<Visit[]> {
   const rows = await database.execute<StoredVisit>(
-    `SELECT id, case_id AS caseId, arrived_at AS arrivedAt,
+    `SELECT id, case_id AS caseId, address, arrived_at AS arrivedAt,
             arrival_coordinates AS arrivalCoordinates, left_at AS leftAt,
             departure_coordinates AS departureCoordinates, present_party_ids AS presentPartyIds,
             entered_afterwards AS enteredAfterwards, outcome,
@@ -35,13 +35,14 @@ export async function upsertVisits(database: SqlExecutor, visits: Visit[]): Prom
   await insertRows(
     database,
     `INSERT OR REPLACE INTO visits (
-       id, case_id, arrived_at, arrival_coordinates, left_at, departure_coordinates,
+       id, case_id, address, arrived_at, arrival_coordinates, left_at, departure_coordinates,
        present_party_ids, entered_afterwards, outcome, recipient_party_id, recipient_capacity,
        author_id, created_at, retracted_at
      )`,
     visits.map(row => [
       row.id,
       row.caseId,
+      row.address,
       row.arrivedAt,
       JSON.stringify(row.arrivalCoordinates),
       row.leftAt,

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { PayloadInput } from '@jurat/domain/mutations/schemas';
-import { pushCase, type TestMember } from '../helpers/apiClient';
+import { pushAcceptedMutations, pushCase, type TestMember } from '../helpers/apiClient';
+import { buildMutation } from '../helpers/mutationBuilders';
 import { countPdfImages, readPdfText } from '../helpers/pdfReader';
 import { fillField, getButton, openCase, pressRow } from './support/commonSteps';
 import type { Device } from './support/device';
@@ -149,6 +150,28 @@ test('a service achieved at the third attempt', async ({ openMemberDevice }) => 
     /Schedule of attempts.+No answer.+Notice left.+Left with someone.+Helen Price/,
   );
   expect(text.match(COORDINATES)).toHaveLength(3);
+});
+
+test("an attempt keeps its address when the case's changes", async ({ openMemberDevice }) => {
+  const device = await openMemberDevice('officer');
+  const { account } = device;
+  const id = await pushCase(account, { type: 'service', assigneeId: account.member.id });
+  await device.reload();
+  await openCase(device);
+  await startAttempt(device, 'Not at this address');
+  await getButton(device, 'Save attempt').click();
+  await expect(getButton(device, 'Save attempt')).toBeHidden();
+
+  await pushAcceptedMutations(account, [
+    buildMutation('case.update', { id, address: '9 New Street' }),
+  ]);
+  await device.reload();
+  await openCase(device);
+  await pressRow(device, '1 attempt');
+
+  await expect(
+    device.getByRole('button', { name: /Not at this address.+14 Mill Lane/ }),
+  ).toBeVisible();
 });
 
 test('an enforcement with five items', async ({ openMemberDevice }) => {

@@ -102,6 +102,7 @@ export function buildReportFinalise(overrides: ChildOverrides<'report.finalise'>
     baseRevision: null,
     body: 'I attended the property.',
     caseFields: SAMPLE_CASE_FIELDS,
+    locale: { language: 'en', timeZone: 'Europe/London' },
     photos: [],
     documentIds: [],
     ...overrides,
@@ -122,6 +123,7 @@ export function buildPartyCreate(overrides: ChildOverrides<'party.create'>) {
 export function buildVisitCreate(overrides: ChildOverrides<'visit.create'>) {
   return buildMutation('visit.create', {
     id: createUuid(),
+    address: SAMPLE_CASE_FIELDS.address,
     arrivedAt: new Date().toISOString(),
     arrivalCoordinates: null,
     leftAt: null,

@@ -1,10 +1,10 @@
+import { timeZoneSchema } from '../validation/values';
 import {
   createFirmSchema,
   emailSchema,
   joinFirmSchema,
   newPasswordSchema,
   passwordSchema,
-  timeZoneSchema,
 } from './account';
 
 it('ignores letter case and stray spaces in an e-mail address', () => {

@@ -7,21 +7,10 @@ import {
   shortTextSchema,
   storableTextSchema,
 } from '../validation/text';
-import { currencySchema } from '../validation/values';
+import { currencySchema, timeZoneSchema } from '../validation/values';
 
 export const INVITE_CODE_LENGTH = 8;
 export const RESET_CODE_LENGTH = 12;
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone }).format();
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-export const timeZoneSchema = z.string().refine(isTimeZone, 'invalidTimeZone');
 
 export const emailSchema = z
   .string()

@@ -42,6 +42,7 @@ const partySchema = z.object({
 });
 
 const visitSchema = z.object({
+  addressPlaceholder: placeholderSchema.optional(),
   arrivedAt: localTimeSchema,
   leftAt: localTimeSchema.optional(),
   enteredAfterwards: z.boolean().optional(),

@@ -28,8 +28,17 @@ function getFormerDetailLabel({ partyId, kind }: FormerDetail, { caseParties }: 
   return kind === 'name' ? `PERSON_${partyNumber}` : `ADDRESS_${partyNumber}`;
 }
 
+/** A visit elsewhere than the case's address has a label of its own, numbered after the parties'. */
+function getVisitAddressLabel({ caseRow, rows }: CaseMaterial, address: string): string {
+  const firstVisitIndex = rows.visits.findIndex(visit => visit.address === address);
+  return address === caseRow.address
+    ? 'ADDRESS'
+    : `ADDRESS_${rows.caseParties.length + firstVisitIndex + 1}`;
+}
+
 /** Deleted parties and former details are included, because a note can still mention them. */
-function listEntities({ caseRow, rows, members }: CaseMaterial): Entity[] {
+function listEntities(material: CaseMaterial): Entity[] {
+  const { caseRow, rows, members } = material;
   const entities: Entity[] = [
     { label: 'CLIENT', kind: 'name', value: caseRow.clientName },
     { label: 'ADDRESS', kind: 'address', value: caseRow.address },
@@ -37,6 +46,11 @@ function listEntities({ caseRow, rows, members }: CaseMaterial): Entity[] {
       { label: `PERSON_${index + 1}`, kind: 'name', value: party.name },
       { label: `ADDRESS_${index + 1}`, kind: 'address', value: party.address },
     ]),
+    ...rows.visits.map(({ address }): Entity => ({
+      label: getVisitAddressLabel(material, address),
+      kind: 'address',
+      value: address,
+    })),
     ...members.map((member, index): Entity => ({
       label: `MEMBER_${index + 1}`,
       kind: 'name',
@@ -96,6 +110,9 @@ export function buildPromptContext(
       addressPlaceholder: party.address ? getPartyPlaceholder('ADDRESS', party.id) : undefined,
     })),
     visits: visits.map(visit => ({
+      addressPlaceholder: visit.address
+        ? formatPlaceholder(getVisitAddressLabel(material, visit.address))
+        : undefined,
       arrivedAt: formatTime(visit.arrivedAt),
       leftAt: visit.leftAt === null ? undefined : formatTime(visit.leftAt),
       enteredAfterwards: visit.enteredAfterwards,

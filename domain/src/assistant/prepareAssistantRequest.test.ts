@@ -186,3 +186,22 @@ describe('reviewSuggestion', () => {
     ]);
   });
 });
+
+it('gives a visit at another address a placeholder of its own', () => {
+  const addresses = ['1 Old Road', '14 Mill Road, Leeds'];
+  const visits = addresses.map(address => buildVisit({ address }));
+
+  const { request, placeholderValues } = prepareRequest({ caseParties: [party], visits });
+
+  expect(request.visits.map(visit => placeholderValues[visit.addressPlaceholder])).toEqual(
+    addresses,
+  );
+});
+
+it("redacts a visit's address in a note", () => {
+  const visits = [buildVisit({ address: '1 Old Road' })];
+
+  const { request } = prepareRequest({ visits, notes: [buildNote({ text: 'At 1 Old Road' })] });
+
+  expect(request.notes[0].text).toBe('At [ADDRESS_1]');
+});

@@ -32,6 +32,8 @@ export interface CaseParty {
 export interface Visit {
   id: string;
   caseId: string;
+  /** Copied from the case when the visit is recorded, because the case's address can change. */
+  address: string;
   arrivedAt: string;
   arrivalCoordinates: Coordinates | null;
   /** `null` while the officer is on site. */

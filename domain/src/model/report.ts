@@ -1,4 +1,5 @@
 import type { CaseType } from './case';
+import type { Language } from './firm';
 import type { Photo } from './media';
 
 type ReportStatus = 'draft' | 'final';
@@ -15,6 +16,7 @@ export type FinaliseFailure = 'stale_revision' | 'media_changed' | 'visit_retrac
 /** What a final report displays of its case, as it was at sign-off. */
 interface ApprovedLabels {
   caseType: CaseType;
+  language: Language;
   photos: Pick<Photo, 'id' | 'caption' | 'areaLabel'>[];
 }
 

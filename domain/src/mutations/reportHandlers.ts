@@ -229,6 +229,7 @@ export function finaliseReport(
     includedMediaIds: [...payload.photos.map(photo => photo.id), ...payload.documentIds],
     approvedLabels: {
       caseType: payload.caseFields.type ?? context.caseRow.type,
+      language: payload.locale.language,
       photos: payload.photos.map(({ id, caption, areaLabel }) => ({ id, caption, areaLabel })),
     },
   };

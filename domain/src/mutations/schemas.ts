@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { CASE_STATUSES, CASE_TYPES } from '../model/case';
 import { PARTY_ROLES, SERVICE_OUTCOMES } from '../model/fieldRecords';
+import { LANGUAGES } from '../model/firm';
 import { CAPTURE_SOURCES, DOCUMENT_MIME_TYPES, MAX_MEDIA_BYTES } from '../model/media';
 import {
   MAX_LIST_LENGTH,
@@ -27,6 +28,7 @@ import {
   longitudeSchema,
   sha256Schema,
   timestampSchema,
+  timeZoneSchema,
 } from '../validation/values';
 
 // The `…FieldsSchema` exports hold what users type; forms validate with the same rules.
@@ -60,6 +62,7 @@ export const partyFieldsSchema = z.object({
 });
 
 export const visitFieldsSchema = z.object({
+  address: shortTextSchema,
   presentPartyIds: z.array(idSchema).max(MAX_LIST_LENGTH),
   outcome: z.enum(SERVICE_OUTCOMES).nullable(),
   recipientPartyId: idSchema.nullable(),
@@ -165,6 +168,7 @@ const finaliseReportSchema = z.object({
   caseFields: caseFieldsSchema
     .pick({ title: true, clientName: true, address: true, type: true })
     .partial({ type: true }),
+  locale: z.object({ language: z.enum(LANGUAGES), timeZone: timeZoneSchema }),
   photos: z.array(approvedPhotoSchema).max(MAX_LIST_LENGTH),
   documentIds: idListSchema,
   caseParties: z.array(approvedPartySchema).max(MAX_LIST_LENGTH).default([]),

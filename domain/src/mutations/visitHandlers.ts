@@ -4,6 +4,7 @@ import type { AuditEntry } from '../model/audit';
 import type { Case } from '../model/case';
 import type { Visit } from '../model/fieldRecords';
 import { findById } from '../model/rowSet';
+import { addFormerDetails } from './formerDetails';
 import type { HandlerContext } from './handlerContext';
 import { acceptMutation, NO_CHANGE, rejectMutation, type HandlerResult } from './handlerResult';
 import type { Payload } from './schemas';
@@ -77,8 +78,9 @@ export function updateVisit(
   if (visit.outcome !== null && updatedRow.outcome !== visit.outcome) {
     return rejectMutation('visit_outcome_recorded');
   }
+  const updatedCase = addFormerDetails(context.caseRow, null, changes);
   return acceptMutation(
-    { visits: [updatedRow] },
+    { visits: [updatedRow], ...(updatedCase !== context.caseRow && { cases: [updatedCase] }) },
     { action: 'visit.updated', visitId: visit.id, changes },
   );
 }

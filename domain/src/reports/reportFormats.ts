@@ -1,6 +1,6 @@
 import type { Language, Letterhead } from '../model/firm';
 
-type ReportLocale = Pick<Letterhead, 'language' | 'timeZone'>;
+export type ReportLocale = Pick<Letterhead, 'language' | 'timeZone'>;
 
 const DATE_LOCALES: Record<Language, string> = { en: 'en-GB', fr: 'fr-FR' };
 const LIST_CONJUNCTIONS: Record<Language, string> = { en: 'and', fr: 'et' };

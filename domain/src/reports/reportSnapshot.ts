@@ -7,7 +7,10 @@ import { findById, type RowSet } from '../model/rowSet';
 import type { Payload } from '../mutations/schemas';
 
 /** What the officer approved on the phone. */
-export type ApprovedContent = Omit<Payload<'report.finalise'>, 'id' | 'caseId' | 'baseRevision'>;
+export type ApprovedContent = Omit<
+  Payload<'report.finalise'>,
+  'id' | 'caseId' | 'baseRevision' | 'locale'
+>;
 
 export type SnapshotPhoto = Pick<
   Photo,
@@ -31,6 +34,7 @@ type SnapshotParty = Pick<CaseParty, 'id' | 'name' | 'role' | 'address' | 'phone
 export interface SnapshotVisit extends Pick<
   Visit,
   | 'id'
+  | 'address'
   | 'arrivedAt'
   | 'arrivalCoordinates'
   | 'leftAt'
@@ -130,6 +134,7 @@ function buildVisits({ approved, rows }: SnapshotInput): SnapshotVisit[] {
     .sort((first, second) => Date.parse(first.arrivedAt) - Date.parse(second.arrivedAt))
     .map(visit => ({
       id: visit.id,
+      address: visit.address,
       arrivedAt: visit.arrivedAt,
       arrivalCoordinates: visit.arrivalCoordinates,
       leftAt: visit.leftAt,

@@ -150,6 +150,23 @@ describe('a record of service', () => {
     );
   });
 
+  it('gives each attempt the address at which it took place', () => {
+    const visits = [
+      buildVisit({ address: '1 Old Road', outcome: 'not_at_address' }),
+      buildVisit({ arrivedAt: '2026-03-12T17:00:00.000Z', outcome: 'no_answer' }),
+    ];
+
+    expect(writeTemplate({ type: 'service', visits })).toMatch(
+      /Attempt 1\..*attended at 1 Old Road\..*\n\nAttempt 2\..*attended at 14 Mill Lane/,
+    );
+  });
+
+  it("keeps an attempt's outcome when the case's type changes", () => {
+    const visits = [buildVisit({ outcome: 'notice_left' })];
+
+    expect(writeTemplate({ type: 'other', visits })).toContain('I left a notice.');
+  });
+
   it('names the person who refused the documents', () => {
     const recipient = buildParty({ name: 'Mia Cole' });
     const visit = buildVisit({ outcome: 'refused', recipientPartyId: recipient.id });

@@ -156,6 +156,14 @@ describe('finalisation', () => {
     expect(JSON.parse(writes.snapshots[0].snapshotJson).reference).toBe('2026-0042');
   });
 
+  it("puts the signer's locale in the snapshot, whatever the firm's is now", () => {
+    const locale = { language: 'fr', timeZone: 'Pacific/Noumea' };
+
+    const { writes } = processMutations([buildReportFinalise({ caseId, locale })]);
+
+    expect(JSON.parse(writes.snapshots[0].snapshotJson).letterhead).toMatchObject(locale);
+  });
+
   it('stores no snapshot when nothing becomes final', () => {
     expect(processMutations([buildReportSave({ caseId }), mutation]).writes.snapshots).toEqual([]);
   });

@@ -1,7 +1,7 @@
 import type { Firm } from '../model/firm';
 import type { RowSet } from '../model/rowSet';
 import type { AppliedMutation } from '../mutations/applyMutation';
-import type { ApprovedContent } from '../reports/reportSnapshot';
+import type { Payload } from '../mutations/schemas';
 import { buildReportSnapshot } from '../reports/reportSnapshot';
 import type { PushState, StoredSnapshot } from './pushState';
 
@@ -31,14 +31,16 @@ export function createStoredSnapshot(
   state: PushState,
   rows: RowSet,
   applied: AppliedMutation,
-  approved: ApprovedContent,
+  approved: Payload<'report.finalise'>,
 ): StoredSnapshot | null {
   const report = applied.changes.reports?.find(({ status }) => status === 'final');
   const caseRow = rows.cases[0];
   if (!report || !caseRow) {
     return null;
   }
-  const { firm: letterhead, members, receivedAt } = state;
+  const { firm, members, receivedAt } = state;
+  // The body's times are text in the signer's locale, and the firm's may have changed since.
+  const letterhead = { ...firm, ...approved.locale };
   const snapshotJson = JSON.stringify(
     buildReportSnapshot({ report, approved, caseRow, rows, letterhead, members, receivedAt }),
   );

@@ -19,6 +19,17 @@ export const localTimestampSchema = z.iso
 /** ISO 8601 with any offset, converted to UTC. */
 export const timestampSchema = localTimestampSchema.transform(text => new Date(text).toISOString());
 
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone }).format();
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneSchema = z.string().refine(isTimeZone, 'invalidTimeZone');
+
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/, 'invalidCurrency');
 
 export const latitudeSchema = z.number().min(-90).max(90);

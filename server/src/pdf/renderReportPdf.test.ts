@@ -160,6 +160,18 @@ describe('tables', () => {
     );
   });
 
+  it("prints the address of each visit when one differs from the case's", async () => {
+    const visits = [buildVisit({ address: '1 Old Road' }), buildVisit()];
+
+    expect(await renderText({ visits })).toMatch(/1 Old Road.*14 Mill Lane, Bristol/);
+  });
+
+  it('prints an outcome in a case that is no longer a service', async () => {
+    const visits = [buildVisit({ outcome: 'notice_left' })];
+
+    expect(await renderText({ visits })).toContain('Notice left');
+  });
+
   it('lists a service attempt with its outcome and recipient', async () => {
     const spouse = buildParty();
     const visit = buildVisit({

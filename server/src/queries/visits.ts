@@ -8,7 +8,7 @@ export async function listVisits(
 ): Promise<Visit[]> {
   const { rows } = await database.query<Visit>(
     `SELECT
-       id, case_id AS "caseId", arrived_at AS "arrivedAt",
+       id, case_id AS "caseId", address, arrived_at AS "arrivedAt",
        arrival_coordinates AS "arrivalCoordinates", left_at AS "leftAt",
        departure_coordinates AS "departureCoordinates", present_party_ids AS "presentPartyIds",
        entered_afterwards AS "enteredAfterwards", outcome,
@@ -28,19 +28,20 @@ export async function upsertVisits(
 ): Promise<void> {
   await database.query(
     `INSERT INTO visits (
-       firm_id, id, case_id, arrived_at, arrival_coordinates, left_at, departure_coordinates,
-       present_party_ids, entered_afterwards, outcome, recipient_party_id, recipient_capacity,
-       author_id, created_at, retracted_at
+       firm_id, id, case_id, address, arrived_at, arrival_coordinates, left_at,
+       departure_coordinates, present_party_ids, entered_afterwards, outcome, recipient_party_id,
+       recipient_capacity, author_id, created_at, retracted_at
      )
      SELECT $1, * FROM json_to_recordset($2) AS input (
-       id uuid, "caseId" uuid, "arrivedAt" timestamptz, "arrivalCoordinates" json,
+       id uuid, "caseId" uuid, address text, "arrivedAt" timestamptz, "arrivalCoordinates" json,
        "leftAt" timestamptz, "departureCoordinates" json, "presentPartyIds" uuid[],
        "enteredAfterwards" boolean, outcome text, "recipientPartyId" uuid,
        "recipientCapacity" text, "authorId" uuid, "createdAt" timestamptz,
        "retractedAt" timestamptz
      )
      ON CONFLICT (id, firm_id) DO UPDATE SET
-       left_at = excluded.left_at, departure_coordinates = excluded.departure_coordinates,
+       address = excluded.address, left_at = excluded.left_at,
+       departure_coordinates = excluded.departure_coordinates,
        present_party_ids = excluded.present_party_ids,
        entered_afterwards = excluded.entered_afterwards, outcome = excluded.outcome,
        recipient_party_id = excluded.recipient_party_id,

@@ -46,9 +46,10 @@ it.each([
   ['documents', { mimeType: 'image/png', mediaUrl: '/m', deletedAt: TIMESTAMP }],
   ['notes', { retractedAt: TIMESTAMP }],
   ['reports', { photoIdsByNumber: { 3: ID }, includedMediaIds: [ID], aiAssisted: true }],
-  ['reports', { approvedLabels: { caseType: 'service', photos: [] } }],
+  ['reports', { approvedLabels: { caseType: 'service', language: 'fr', photos: [] } }],
   ['caseParties', { name: 'Ana', role: 'witness', address: 'Bath', deletedAt: TIMESTAMP }],
   ['visits', { leftAt: TIMESTAMP, departureCoordinates: { lat: 51.4, lng: -2.6, accuracyM: 8 } }],
+  ['visits', { address: '1 Old Road' }],
   ['visits', { outcome: 'refused', presentPartyIds: [ID], recipientPartyId: ID }],
   [
     'inventoryItems',

@@ -47,6 +47,7 @@ export function useRequestSections({ request, placeholderValues }: PreparedReque
           visit.arrivedAt.date,
           visit.arrivedAt.time,
           visit.leftAt?.time,
+          visit.addressPlaceholder,
           ...visit.presentParties,
           visit.outcome && t(`common:serviceOutcome.${visit.outcome}`),
           visit.recipient,

@@ -133,6 +133,7 @@ const SYNCED_TABLES = [
   `CREATE TABLE visits (
     case_id TEXT NOT NULL,
     id TEXT NOT NULL,
+    address TEXT NOT NULL,
     arrived_at TEXT NOT NULL,
     arrival_coordinates TEXT NOT NULL,
     left_at TEXT,

@@ -67,6 +67,7 @@ export const fieldRecords = {
     arrived: 'Arrived at {{time}}',
     left: 'Left at {{time}}',
     onSite: 'On site',
+    address: 'Address attended',
     arrival: 'Arrival',
     departure: 'Departure',
     noDeparture: 'Not recorded yet',
@@ -132,7 +133,8 @@ export const fieldRecords = {
     unitValue: 'Estimated value',
     unitValueHint: 'Each, in {{currency}}',
     currency: 'Currency',
-    currencyHint: 'The firm changed its currency after this value was entered.',
+    currencyHint:
+      'The firm changed its currency after this value was entered. Choosing the new one does not convert the amount.',
     photo: 'Photo',
     takePhoto: 'Take photo',
     choosePhoto: 'Choose',

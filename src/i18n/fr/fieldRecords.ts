@@ -70,6 +70,7 @@ export const fieldRecords: Translation<typeof en.fieldRecords> = {
     arrived: 'Arrivée à {{time}}',
     left: 'Départ à {{time}}',
     onSite: 'Sur place',
+    address: 'Adresse des lieux',
     arrival: 'Arrivée',
     departure: 'Départ',
     noDeparture: 'Pas encore noté',
@@ -135,7 +136,8 @@ export const fieldRecords: Translation<typeof en.fieldRecords> = {
     unitValue: 'Valeur estimée',
     unitValueHint: 'À l’unité, en {{currency}}',
     currency: 'Devise',
-    currencyHint: 'L’étude a changé de devise depuis la saisie de cette valeur.',
+    currencyHint:
+      'L’étude a changé de devise depuis la saisie de cette valeur. Choisir la nouvelle ne convertit pas le montant.',
     photo: 'Photo',
     takePhoto: 'Photographier',
     choosePhoto: 'Choisir',

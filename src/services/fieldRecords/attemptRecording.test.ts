@@ -17,6 +17,7 @@ function saveAttempt(fields) {
   return recordAttempt(device.session, {
     id: randomUUID(),
     caseId,
+    address: '',
     arrivedAt: new Date().toISOString(),
     arrivalCoordinates: null,
     enteredAfterwards: false,

@@ -7,6 +7,7 @@ import { EMPTY_VISIT_FIELDS } from './visitRecording';
 export interface Attempt {
   id: string;
   caseId: string;
+  address: string;
   arrivedAt: string;
   arrivalCoordinates: Coordinates | null;
   enteredAfterwards: boolean;

@@ -18,19 +18,22 @@ async function readVisits() {
 }
 
 it('saves an arrival before the phone has a location fix', async () => {
-  const { timestamp } = await recordArrival(device.session, caseId);
+  const { timestamp } = await recordArrival(device.session, { id: caseId, address: '' });
 
   expect(await readVisits()).toMatchObject([{ arrivedAt: timestamp, arrivalCoordinates: null }]);
 });
 
 it('starts one visit for a double tap', async () => {
-  await Promise.all([recordArrival(device.session, caseId), recordArrival(device.session, caseId)]);
+  await Promise.all([
+    recordArrival(device.session, { id: caseId, address: '' }),
+    recordArrival(device.session, { id: caseId, address: '' }),
+  ]);
 
   expect(await readVisits()).toHaveLength(1);
 });
 
 it('sends the coordinates that follow an arrival, with the time of the tap', async () => {
-  const arrival = await recordArrival(device.session, caseId);
+  const arrival = await recordArrival(device.session, { id: caseId, address: '' });
   device.platform.location.setLocationFix(COORDINATES);
 
   await locateVisitEvent(device.session, arrival);
@@ -42,7 +45,7 @@ it('sends the coordinates that follow an arrival, with the time of the tap', asy
 });
 
 it('ignores a fix measured more than a minute after the tap', async () => {
-  const arrival = await recordArrival(device.session, caseId);
+  const arrival = await recordArrival(device.session, { id: caseId, address: '' });
   device.platform.location.setLocationFix({
     ...COORDINATES,
     timestamp: Date.parse(arrival.timestamp) + 61_000,
@@ -56,7 +59,7 @@ it('ignores a fix measured more than a minute after the tap', async () => {
 it('gives a departure its own coordinates', async () => {
   const departure = await recordDeparture(
     device.session,
-    await recordArrival(device.session, caseId),
+    await recordArrival(device.session, { id: caseId, address: '' }),
   );
   device.platform.location.setLocationFix(COORDINATES);
 

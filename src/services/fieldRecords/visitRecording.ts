@@ -1,3 +1,4 @@
+import type { Case } from '@jurat/domain/model/case';
 import type { Visit } from '@jurat/domain/model/fieldRecords';
 import type { Payload } from '@jurat/domain/mutations/schemas';
 import { listVisits } from '../../database/visits';
@@ -25,9 +26,14 @@ export interface VisitEvent extends Omit<Payload<'visit.locate'>, 'coordinates'>
 /** Returns the member's open visit instead of starting a second one. */
 export function recordArrival(
   { platform, store, writer }: Session,
-  caseId: string,
+  { id: caseId, address }: Pick<Case, 'id' | 'address'>,
 ): Promise<VisitEvent> {
-  const newVisit = { id: platform.createUuid(), caseId, arrivedAt: new Date().toISOString() };
+  const newVisit = {
+    id: platform.createUuid(),
+    caseId,
+    address,
+    arrivedAt: new Date().toISOString(),
+  };
   return writer.commitMutations(async (queueMutation, transaction) => {
     const openVisit = findOpenVisit(await listVisits(transaction, [caseId]), store.memberId);
     if (!openVisit) {

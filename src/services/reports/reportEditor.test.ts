@@ -52,7 +52,10 @@ async function readReports() {
 
 function finaliseReport() {
   const { rows, body } = editor.state.getState();
-  return editor.finaliseReport(buildApprovedContent({ caseRow: rows.cases[0], rows, body }));
+  return editor.finaliseReport(buildApprovedContent({ caseRow: rows.cases[0], rows, body }), {
+    language: 'en',
+    timeZone: 'Europe/London',
+  });
 }
 
 beforeEach(async () => {

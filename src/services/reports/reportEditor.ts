@@ -2,6 +2,7 @@ import { applySuggestion } from '@jurat/domain/assistant/applySuggestion';
 import type { Language } from '@jurat/domain/model/firm';
 import type { Report } from '@jurat/domain/model/report';
 import { correctPhotoCitations } from '@jurat/domain/reports/citationTracking';
+import type { ReportLocale } from '@jurat/domain/reports/reportFormats';
 import type { ApprovedContent } from '@jurat/domain/reports/reportSnapshot';
 import type { TextRange } from '@jurat/domain/reports/textAlignment';
 import { loadRowSet } from '../../database/rowSets';
@@ -42,12 +43,15 @@ function createReportEditor(session: Session, state: EditorStore) {
     replaceText(editText(state.getState()));
   }
 
-  async function commitFinalisation(content: ApprovedContent): Promise<Report | undefined> {
+  async function commitFinalisation(
+    content: ApprovedContent,
+    locale: ReportLocale,
+  ): Promise<Report | undefined> {
     if (!(await autosave.saveNow())) {
       throw state.getState().saveError;
     }
     const { id, caseId, baseRevision } = state.getState().savedDraft;
-    const payload = { id, caseId, baseRevision, ...content };
+    const payload = { id, caseId, baseRevision, locale, ...content };
     state.setState({ isFinalising: true });
     const { changes } = await session.writer.commitMutation('report.finalise', payload);
     return changes.reports[0];
@@ -123,8 +127,8 @@ function createReportEditor(session: Session, state: EditorStore) {
      * Resolves with the stored report, which is still a draft if it has a `finaliseFailure`.
      * Repeated calls share one finalisation, after which the editor must be closed.
      */
-    finaliseReport(content: ApprovedContent): Promise<Report | undefined> {
-      finalisation ??= commitFinalisation(content).catch(error => {
+    finaliseReport(content: ApprovedContent, locale: ReportLocale): Promise<Report | undefined> {
+      finalisation ??= commitFinalisation(content, locale).catch(error => {
         finalisation = null;
         state.setState({ isFinalising: false });
         throw error;

@@ -5,17 +5,18 @@ import { formatNameAndRole } from './partyParagraphs';
 import { joinSentences } from './prose';
 import { describeOtherAuthor, type TemplateContext } from './templateContext';
 
-function formatAddress({ caseRow, phrases }: TemplateContext): string {
-  return joinLines(caseRow.address) || phrases.placeholders.address;
+function formatAddress({ phrases }: TemplateContext, address: string): string {
+  return joinLines(address) || phrases.placeholders.address;
 }
 
 function describeArrival(context: TemplateContext, visit: Visit): string {
   const { rows, firm, phrases } = context;
   const date = formatReportDate(visit.arrivedAt, firm);
   const time = formatReportTime(visit.arrivedAt, firm);
-  return visit === rows.visits[0]
-    ? phrases.arrival(date, time, formatAddress(context))
-    : phrases.laterArrival(date, time);
+  const previousVisit = rows.visits[rows.visits.indexOf(visit) - 1];
+  return visit.address === previousVisit?.address
+    ? phrases.laterArrival(date, time)
+    : phrases.arrival(date, time, formatAddress(context, visit.address));
 }
 
 function formatPresentParties(context: TemplateContext, visit: Visit): string {
@@ -64,7 +65,8 @@ function describeOutcome(context: TemplateContext, visit: Visit): string {
 
 function describeUnrecordedArrival(context: TemplateContext): string {
   const { arrival, placeholders } = context.phrases;
-  return arrival(placeholders.date, placeholders.arrivalTime, formatAddress(context));
+  const address = formatAddress(context, context.caseRow.address);
+  return arrival(placeholders.date, placeholders.arrivalTime, address);
 }
 
 export function writeVisits(context: TemplateContext): string[] {
@@ -82,6 +84,7 @@ export function writeVisits(context: TemplateContext): string[] {
     joinSentences([
       describeArrival(context, visit),
       presentParties(formatPresentParties(context, visit) || placeholders.presentParties),
+      visit.outcome ? describeOutcome(context, visit) : '',
       describeDeparture(context, visit),
       ...describeProvenance(context, visit),
     ]),

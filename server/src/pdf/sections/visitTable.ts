@@ -1,16 +1,22 @@
-import { formatList } from '@jurat/domain/reports/reportFormats';
+import { formatList, joinLines } from '@jurat/domain/reports/reportFormats';
 import type { SnapshotVisit } from '@jurat/domain/reports/reportSnapshot';
 import type { Block } from '../layout/pagination';
 import { buildTitledTable, type Cell } from '../layout/tables';
 import { formatCoordinates, formatDateAndTime, NO_VALUE } from './formats';
 import type { RenderContext } from './renderContext';
 
+/** Each visit prints its address, unless all took place at the one on the first page. */
+function formatAddress({ snapshot }: RenderContext, visit: SnapshotVisit): string {
+  const hasOneAddress = snapshot.visits.every(({ address }) => address === snapshot.address);
+  return hasOneAddress ? '' : joinLines(visit.address);
+}
+
 function buildArrivalCell(context: RenderContext, visit: SnapshotVisit): Cell {
   const coordinates = formatCoordinates(context, visit.arrivalCoordinates);
   const provenance = visit.enteredAfterwards ? context.labels.enteredAfterwards : '';
   return {
     text: formatDateAndTime(context, visit.arrivedAt),
-    detail: [coordinates, provenance].filter(Boolean).join('\n'),
+    detail: [formatAddress(context, visit), coordinates, provenance].filter(Boolean).join('\n'),
   };
 }
 
@@ -84,7 +90,9 @@ export function buildVisitTable(context: RenderContext): Promise<Block[]> {
       { text: String(index + 1) },
       buildArrivalCell(context, visit),
       buildDepartureCell(context, visit),
-      { text: formatPresentParties(context, visit) || NO_VALUE },
+      visit.outcome
+        ? buildOutcomeCell(context, visit)
+        : { text: formatPresentParties(context, visit) || NO_VALUE },
     ]),
   });
 }

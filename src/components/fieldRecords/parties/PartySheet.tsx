@@ -4,17 +4,16 @@ import { partyFieldsSchema } from '@jurat/domain/mutations/schemas';
 import { joinLines } from '@jurat/domain/reports/reportFormats';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { z } from 'zod';
-import { SPACING } from '../../../constants/theme';
 import { useSession } from '../../../context/SessionContext';
 import { useAction } from '../../../hooks/useAction';
 import { useNewRowId } from '../../../hooks/useNewRowId';
 import { useCaseRetention } from '../../../hooks/useRetainedCaseRows';
 import { getChangedValues } from '../../../services/changedValues';
 import { getDefaultRole } from '../../../services/fieldRecords/parties';
-import { Button, FormSheet, FormTextField } from '../../common';
+import { FormSheet, FormTextField } from '../../common';
 import { AccessRemovedBanner } from '../AccessRemovedBanner';
+import { CaseAddressButton } from '../CaseAddressButton';
 import type { FieldRecords } from '../fieldRecords';
 import { RemovePartyButton } from './RemovePartyButton';
 import { RoleField } from './RoleField';
@@ -88,12 +87,7 @@ export function PartySheet({
         autoCapitalize="words"
       />
       {caseRow.address !== '' && watch('address') === '' && (
-        <Button
-          variant="text"
-          size="small"
-          icon="map-marker-outline"
-          label={t('parties.useCaseAddress')}
-          style={styles.addressLink}
+        <CaseAddressButton
           onPress={() => setValue('address', joinLines(caseRow.address), { shouldDirty: true })}
         />
       )}
@@ -107,8 +101,3 @@ export function PartySheet({
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  // The link's touch target is taller than its line.
-  addressLink: { alignSelf: 'flex-start', marginVertical: -SPACING.md },
-});

@@ -26,7 +26,7 @@ export function ArriveLeaveButton({ records, size, variant }: RecordButtonProps)
   const openVisit = findOpenVisit(records.rows.visits, actor.id);
   const hasJustChanged = useHasJustChanged(openVisit?.id);
 
-  const startVisit = useAction(() => recordArrival(session, caseId), {
+  const startVisit = useAction(() => recordArrival(session, records.caseRow), {
     onSuccess(event) {
       locateEvent(event);
       showToast({

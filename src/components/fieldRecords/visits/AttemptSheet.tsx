@@ -58,6 +58,7 @@ export function AttemptSheet({
     saveAttempt.mutate({
       ...visitKey,
       ...getRecipientFields(values),
+      address: caseRow.address,
       outcome: values.outcome,
       arrivedAt: values.arrival ? getTimestamp(values.arrival) : new Date().toISOString(),
       arrivalCoordinates: location.getFreshCoordinates(),

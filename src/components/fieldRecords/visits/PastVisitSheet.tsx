@@ -55,6 +55,7 @@ export function PastVisitSheet({
         ...EMPTY_VISIT_FIELDS,
         id,
         caseId: records.caseRow.id,
+        address: records.caseRow.address,
         arrivedAt: getTimestamp(arrival),
         leftAt: getTimestamp(departure),
         presentPartyIds,

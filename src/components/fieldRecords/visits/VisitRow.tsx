@@ -1,4 +1,5 @@
 import type { Visit } from '@jurat/domain/model/fieldRecords';
+import { joinLines } from '@jurat/domain/reports/reportFormats';
 import { useTranslation } from 'react-i18next';
 import { SIZES } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -25,6 +26,8 @@ export function VisitRow({ records, visit, onPress }: VisitRowProps) {
   const { icon, colorVariant } = getOutcomeAppearance(outcome);
   const photo = outcome && findVisitPhoto(records.rows.photos, visit);
   const names = texts.formatRecipient(visit) || texts.formatPresentParties(visit);
+  const otherAddress = visit.address !== records.caseRow.address && joinLines(visit.address);
+  const details = joinDetails([otherAddress, names]);
   const title = outcome
     ? joinDetails([getVisitNumber(records.rows.visits, visit), t(`serviceOutcome.${outcome}`)])
     : texts.formatVisitName(visit);
@@ -41,9 +44,9 @@ export function VisitRow({ records, visit, onPress }: VisitRowProps) {
       trailing={photo && <PhotoThumbnail photo={photo} size={SIZES.touchTarget} />}
       onPress={onPress}
     >
-      {names && !isRetracted ? (
+      {details && !isRetracted ? (
         <AppText variant="secondary" tone="muted" numberOfLines={2}>
-          {names}
+          {details}
         </AppText>
       ) : null}
       <VisitChips records={records} visit={visit} />

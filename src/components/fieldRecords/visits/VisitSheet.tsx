@@ -3,6 +3,7 @@ import { isCaseEditable } from '@jurat/domain/cases/transitions';
 import type { Visit } from '@jurat/domain/model/fieldRecords';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { visitFieldsSchema } from '@jurat/domain/mutations/schemas';
+import { joinLines } from '@jurat/domain/reports/reportFormats';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -19,6 +20,7 @@ import {
   FormTextField,
   Sheet,
 } from '../../common';
+import { CaseAddressButton } from '../CaseAddressButton';
 import type { FieldRecords } from '../fieldRecords';
 import { PresentPartiesField } from '../parties/PresentPartiesField';
 import { useVisitTexts } from './useVisitTexts';
@@ -26,6 +28,7 @@ import { VisitChips } from './VisitChips';
 import { VisitFacts } from './VisitFacts';
 
 const editableFieldsSchema = visitFieldsSchema.pick({
+  address: true,
   presentPartyIds: true,
   recipientCapacity: true,
 });
@@ -42,13 +45,14 @@ export function VisitSheet({ records, visit, onClose }: VisitSheetProps) {
   const { actor } = useFirmContext();
   const getMemberName = useMemberName();
   const { formatPresentParties, formatVisitName } = useVisitTexts(records);
-  const { id, caseId, presentPartyIds, recipientCapacity } = visit;
+  const { id, caseId, address, presentPartyIds, recipientCapacity } = visit;
   const isEditable = isCaseEditable(records.caseRow) && visit.retractedAt === null;
+  const caseAddress = records.caseRow.address;
   const canEdit = isEditable && canRetractRecord(actor, visit);
 
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, setValue, watch } = useForm({
     resolver: zodResolver(editableFieldsSchema),
-    defaultValues: { presentPartyIds, recipientCapacity },
+    defaultValues: { address, presentPartyIds, recipientCapacity },
   });
   const { field: presentField } = useController({ control, name: 'presentPartyIds' });
   const guard = useSheetDiscardGuard(formState.isDirty, onClose);
@@ -80,6 +84,7 @@ export function VisitSheet({ records, visit, onClose }: VisitSheetProps) {
       >
         <VisitChips records={records} visit={visit} />
         <VisitFacts records={records} visit={visit} canEdit={canEdit} />
+        {!canEdit && address !== '' && <AppText>{joinLines(address)}</AppText>}
         {!canEdit && presentPartyIds.length > 0 && <AppText>{formatPresentParties(visit)}</AppText>}
         {!canEdit && isEditable && <Banner icon="lock-outline" message={t('visit.authorOnly')} />}
         {canEdit && (
@@ -96,6 +101,17 @@ export function VisitSheet({ records, visit, onClose }: VisitSheetProps) {
               value={presentField.value}
               onChange={presentField.onChange}
             />
+            <FormTextField
+              control={control}
+              name="address"
+              label={t('visit.address')}
+              autoCapitalize="words"
+            />
+            {caseAddress !== '' && watch('address') !== caseAddress && (
+              <CaseAddressButton
+                onPress={() => setValue('address', caseAddress, { shouldDirty: true })}
+              />
+            )}
             <DestructiveButton
               icon="format-strikethrough-variant"
               label={t('visit.retract.action')}

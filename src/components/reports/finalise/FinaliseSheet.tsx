@@ -4,6 +4,7 @@ import { getNextVersion } from '@jurat/domain/reports/reportSelectors';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFirmContext } from '../../../context/SessionContext';
 import { showToast } from '../../../context/toast';
 import { useAction } from '../../../hooks/useAction';
 import { selectApprovedMedia } from '../../../services/reports/reportMedia';
@@ -22,6 +23,7 @@ interface FinaliseSheetProps {
 export function FinaliseSheet({ view, caseRow, onShowPlaceholder, onClose }: FinaliseSheetProps) {
   const { t } = useTranslation(['reports', 'common']);
   const navigation = useNavigation();
+  const { language, timeZone } = useFirmContext().firm;
   const { editor, draft, rows, revisionStatus, placeholders, citationProblems } = view;
   const [version] = useState(() => getNextVersion(rows.reports));
   const [mediaOverrides, setMediaOverrides] = useState<Record<string, boolean>>({});
@@ -30,7 +32,7 @@ export function FinaliseSheet({ view, caseRow, onShowPlaceholder, onClose }: Fin
   const media = selectApprovedMedia(rows, content);
   const isStale = revisionStatus === 'outdated' || revisionStatus === 'conflict';
 
-  const finalisation = useAction(() => editor.finaliseReport(content), {
+  const finalisation = useAction(() => editor.finaliseReport(content, { language, timeZone }), {
     onSuccess(report) {
       const caseId = caseRow.id;
       if (report?.status !== 'final') {

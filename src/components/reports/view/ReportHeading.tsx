@@ -28,7 +28,10 @@ export function ReportHeading({ caseRow, rows, report }: LoadedReport) {
       <ReportChips report={report} />
       <View>
         <AppText role="heading" variant="title" style={styles.title}>
-          {getReportTitle(report.approvedLabels?.caseType ?? caseRow.type, firm.language)}
+          {getReportTitle(
+            report.approvedLabels?.caseType ?? caseRow.type,
+            report.approvedLabels?.language ?? firm.language,
+          )}
         </AppText>
         <AppText variant="secondary" tone="muted">
           {formatByline(report)}
