@@ -1,6 +1,6 @@
 import { CASE_STATUSES, OPEN_CASE_STATUSES } from '@jurat/domain/model/case';
 import type { SqlExecutor, SqlValue } from '../platform/sqlite';
-import { MATCHES_SEARCH_TERMS_SQL } from './caseSearch';
+import { buildSearchPatterns, MATCHES_SEARCH_TERMS_SQL } from './caseSearch';
 
 /** The column `list_status`: a withdrawn case is listed apart, whatever its status. */
 export const LIST_STATUSES = [...CASE_STATUSES, 'withdrawn'] as const;
@@ -55,7 +55,7 @@ function buildCaseQuery(columns: string, filter: CaseFilter) {
   }
   if (filter.searchTerms.length > 0) {
     conditions.push(MATCHES_SEARCH_TERMS_SQL);
-    values.push(JSON.stringify(filter.searchTerms));
+    values.push(JSON.stringify(buildSearchPatterns(filter.searchTerms)));
   }
   const selectSql = `SELECT ${columns} FROM cases WHERE ${conditions.join(' AND ')}`;
   const listStatuses = expandStatusFilter(filter.status);

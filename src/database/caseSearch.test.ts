@@ -15,7 +15,9 @@ import { parseSearchTerms } from './searchText';
 import { deleteStaleRows, markAllRowsStale, unmarkStaleRows } from './staleRows';
 import { deleteSyncedRows } from './storeContents';
 
-const NOTE = buildNote({ text: 'Humidity at 80% near meter_4. Agent: +33 6 12 34 56 78' });
+const NOTE = buildNote({
+  text: 'Humidity at 80% near meter_4 [gate] code*. Agent: +33 6 12 34 56 78',
+});
 const PHOTO = buildPhoto({ caption: 'Œil-de-bœuf', areaLabel: 'Attic' });
 const PARTY = buildParty({ name: 'Jean-Noël Weiß', phone: '0117 496 0732' });
 const ROWS = {
@@ -58,6 +60,9 @@ it.each([
   'attic humidity lefevre weiss',
   '80%',
   'meter_4',
+  '[gate]',
+  'code*',
+  '[',
   '01174960732',
   '0117-496-0732',
   '(0117) 496',
@@ -71,12 +76,18 @@ it.each([
   expect(await searchCases(await createStoreDatabase(ROWS), query)).toHaveLength(1);
 });
 
-it.each(['degat cellar', 'hum%ty', 'h_midity', '0117 496 0733', "' OR 1=1 --"])(
-  'finds nothing with "%s"',
-  async query => {
-    expect(await searchCases(await createStoreDatabase(ROWS), query)).toEqual([]);
-  },
-);
+it.each([
+  'degat cellar',
+  'hum%ty',
+  'h_midity',
+  'hum*ty',
+  'h[u]midity',
+  'ehumidity',
+  '0117 496 0733',
+  "' OR 1=1 --",
+])('finds nothing with "%s"', async query => {
+  expect(await searchCases(await createStoreDatabase(ROWS), query)).toEqual([]);
+});
 
 it.each([
   ['degat', undefined],

@@ -2,13 +2,25 @@ import type { SqlExecutor } from '../platform/sqlite';
 import type { CaseSummary } from './caseSummaries';
 import { normaliseSearchText } from './searchText';
 
-/** A condition on `cases`, with a JSON array of search terms as its parameter: none is missing. */
+/** A condition on `cases`, with a JSON array from `buildSearchPatterns` as its parameter. */
 export const MATCHES_SEARCH_TERMS_SQL = `
   EXISTS (
     SELECT 1 FROM search_documents
     WHERE case_id = cases.id
-      AND NOT EXISTS (SELECT 1 FROM json_each(?) WHERE NOT instr(search_text, value))
+      AND NOT EXISTS (SELECT 1 FROM json_each(?) WHERE search_text NOT GLOB value)
   )`;
+
+/** The most frequent letters of English and French, at the start of a term. */
+const FREQUENT_LETTER_PREFIX = /^[aeinorst]+/;
+
+/**
+ * Returns the GLOB patterns that a text matches if it holds every term. GLOB's cost grows with the
+ * occurrences of a pattern's first letter, so each term is first tested from a rarer letter on.
+ */
+export function buildSearchPatterns(searchTerms: string[]): string[] {
+  const substrings = searchTerms.flatMap(term => [term.replace(FREQUENT_LETTER_PREFIX, ''), term]);
+  return [...new Set(substrings)].map(text => `*${text.replace(/[*?[]/g, '[$&]')}*`);
+}
 
 export interface SearchMatch {
   source: 'address' | 'party' | 'photo' | 'note';

@@ -1,3 +1,4 @@
+import { MAX_SHORT_TEXT_LENGTH } from '@jurat/domain/validation/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -30,6 +31,7 @@ export function SearchField({ value, onChangeText, placeholder }: SearchFieldPro
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
