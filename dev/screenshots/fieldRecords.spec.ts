@@ -168,6 +168,8 @@ test('an archived case', async ({ firmAdmin, openMemberDevice, t }) => {
   await openCase(device);
   await pressRow(device, t('fieldRecords:attempts.count', { count: 1 }));
   await captureScreen(device, 'field-attempts-archived');
+  await pressRow(device, t('common:serviceOutcome.not_at_address'));
+  await captureScreen(device, 'field-attempt-archived');
 });
 
 test('a rejected change', async ({ firmAdmin, openMemberDevice, t }) => {

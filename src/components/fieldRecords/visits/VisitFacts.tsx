@@ -72,6 +72,15 @@ export function VisitFacts({ records, visit, canEdit }: VisitFactsProps) {
             }
           />
         )}
+        {!canEdit && visit.address !== '' && (
+          <ListRow
+            icon="map-marker-outline"
+            colorVariant="grey"
+            title={t('visit.address')}
+            subtitle={visit.address}
+            isStruckThrough={isStruckThrough}
+          />
+        )}
       </ListGroup>
       {isAskingDeparture && (
         <DepartureSheet visit={visit} onClose={() => setIsAskingDeparture(false)} />

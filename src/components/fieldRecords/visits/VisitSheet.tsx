@@ -3,7 +3,6 @@ import { isCaseEditable } from '@jurat/domain/cases/transitions';
 import type { Visit } from '@jurat/domain/model/fieldRecords';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { visitFieldsSchema } from '@jurat/domain/mutations/schemas';
-import { joinLines } from '@jurat/domain/reports/reportFormats';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -84,7 +83,6 @@ export function VisitSheet({ records, visit, onClose }: VisitSheetProps) {
       >
         <VisitChips records={records} visit={visit} />
         <VisitFacts records={records} visit={visit} canEdit={canEdit} />
-        {!canEdit && address !== '' && <AppText>{joinLines(address)}</AppText>}
         {!canEdit && presentPartyIds.length > 0 && <AppText>{formatPresentParties(visit)}</AppText>}
         {!canEdit && isEditable && <Banner icon="lock-outline" message={t('visit.authorOnly')} />}
         {canEdit && (
